@@ -1,0 +1,91 @@
+import { NODE_ID_LENGTH } from '@regulars/core/sync/stamp.ts';
+import type { Clock } from '@regulars/core/time/clock.ts';
+import { Mutex } from 'async-mutex';
+import type { FileStore } from './files/file-store.ts';
+import { restoreInvariants } from './invariants.ts';
+import { ensureProfile, findTimezone, type DeviceDefaults } from './profile/profile.ts';
+import { createDatabase, type BookReader } from './store/database.ts';
+import { logicalClockState } from './store/logical-clock.ts';
+import { migrateDatabase } from './store/migrate.ts';
+import { runInTransaction, type SqlDriver } from './store/sql-driver.ts';
+import { BookTransaction } from './store/transaction.ts';
+
+export interface CommitEvent {
+  /** Empty if the transaction wrote only device-local tables. */
+  changedCollections: ReadonlySet<string>;
+  /** Whether the transaction marked records for upload. */
+  hasLoggedChanges: boolean;
+}
+
+export interface Book extends BookReader {
+  files: FileStore;
+  clock: Clock;
+  createId(): string;
+  /** Runs `work` atomically. Inside it use only `tx`: `book.db` and `book.write` would deadlock. */
+  write<Result>(work: (tx: BookTransaction) => Promise<Result>): Promise<Result>;
+  /** Calls `listener` once after each commit. Returns the function that unsubscribes it. */
+  subscribe(listener: (event: CommitEvent) => void): () => void;
+  close(): Promise<void>;
+}
+
+export interface BookOptions {
+  driver: SqlDriver;
+  files: FileStore;
+  clock: Clock;
+  createId: () => string;
+  deviceDefaults: DeviceDefaults;
+}
+
+/** `secure_delete` overwrites the erased details of a deleted client on disk. */
+const CONNECTION_PRAGMAS = 'PRAGMA journal_mode = WAL; PRAGMA secure_delete = FAST; PRAGMA cache_size = -16000;';
+
+export async function openBook({ driver, files, clock, createId, deviceDefaults }: BookOptions): Promise<Book> {
+  await driver.executeScript(CONNECTION_PRAGMAS);
+  await migrateDatabase(driver);
+
+  // There is one connection, so a statement that ran during a transaction would become part of it.
+  const mutex = new Mutex();
+  const transactionDb = createDatabase((sql, params) => driver.executeStatement(sql, params));
+  const listeners = new Set<(event: CommitEvent) => void>();
+
+  async function createTransaction(): Promise<BookTransaction> {
+    const reader = { db: transactionDb };
+    const logicalClock = (await logicalClockState.read(reader)) ?? {
+      nodeId: createId().slice(-NODE_ID_LENGTH),
+      lastStamp: null,
+      serverOffsetMs: 0,
+    };
+    const timezone = (await findTimezone(reader)) ?? deviceDefaults.timezone;
+    return new BookTransaction({ db: transactionDb, now: clock.now(), timezone, logicalClock, createId });
+  }
+
+  async function write<Result>(work: (tx: BookTransaction) => Promise<Result>): Promise<Result> {
+    const { tx, result } = await mutex.runExclusive(() =>
+      runInTransaction(driver, async () => {
+        const tx = await createTransaction();
+        const result = await work(tx);
+        await ensureProfile(tx, deviceDefaults);
+        await restoreInvariants(tx);
+        await logicalClockState.write(tx, tx.logicalClock);
+        return { tx, result };
+      }),
+    );
+    for (const listener of listeners) listener(tx);
+    return result;
+  }
+
+  await write((tx) => ensureProfile(tx, deviceDefaults));
+
+  return {
+    db: createDatabase((sql, params) => mutex.runExclusive(() => driver.executeStatement(sql, params))),
+    files,
+    clock,
+    createId,
+    write,
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    close: () => mutex.runExclusive(() => driver.close()),
+  };
+}

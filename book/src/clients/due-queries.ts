@@ -1,0 +1,72 @@
+import { addMonths, type Instant, type LocalDate } from '@regulars/core/time/local-time.ts';
+import { asc, count, desc, sql, type SQL } from 'drizzle-orm';
+import type { BookReader } from '../store/database.ts';
+import { clients, type Client } from './tables.ts';
+
+export interface DueClient extends Pick<Client, 'id' | 'firstName' | 'lastName' | 'avatarPhotoId' | 'snoozedUntil'> {
+  dueOn: LocalDate;
+  lastVisitOn: LocalDate;
+  /** Null if the last visit was imported or typed in. */
+  lastService: string | null;
+  lastInvitedAt: Instant | null;
+  /** Whether the last visit was a year ago or more. */
+  isLapsed: boolean;
+}
+
+export interface DueSummary {
+  clientCount: number;
+  /** The sum of each due client's most recent price, in minor units. */
+  estimatedValue: number;
+}
+
+/** The due rule. A tombstone has no `dueOn`, and a visit booked for `today` counts as a future visit. */
+export function isDue(today: LocalDate): SQL {
+  return sql`(${clients.archived} = 0 and ${clients.dueOn} <= ${today}
+    and ifnull(${clients.snoozedUntil}, '') <= ${today} and ifnull(${clients.lastBookedOn}, '') < ${today})`;
+}
+
+/** Returns the most recently due first, with lapsed clients after all others. */
+export function listDueClients({ db }: BookReader, today: LocalDate, limit: number): Promise<DueClient[]> {
+  const isLapsed = sql`${clients.lastVisitOn} <= ${addMonths(today, -12)}`.mapWith(Boolean);
+  const order = [asc(isLapsed), desc(clients.dueOn), sql`rowid`];
+  // Sorting index entries first keeps the correlated subqueries to one page of clients.
+  const page = db
+    .select({ rowid: sql`rowid` })
+    .from(clients)
+    .where(isDue(today))
+    .orderBy(...order)
+    .limit(limit);
+
+  return db
+    .select({
+      id: clients.id,
+      firstName: clients.firstName,
+      lastName: clients.lastName,
+      avatarPhotoId: clients.avatarPhotoId,
+      snoozedUntil: clients.snoozedUntil,
+      dueOn: sql<LocalDate>`${clients.dueOn}`,
+      lastVisitOn: sql<LocalDate>`${clients.lastVisitOn}`,
+      lastService: sql<string | null>`(
+        select service from appointments
+        where client_id = clients.id and status = 'done' and local_start >= clients.last_visit_on
+        order by local_start desc limit 1)`,
+      lastInvitedAt: sql<Instant | null>`(select max(invited_at) from invitations where client_id = clients.id)`,
+      isLapsed,
+    })
+    .from(clients)
+    .where(sql`rowid in ${page}`)
+    .orderBy(...order);
+}
+
+export async function getDueSummary({ db }: BookReader, today: LocalDate): Promise<DueSummary> {
+  const lastPrice = sql`(
+    select price from appointments
+    where client_id = clients.id and status = 'done' and price is not null
+    order by local_start desc limit 1)`;
+  const summary = await db
+    .select({ clientCount: count(), estimatedValue: sql<number>`ifnull(sum(${lastPrice}), 0)` })
+    .from(clients)
+    .where(isDue(today))
+    .get();
+  return summary ?? { clientCount: 0, estimatedValue: 0 };
+}

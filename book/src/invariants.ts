@@ -1,0 +1,22 @@
+import { cascadeClientDeletions } from './clients/cascade-deletions.ts';
+import { refreshVisitSummaries } from './clients/visit-summary.ts';
+import { rederiveLocalTimes } from './appointments/local-times.ts';
+import { findTimezone } from './profile/profile.ts';
+import { profileCollection } from './profile/tables.ts';
+import type { BookTransaction } from './store/transaction.ts';
+
+/**
+ * Updates data that depends on other rows. It runs before every commit, so the result is the same
+ * whether a change came from a form, an import, an archive or the server.
+ */
+export async function restoreInvariants(tx: BookTransaction): Promise<void> {
+  if (tx.affectedClientIds.size > 0) await cascadeClientDeletions(tx);
+
+  const timezone = tx.changedCollections.has(profileCollection.name) ? await findTimezone(tx) : undefined;
+  if (timezone !== undefined && timezone !== tx.timezone) {
+    await rederiveLocalTimes(tx, timezone);
+    await refreshVisitSummaries(tx, 'all');
+  } else if (tx.affectedClientIds.size > 0) {
+    await refreshVisitSummaries(tx, tx.affectedClientIds);
+  }
+}

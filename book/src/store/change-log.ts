@@ -1,0 +1,39 @@
+import { getFieldStamp, type SyncRecord } from '@regulars/core/sync/record.ts';
+import type { Stamp } from '@regulars/core/sync/stamp.ts';
+import { sql } from 'drizzle-orm';
+import type { Collection } from './collection.ts';
+import type { Database } from './database.ts';
+import { changeLog } from './tables.ts';
+
+export interface RecordChange {
+  previous: SyncRecord | undefined;
+  current: SyncRecord;
+}
+
+/** The base stamp of a free text that had never been set. */
+export const UNSET_BASE_STAMP = '';
+
+function getTextStamp(record: SyncRecord | undefined, field: string): Stamp {
+  return record && field in record.fields ? getFieldStamp(record, field) : UNSET_BASE_STAMP;
+}
+
+function getBaseStamps(collection: Collection, { previous, current }: RecordChange): Record<string, Stamp> {
+  const editedFields = collection.freeTextFields.filter(
+    (field) => getTextStamp(current, field) !== getTextStamp(previous, field),
+  );
+  return Object.fromEntries(editedFields.map((field) => [field, getTextStamp(previous, field)]));
+}
+
+/** Marks records for upload. A text that is edited again before the upload keeps its first base stamp. */
+export async function logChanges(
+  db: Database,
+  collection: Collection,
+  changes: readonly RecordChange[],
+  version: Stamp,
+): Promise<void> {
+  const entries = JSON.stringify(changes.map((change) => [change.current.id, getBaseStamps(collection, change)]));
+  await db.run(sql`
+    insert into ${changeLog} (collection, record_id, version, base_stamps)
+    select ${collection.name}, value ->> 0, ${version}, value ->> 1 from jsonb_each(${entries}) where true
+    on conflict do update set version = excluded.version, base_stamps = json_patch(excluded.base_stamps, base_stamps)`);
+}
