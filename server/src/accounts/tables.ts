@@ -1,0 +1,34 @@
+import { TIERS } from '@regulars/core/plans/entitlements.ts';
+import { index, integer, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
+
+export const owners = pgTable('owners', {
+  id: uuid().primaryKey().defaultRandom(),
+  email: text().notNull().unique(),
+  passwordHash: text().notNull(),
+  emailConfirmedAt: timestamp({ withTimezone: true }),
+  /** Also the anchor from which quota months are counted. */
+  createdAt: timestamp({ withTimezone: true }).notNull(),
+  /** The last verified tier. Read it through `getActiveTier`, which applies `tierExpiresAt`. */
+  tier: text({ enum: TIERS }).notNull().default('none'),
+  tierExpiresAt: timestamp({ withTimezone: true }),
+  textBalance: integer().notNull().default(0),
+});
+
+export type Owner = typeof owners.$inferSelect;
+
+/** The first column of every owner table. Deleting the account deletes the rows. */
+export const ownerColumns = {
+  ownerId: uuid()
+    .notNull()
+    .references(() => owners.id, { onDelete: 'cascade' }),
+};
+
+export const sessions = pgTable(
+  'sessions',
+  {
+    ...ownerColumns,
+    tokenHash: text().primaryKey(),
+    expiresAt: timestamp({ withTimezone: true }).notNull(),
+  },
+  (table) => [index('sessions_by_owner').on(table.ownerId)],
+);

@@ -1,0 +1,34 @@
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import swagger from '@fastify/swagger';
+import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { requireAuthentication } from './accounts/authentication.ts';
+import { registerAccountRoutes } from './accounts/routes.ts';
+import type { ServerContext } from './context.ts';
+import { registerErrorHandlers } from './http/error-handlers.ts';
+import { registerSystemRoutes } from './http/system-routes.ts';
+
+export async function buildApp(context: ServerContext): Promise<FastifyInstance> {
+  const loggerInstance: FastifyBaseLogger = context.logger;
+  const app = Fastify({ loggerInstance, requestTimeout: 120_000 });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  registerErrorHandlers(app);
+
+  await app.register(helmet);
+  // Requests carry a bearer token and never a cookie, so any origin may call.
+  await app.register(cors, { methods: ['GET', 'POST', 'PUT', 'DELETE'], maxAge: 86_400 });
+  await app.register(swagger, {
+    openapi: {
+      info: { title: 'Regulars', version: '1' },
+      components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
+    },
+    transform: jsonSchemaTransform,
+  });
+  requireAuthentication(app, context);
+
+  registerSystemRoutes(app, context);
+  registerAccountRoutes(app, context);
+  return app;
+}

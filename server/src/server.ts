@@ -1,0 +1,57 @@
+import { systemClock, type Clock } from '@regulars/core/time/clock.ts';
+import { once } from 'es-toolkit';
+import type { FastifyInstance } from 'fastify';
+import { buildApp } from './app.ts';
+import type { ServerContext } from './context.ts';
+import { createDatabase, createPool, migrateDatabase } from './database/connection.ts';
+import { startJobQueue } from './database/job-queue.ts';
+import { createLogger } from './logger.ts';
+import { createMailer } from './mail/mailer.ts';
+import { startOwnerMailWorker } from './mail/owner-mail.ts';
+import type { Settings } from './settings.ts';
+
+export interface ServerOptions {
+  clock?: Clock;
+}
+
+export interface RunningServer {
+  url: string;
+  app: FastifyInstance;
+  context: ServerContext;
+  /** Finishes the requests and jobs in progress, then releases every connection. */
+  close(): Promise<void>;
+}
+
+/** Migrates the database, starts the job workers and listens. */
+export async function startServer(settings: Settings, options: ServerOptions = {}): Promise<RunningServer> {
+  // Resources are released in reverse order, on `close` or if a later step throws.
+  await using resources = new AsyncDisposableStack();
+  const logger = createLogger(settings.LOG_LEVEL);
+
+  const pool = createPool(settings, logger);
+  resources.defer(() => pool.end());
+  await migrateDatabase(pool);
+
+  const mailer = createMailer(settings);
+  resources.defer(() => mailer.close());
+
+  const jobs = await startJobQueue(pool, logger);
+  resources.defer(() => jobs.stop());
+
+  const context: ServerContext = {
+    settings,
+    clock: options.clock ?? systemClock,
+    logger,
+    db: createDatabase(pool),
+    jobs,
+    mailer,
+  };
+  await startOwnerMailWorker(context);
+
+  const app = await buildApp(context);
+  resources.defer(() => app.close());
+  const url = await app.listen({ host: settings.HOST, port: settings.PORT });
+
+  const runningResources = resources.move();
+  return { url, app, context, close: once(() => runningResources.disposeAsync()) };
+}
