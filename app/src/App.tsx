@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { BackgroundTasks } from './BackgroundTasks.tsx';
+import { ErrorBoundary } from './features/errors/ErrorBoundary.tsx';
+import { Navigation } from './navigation/Navigation.tsx';
+import type { Services } from './services.ts';
+import { BackendQueryProvider } from './state/BackendQueryProvider.tsx';
+import { BookProvider } from './state/BookProvider.tsx';
+import { ProfileProvider } from './state/ProfileProvider.tsx';
+import { ServicesContext } from './state/use-services.ts';
+import { FeedbackProvider } from './ui/feedback/FeedbackProvider.tsx';
+import { ThemeProvider } from './ui/theme/ThemeProvider.tsx';
+
+export function App({ services }: { services: Services }): ReactElement {
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <ServicesContext value={services}>
+            <ThemeProvider>
+              <ErrorBoundary crashReporter={services.crashReporter}>
+                <BookProvider>
+                  <ProfileProvider>
+                    <BackendQueryProvider>
+                      <FeedbackProvider>
+                        <Navigation />
+                        <BackgroundTasks />
+                      </FeedbackProvider>
+                    </BackendQueryProvider>
+                  </ProfileProvider>
+                </BookProvider>
+              </ErrorBoundary>
+            </ThemeProvider>
+          </ServicesContext>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

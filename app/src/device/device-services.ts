@@ -1,0 +1,34 @@
+import { systemClock } from '@regulars/core/time/clock.ts';
+import { randomUUID } from 'expo-crypto';
+import { createHttpClient } from '../backend/http-client.ts';
+import { createSessionStore } from '../backend/session-store.ts';
+import type { Services } from '../services.ts';
+import { createCrashReporter } from './crash-reporter.ts';
+import { readDeviceLocale } from './device-locale.ts';
+import { documentPicker } from './document-picker.ts';
+import { fileStore } from './file-store.ts';
+import { keychain } from './keychain.ts';
+import { launcher } from './launcher.ts';
+import { observeNetwork } from './network.ts';
+import { sharer } from './sharer.ts';
+import { openSqliteDriver } from './sqlite-driver.ts';
+
+/** `EXPO_PUBLIC_` variables are inlined when the bundle is built. */
+export function createDeviceServices(): Services {
+  const session = createSessionStore(keychain);
+  const api = createHttpClient({ serverUrl: process.env.EXPO_PUBLIC_SERVER_URL ?? '', session, fetch });
+  return {
+    crashReporter: createCrashReporter(process.env.EXPO_PUBLIC_SENTRY_DSN),
+    clock: systemClock,
+    createId: randomUUID,
+    openDatabase: () => openSqliteDriver('book.db'),
+    files: fileStore,
+    deviceLocale: readDeviceLocale(),
+    network: observeNetwork(),
+    documentPicker,
+    sharer,
+    launcher,
+    session,
+    api,
+  };
+}

@@ -1,0 +1,51 @@
+import type { Client } from '@regulars/book/clients/tables.ts';
+import { formatClientName } from '@regulars/core/clients/client-name.ts';
+import { useState, type ReactElement } from 'react';
+import { useAppNavigation, type ScreenProps } from '../../navigation/routes.ts';
+import { Column, Row } from '../../ui/layout.tsx';
+import { Notice } from '../../ui/Notice.tsx';
+import { Screen } from '../../ui/screen/Screen.tsx';
+import { Tabs } from '../../ui/Tabs.tsx';
+import { Text } from '../../ui/Text.tsx';
+import { ClientActions } from './ClientActions.tsx';
+import { ClientAvatar } from './ClientAvatar.tsx';
+import { ClientMenu } from './ClientMenu.tsx';
+import { ClientNotes } from './ClientNotes.tsx';
+import { WithClient } from './WithClient.tsx';
+
+const TAB_LABELS = ['Visits', 'Gallery', 'Notes'] as const;
+
+function ClientDetail({ client }: { client: Client }): ReactElement {
+  const navigation = useAppNavigation();
+  const [selectedTab, setSelectedTab] = useState<(typeof TAB_LABELS)[number]>('Visits');
+  return (
+    <Screen
+      actions={<ClientMenu client={client} />}
+      fab={{ label: 'Book', onPress: () => navigation.navigate('AppointmentForm', { clientId: client.id }) }}
+    >
+      <Row gap="md">
+        <ClientAvatar client={client} isLarge />
+        <Column fill>
+          <Text role="heading" variant="display" maxFontSizeMultiplier={1.3}>
+            {formatClientName(client)}
+          </Text>
+        </Column>
+      </Row>
+      <ClientActions client={client} />
+      {client.alert ? <Notice message={client.alert} /> : null}
+      {client.archived && (
+        <Notice
+          tone="neutral"
+          icon="archive-outline"
+          message="Archived: left out of return reminders and group messages."
+        />
+      )}
+      <Tabs labels={TAB_LABELS} selectedLabel={selectedTab} onSelect={setSelectedTab} />
+      {selectedTab === 'Notes' && <ClientNotes client={client} />}
+    </Screen>
+  );
+}
+
+export function ClientDetailScreen({ route }: ScreenProps<'ClientDetail'>): ReactElement {
+  return <WithClient clientId={route.params.clientId} render={(client) => <ClientDetail client={client} />} />;
+}

@@ -1,0 +1,22 @@
+import type { ClientFilter } from '@regulars/book/clients/client-queries.ts';
+import type { ScreenDefinitions } from '../../navigation/routes.ts';
+import { ClientDetailScreen } from './ClientDetailScreen.tsx';
+import { ClientFormScreen } from './ClientFormScreen.tsx';
+import { ClientNotesFormScreen } from './ClientNotesFormScreen.tsx';
+import { ClientsScreen } from './ClientsScreen.tsx';
+
+declare module '../../navigation/routes.ts' {
+  interface ScreenParams {
+    Clients: { filter: ClientFilter } | undefined;
+    ClientDetail: { clientId: string };
+    ClientForm: { clientId: string } | undefined;
+    ClientNotesForm: { clientId: string };
+  }
+}
+
+export const clientScreens: ScreenDefinitions = {
+  Clients: { component: ClientsScreen },
+  ClientDetail: { component: ClientDetailScreen },
+  ClientForm: { component: ClientFormScreen, hidesTabBar: true },
+  ClientNotesForm: { component: ClientNotesFormScreen, hidesTabBar: true },
+};

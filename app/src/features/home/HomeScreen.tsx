@@ -1,0 +1,28 @@
+import { getHomeSummary } from '@regulars/book/home/home-summary.ts';
+import type { ReactElement } from 'react';
+import type { ScreenProps } from '../../navigation/routes.ts';
+import { useProfile } from '../../state/ProfileProvider.tsx';
+import { useBookQuery } from '../../state/use-book-query.ts';
+import { Screen } from '../../ui/screen/Screen.tsx';
+import { Section } from '../../ui/Section.tsx';
+import { BookFigures } from './BookFigures.tsx';
+import { DueCard } from './DueCard.tsx';
+import { WelcomeCard } from './WelcomeCard.tsx';
+
+export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
+  const { profile, formatter, today, firstWeekday } = useProfile();
+  const summary = useBookQuery(getHomeSummary, today, firstWeekday);
+  return (
+    <Screen overline={formatter.formatDate(today, 'long')} title={profile.businessName || 'Regulars'}>
+      {summary && (
+        <>
+          {summary.clientCount === 0 && <WelcomeCard />}
+          <DueCard due={summary.due} />
+          <Section title="Your book" action={{ label: 'Insights', onPress: () => navigation.navigate('Insights') }}>
+            <BookFigures summary={summary} />
+          </Section>
+        </>
+      )}
+    </Screen>
+  );
+}

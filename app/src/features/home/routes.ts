@@ -1,0 +1,10 @@
+import type { ScreenDefinitions } from '../../navigation/routes.ts';
+import { HomeScreen } from './HomeScreen.tsx';
+
+declare module '../../navigation/routes.ts' {
+  interface ScreenParams {
+    Home: undefined;
+  }
+}
+
+export const homeScreens: ScreenDefinitions = { Home: { component: HomeScreen } };

@@ -1,0 +1,12 @@
+import type { ScreenDefinitions } from '../../navigation/routes.ts';
+import { MoreScreen } from './MoreScreen.tsx';
+
+declare module '../../navigation/routes.ts' {
+  interface ScreenParams {
+    More: undefined;
+    BusinessProfile: undefined;
+    Settings: undefined;
+  }
+}
+
+export const moreScreens: ScreenDefinitions = { More: { component: MoreScreen } };

@@ -1,0 +1,10 @@
+import type { ScreenDefinitions } from '../../navigation/routes.ts';
+
+declare module '../../navigation/routes.ts' {
+  interface ScreenParams {
+    /** `notice` explains why the owner was sent here. */
+    Plans: { notice?: string } | undefined;
+  }
+}
+
+export const planScreens: ScreenDefinitions = {};

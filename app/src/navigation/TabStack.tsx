@@ -1,0 +1,43 @@
+import { useIsFocused, useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo, type ComponentType, type PropsWithChildren, type ReactElement } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ScreenFocusContext } from '../state/use-book-query.ts';
+import { ScreenFrameContext } from '../ui/screen/screen-frame.ts';
+import type { ScreenName, TabRoot } from './routes.ts';
+import { SCREENS } from './screens.ts';
+import { TAB_BAR_HEIGHT } from './TabBar.tsx';
+
+const Stack = createNativeStackNavigator();
+
+function ScreenContexts({ children }: PropsWithChildren): ReactElement {
+  const navigation = useNavigation();
+  const route = useRoute();
+  const isFocused = useIsFocused();
+  const isFirstScreen = useNavigationState((state) => state.routes[0]?.key === route.key);
+  const bottomInset =
+    useSafeAreaInsets().bottom + (SCREENS[route.name as ScreenName]?.hidesTabBar ? 0 : TAB_BAR_HEIGHT);
+  const frame = useMemo(
+    () => ({ bottomInset, goBack: isFirstScreen ? undefined : () => navigation.goBack() }),
+    [bottomInset, isFirstScreen, navigation],
+  );
+  return (
+    <ScreenFocusContext value={isFocused}>
+      <ScreenFrameContext value={frame}>{children}</ScreenFrameContext>
+    </ScreenFocusContext>
+  );
+}
+
+export function TabStack({ root }: { root: TabRoot }): ReactElement {
+  return (
+    <Stack.Navigator
+      initialRouteName={root}
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <ScreenContexts>{children}</ScreenContexts>}
+    >
+      {Object.entries(SCREENS).map(([name, { component }]) => (
+        <Stack.Screen key={name} name={name} component={component as ComponentType} />
+      ))}
+    </Stack.Navigator>
+  );
+}

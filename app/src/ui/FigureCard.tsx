@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { Card } from './Card.tsx';
+import { Text } from './Text.tsx';
+import { spacing } from './theme/tokens.ts';
+
+interface FigureCardProps {
+  label: string;
+  figure: string;
+  onPress: () => void;
+}
+
+/** A large number with its label. It shares the width of a `Row` with its siblings. */
+export function FigureCard({ label, figure, onPress }: FigureCardProps): ReactElement {
+  return (
+    <Card aria-label={`${label}: ${figure}`} onPress={onPress} style={{ flex: 1, gap: 0, padding: spacing.md }}>
+      <Text
+        variant={figure.length > 4 ? 'title' : 'display'}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={{ lineHeight: 36 }}
+      >
+        {figure}
+      </Text>
+      <Text variant="caption" color="softText" maxFontSizeMultiplier={1.4}>
+        {label}
+      </Text>
+    </Card>
+  );
+}
