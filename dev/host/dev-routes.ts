@@ -1,0 +1,18 @@
+import type { FastifyInstance } from 'fastify';
+import { createSampleWorkbook } from '../sample/sample-workbook.ts';
+import type { Backend } from './backend.ts';
+
+const MAX_LISTED_ITEMS = 50;
+const MAX_SAMPLE_ROW_COUNT = 10_000;
+
+/** The routes behind the dev page's panels. */
+export function registerDevRoutes(app: FastifyInstance, backend: Backend | null): void {
+  app.get('/favicon.ico', (_request, reply) => reply.status(204).send());
+
+  app.get('/dev/mail', () => backend?.smtp.mails.slice(-MAX_LISTED_ITEMS).reverse() ?? []);
+
+  app.get<{ Querystring: { rowCount: string } }>('/dev/sample-clients.xlsx', (request) => {
+    const today = (backend?.server.context.clock.now() ?? new Date()).toISOString().slice(0, 10);
+    return createSampleWorkbook(Math.min(Number(request.query.rowCount), MAX_SAMPLE_ROW_COUNT), today);
+  });
+}

@@ -1,0 +1,32 @@
+import { createHttpClient } from '@regulars/app/backend/http-client.ts';
+import { createSessionStore } from '@regulars/app/backend/session-store.ts';
+import type { Services } from '@regulars/app/services.ts';
+import { systemClock } from '@regulars/core/time/clock.ts';
+import type { DevConfig } from '../protocol.ts';
+import { openBrowserDatabase } from './database.ts';
+import { readBrowserLocale } from './device-locale.ts';
+import { documentPicker } from './document-picker.ts';
+import { fileStore } from './file-store.ts';
+import { keychain } from './keychain.ts';
+import { launcher } from './launcher.ts';
+import { fetchIfOnline, network } from './network.ts';
+import { sharer } from './sharer.ts';
+
+export function createBrowserServices({ serverUrl }: DevConfig): Services {
+  const session = createSessionStore(keychain);
+  const api = createHttpClient({ serverUrl: serverUrl ?? '', session, fetch: fetchIfOnline });
+  return {
+    clock: systemClock,
+    createId: () => crypto.randomUUID(),
+    openDatabase: () => openBrowserDatabase('book.db'),
+    files: fileStore,
+    deviceLocale: readBrowserLocale(),
+    network,
+    documentPicker,
+    sharer,
+    launcher,
+    crashReporter: { reportError: (error, source) => console.error(`Reported ${source} error`, error) },
+    session,
+    api,
+  };
+}
