@@ -1,4 +1,5 @@
 import type { ScreenDefinitions } from '../../navigation/routes.ts';
+import { BusinessProfileScreen } from './BusinessProfileScreen.tsx';
 import { MoreScreen } from './MoreScreen.tsx';
 
 declare module '../../navigation/routes.ts' {
@@ -9,4 +10,7 @@ declare module '../../navigation/routes.ts' {
   }
 }
 
-export const moreScreens: ScreenDefinitions = { More: { component: MoreScreen } };
+export const moreScreens: ScreenDefinitions = {
+  More: { component: MoreScreen },
+  BusinessProfile: { component: BusinessProfileScreen, hidesTabBar: true },
+};

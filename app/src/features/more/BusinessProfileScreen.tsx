@@ -1,0 +1,85 @@
+import { updateProfile } from '@regulars/book/profile/profile.ts';
+import { profileFormSchema, REVIEW_LINK_EXAMPLES } from '@regulars/core/profile/profile-form.ts';
+import type { ReactElement } from 'react';
+import type { ScreenProps } from '../../navigation/routes.ts';
+import { useBook } from '../../state/BookProvider.tsx';
+import { useProfile } from '../../state/ProfileProvider.tsx';
+import { Button } from '../../ui/Button.tsx';
+import { ListCard } from '../../ui/Card.tsx';
+import { FormTextField } from '../../ui/forms/FormField.tsx';
+import { useEditForm } from '../../ui/forms/use-edit-form.ts';
+import { Column } from '../../ui/layout.tsx';
+import { ListRow } from '../../ui/ListRow.tsx';
+import { Screen } from '../../ui/screen/Screen.tsx';
+import { Section } from '../../ui/Section.tsx';
+
+export function BusinessProfileScreen({ navigation }: ScreenProps<'BusinessProfile'>): ReactElement {
+  const book = useBook();
+  const { profile } = useProfile();
+  const { form, save } = useEditForm({
+    schema: profileFormSchema,
+    initialValues: {
+      businessName: profile.businessName,
+      postalAddress: profile.postalAddress,
+      googleReviewLink: profile.googleReviewLink ?? '',
+      facebookReviewLink: profile.facebookReviewLink ?? '',
+      yelpReviewLink: profile.yelpReviewLink ?? '',
+    },
+    onSave: (_values, changedValues) => book.write((tx) => updateProfile(tx, changedValues)),
+  });
+  const { control } = form;
+
+  return (
+    <Screen title="Business profile" footer={<Button label="Save" onPress={save.run} />}>
+      <FormTextField
+        control={control}
+        name="businessName"
+        label="Business name"
+        kind="name"
+        hint="Clients see this on every email and text."
+      />
+      <FormTextField
+        control={control}
+        name="postalAddress"
+        label="Postal address"
+        kind="name"
+        hint="Shown at the foot of your emails."
+      />
+      <ListCard>
+        <ListRow
+          icon="content-cut"
+          title="Services"
+          subtitle="Lengths and prices"
+          onPress={() => navigation.navigate('ServiceMenu')}
+        />
+        <ListRow icon="clock-outline" title="Working hours" onPress={() => navigation.navigate('WorkingHours')} />
+      </ListCard>
+      <Section title="Review links">
+        <Column gap="lg">
+          <FormTextField
+            control={control}
+            name="googleReviewLink"
+            label="Google review link"
+            kind="url"
+            placeholder={REVIEW_LINK_EXAMPLES.google}
+          />
+          <FormTextField
+            control={control}
+            name="facebookReviewLink"
+            label="Facebook review link"
+            kind="url"
+            placeholder={REVIEW_LINK_EXAMPLES.facebook}
+          />
+          <FormTextField
+            control={control}
+            name="yelpReviewLink"
+            label="Yelp review link"
+            kind="url"
+            placeholder={REVIEW_LINK_EXAMPLES.yelp}
+            hint="Yelp penalizes asking for reviews, so this button reads “Find us on Yelp”."
+          />
+        </Column>
+      </Section>
+    </Screen>
+  );
+}
