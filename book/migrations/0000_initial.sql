@@ -26,6 +26,7 @@ CREATE TABLE `appointments` (
 --> statement-breakpoint
 CREATE INDEX `appointments_by_start` ON `appointments` (`local_start`);--> statement-breakpoint
 CREATE INDEX `appointments_by_client` ON `appointments` (`client_id`,`status`,`local_start`,`price`);--> statement-breakpoint
+CREATE INDEX `booked_appointments_by_start` ON `appointments` (`local_start`) WHERE status = 'booked';--> statement-breakpoint
 CREATE INDEX `appointments_by_series` ON `appointments` (`series_id`) WHERE series_id is not null;--> statement-breakpoint
 CREATE TABLE `time_blocks` (
 	`id` text PRIMARY KEY NOT NULL,

@@ -52,6 +52,9 @@ export const appointments = sqliteTable(
   (table) => [
     index('appointments_by_start').on(table.localStart),
     index('appointments_by_client').on(table.clientId, table.status, table.localStart, table.price),
+    index('booked_appointments_by_start')
+      .on(table.localStart)
+      .where(sql`status = 'booked'`),
     index('appointments_by_series')
       .on(table.seriesId)
       .where(sql`series_id is not null`),
@@ -89,3 +92,4 @@ export const timeBlockCollection = defineCollection({
 
 export type Appointment = typeof appointments.$inferSelect;
 export type AppointmentFields = FieldsOf<typeof appointmentCollection>;
+export type TimeBlock = typeof timeBlocks.$inferSelect;

@@ -1,6 +1,6 @@
 import { processingGapSchema, type ProcessingGap } from '@regulars/core/appointments/appointment.ts';
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
-import { defineCollection, recordColumns } from '../store/collection.ts';
+import { defineCollection, recordColumns, type FieldsOf } from '../store/collection.ts';
 
 /** The service menu. */
 export const services = sqliteTable('services', {
@@ -19,3 +19,4 @@ export const serviceCollection = defineCollection({
 });
 
 export type Service = typeof services.$inferSelect;
+export type ServiceFields = FieldsOf<typeof serviceCollection>;

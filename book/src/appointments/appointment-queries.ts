@@ -1,0 +1,85 @@
+import type { DateRange, LocalDate } from '@regulars/core/time/local-time.ts';
+import { and, count, desc, eq, gt, gte, lt, sql, type SQL } from 'drizzle-orm';
+import { clients } from '../clients/tables.ts';
+import type { BookReader } from '../store/database.ts';
+import { appointments, type Appointment } from './tables.ts';
+
+const visitColumns = {
+  id: appointments.id,
+  clientId: appointments.clientId,
+  startAt: appointments.startAt,
+  localStart: appointments.localStart,
+  durationMin: appointments.durationMin,
+  processingGaps: appointments.processingGaps,
+  repeatWeeks: appointments.repeatWeeks,
+  service: appointments.service,
+  status: appointments.status,
+  price: appointments.price,
+  tip: appointments.tip,
+  paymentMethod: appointments.paymentMethod,
+};
+
+/** Blank if the client is deleted, or if sync has not delivered the client yet. */
+const clientColumns = {
+  firstName: sql<string>`ifnull(${clients.firstName}, '')`,
+  lastName: sql<string>`ifnull(${clients.lastName}, '')`,
+  alert: sql<string>`ifnull(${clients.alert}, '')`,
+};
+
+export type VisitListItem = Pick<Appointment, keyof typeof visitColumns> & Record<keyof typeof clientColumns, string>;
+export type Occurrence = Pick<Appointment, 'id' | 'localStart'>;
+
+export function selectVisits(
+  { db }: BookReader,
+  condition: SQL | undefined,
+  { isDescending, limit }: { isDescending?: boolean; limit?: number } = {},
+): Promise<VisitListItem[]> {
+  const query = db
+    .select({ ...visitColumns, ...clientColumns })
+    .from(appointments)
+    .leftJoin(clients, eq(clients.id, appointments.clientId))
+    .where(condition)
+    .orderBy(isDescending ? desc(appointments.localStart) : appointments.localStart);
+  return limit === undefined ? query : query.limit(limit);
+}
+
+/** Returns the visits of any status that start in `range`, earliest first. */
+export function listVisits(reader: BookReader, range: DateRange): Promise<VisitListItem[]> {
+  return selectVisits(reader, and(gte(appointments.localStart, range.start), lt(appointments.localStart, range.end)));
+}
+
+/** Returns `null` if the appointment does not exist or is deleted. */
+export async function findAppointment({ db }: BookReader, appointmentId: string): Promise<Appointment | null> {
+  const appointment = await db.select().from(appointments).where(eq(appointments.id, appointmentId)).get();
+  return appointment && !appointment.deleted ? appointment : null;
+}
+
+/** Returns the later visits of the same series that are still booked. */
+export async function listLaterOccurrences(
+  { db }: BookReader,
+  { seriesId, startAt }: Appointment,
+): Promise<Occurrence[]> {
+  if (!seriesId) return [];
+  return db
+    .select({ id: appointments.id, localStart: appointments.localStart })
+    .from(appointments)
+    .where(
+      and(eq(appointments.seriesId, seriesId), gt(appointments.startAt, startAt), eq(appointments.status, 'booked')),
+    )
+    .orderBy(appointments.startAt);
+}
+
+/** The status is a literal so that SQLite uses the partial index. Tombstones have a blank `localStart`. */
+function isUnmarked(today: LocalDate): SQL {
+  return sql`${appointments.status} = 'booked' and ${appointments.localStart} > '' and ${appointments.localStart} < ${today}`;
+}
+
+/** Returns the visits before `today` that are still booked, latest first. */
+export function listUnmarkedVisits(reader: BookReader, today: LocalDate, limit?: number): Promise<VisitListItem[]> {
+  return selectVisits(reader, isUnmarked(today), { isDescending: true, limit });
+}
+
+export async function countUnmarkedVisits({ db }: BookReader, today: LocalDate): Promise<number> {
+  const row = await db.select({ visitCount: count() }).from(appointments).where(isUnmarked(today)).get();
+  return row?.visitCount ?? 0;
+}
