@@ -1,0 +1,13 @@
+import { accountLinkState } from '../account/account-link.ts';
+import type { BookReader } from '../store/database.ts';
+import { defineLocalState } from '../store/local-state.ts';
+
+/** The address of the published website, as last read from the server. */
+export const bookingLinkState = defineLocalState<{ ownerId: string; url: string | null } | null>('bookingLink', null);
+
+/** Returns the value of `{booking_link}`, or `null` if the linked account has no website online. */
+export async function findBookingLink(reader: BookReader): Promise<string | null> {
+  const bookingLink = await bookingLinkState.read(reader);
+  const accountLink = await accountLinkState.read(reader);
+  return bookingLink && bookingLink.ownerId === accountLink?.ownerId ? bookingLink.url : null;
+}
