@@ -204,5 +204,14 @@ CREATE TABLE `website` (
 	`slug` text DEFAULT '' NOT NULL,
 	`headline` text DEFAULT '' NOT NULL,
 	`about` text DEFAULT '' NOT NULL,
-	`photo_ids` text DEFAULT '[]' NOT NULL
+	`photo_ids` text DEFAULT '[]' NOT NULL,
+	`hidden_service_ids` text DEFAULT '[]' NOT NULL,
+	`palette` text DEFAULT 'juniper' NOT NULL,
+	`phone` text,
+	`shows_call_button` integer DEFAULT true NOT NULL,
+	`shows_text_button` integer DEFAULT true NOT NULL,
+	`email` text,
+	`instagram_handle` text,
+	`shows_postal_address` integer DEFAULT false NOT NULL,
+	`is_booking_enabled` integer DEFAULT true NOT NULL
 );

@@ -16,5 +16,32 @@ CREATE TABLE "sessions" (
 	"expires_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "website_previews" (
+	"owner_id" uuid NOT NULL,
+	"content" jsonb NOT NULL,
+	"token_hash" text NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "website_previews_owner_id_pk" PRIMARY KEY("owner_id"),
+	CONSTRAINT "website_previews_by_token" UNIQUE("token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "website_slugs" (
+	"slug" text PRIMARY KEY NOT NULL,
+	"owner_id" uuid
+);
+--> statement-breakpoint
+CREATE TABLE "websites" (
+	"owner_id" uuid NOT NULL,
+	"content" jsonb NOT NULL,
+	"slug" text NOT NULL,
+	"revision" uuid NOT NULL,
+	"published_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "websites_owner_id_pk" PRIMARY KEY("owner_id")
+);
+--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_owner_id_owners_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."owners"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-CREATE INDEX "sessions_by_owner" ON "sessions" USING btree ("owner_id");
+ALTER TABLE "website_previews" ADD CONSTRAINT "website_previews_owner_id_owners_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."owners"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "website_slugs" ADD CONSTRAINT "website_slugs_owner_id_owners_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."owners"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "websites" ADD CONSTRAINT "websites_owner_id_owners_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."owners"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "sessions_by_owner" ON "sessions" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "website_slugs_by_owner" ON "website_slugs" USING btree ("owner_id");

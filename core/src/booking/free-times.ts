@@ -58,7 +58,10 @@ export function listFreeStarts(schedule: Schedule, service: ServiceTiming, date:
   const workingInterval = findWorkingInterval(schedule, date);
   if (!workingInterval || date >= getBookableDates(now, schedule.timezone).end) return [];
 
-  const bookableInterval = { ...workingInterval, start: Math.max(workingInterval.start, now.getTime() + MIN_NOTICE_MS) };
+  const bookableInterval = {
+    ...workingInterval,
+    start: Math.max(workingInterval.start, now.getTime() + MIN_NOTICE_MS),
+  };
   const busyIntervals = schedule.busyIntervals.filter((busy) => hasOverlap(busy, bookableInterval));
   const isFree = (interval: Interval): boolean => !busyIntervals.some((busy) => hasOverlap(busy, interval));
   return listStartsWithin(bookableInterval, service.durationMin).filter((startAt) =>

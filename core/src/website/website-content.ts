@@ -45,7 +45,10 @@ export const websiteContentSchema = z.object({
   postalAddress: createTextSchema(MAX_LABEL_LENGTH),
   callPhone: z.e164().nullable(),
   textPhone: z.e164().nullable(),
-  email: z.string().refine((email) => normalizeEmail(email) === email).nullable(),
+  email: z
+    .string()
+    .refine((email) => normalizeEmail(email) === email)
+    .nullable(),
   instagramHandle: z.string().regex(INSTAGRAM_HANDLE_PATTERN).nullable(),
   isBookingEnabled: z.boolean(),
   locale: z.string().max(MAX_LABEL_LENGTH).refine(isValidLocale),
