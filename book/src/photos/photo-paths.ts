@@ -6,3 +6,7 @@ export type PhotoVariant = (typeof PHOTO_VARIANTS)[number];
 export function getPhotoPath(photoId: string, variant: PhotoVariant): string {
   return `${PHOTO_DIRECTORY}/${photoId}.${variant}.jpg`;
 }
+
+export function getPhotoPaths(photoId: string): string[] {
+  return PHOTO_VARIANTS.map((variant) => getPhotoPath(photoId, variant));
+}

@@ -1,9 +1,15 @@
 import type { ScreenDefinitions } from '../../navigation/routes.ts';
+import { GalleryPhotoScreen } from './GalleryPhotoScreen.tsx';
+import { PhotoFormScreen } from './PhotoFormScreen.tsx';
 
 declare module '../../navigation/routes.ts' {
   interface ScreenParams {
     GalleryPhoto: { photoId: string };
+    PhotoForm: { photoId: string };
   }
 }
 
-export const photoScreens: ScreenDefinitions = {};
+export const photoScreens: ScreenDefinitions = {
+  GalleryPhoto: { component: GalleryPhotoScreen, hidesTabBar: true },
+  PhotoForm: { component: PhotoFormScreen, hidesTabBar: true },
+};

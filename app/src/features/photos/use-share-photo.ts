@@ -1,0 +1,25 @@
+import { getPhotoPath } from '@regulars/book/photos/photo-paths.ts';
+import type { Photo } from '@regulars/book/photos/tables.ts';
+import { UserError } from '@regulars/core/errors/user-error.ts';
+import { formatShareCaption } from '@regulars/core/photos/share-caption.ts';
+import { useAction, type Action } from '../../state/use-action.ts';
+import { useServices } from '../../state/use-services.ts';
+import { useFeedback } from '../../ui/feedback/feedback.ts';
+
+export function useSharePhoto(photo: Photo): Action<[]> {
+  const { files, sharer } = useServices();
+  const { showToast } = useFeedback();
+
+  return useAction(async () => {
+    const path = getPhotoPath(photo.id, 'original');
+    if (!(await files.hasFile(path)))
+      throw new UserError('The full-size photo isn’t on this phone yet. Try again once it has synced.');
+    const text = formatShareCaption(photo);
+    // Instagram and Facebook ignore shared text.
+    if (text) {
+      await sharer.copyText(text);
+      showToast('Caption copied, ready to paste.');
+    }
+    await sharer.share({ file: { path, mimeType: 'image/jpeg' }, text });
+  });
+}
