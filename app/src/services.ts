@@ -4,6 +4,7 @@ import type { SqlDriver } from '@regulars/book/store/sql-driver.ts';
 import type { ApiClient } from '@regulars/core/api/api-client.ts';
 import type { Clock } from '@regulars/core/time/clock.ts';
 import type { SessionStore } from './backend/session-store.ts';
+import type { PhotoPicker } from './features/photos/photo-picker.ts';
 import type { Observable } from './state/observable.ts';
 
 export interface DeviceLocale {
@@ -65,6 +66,7 @@ export interface Services {
   deviceLocale: DeviceLocale;
   network: Observable<NetworkType>;
   documentPicker: DocumentPicker;
+  photoPicker: PhotoPicker;
   sharer: Sharer;
   launcher: Launcher;
   crashReporter: CrashReporter;

@@ -10,6 +10,7 @@ import { fileStore } from './file-store.ts';
 import { keychain } from './keychain.ts';
 import { launcher } from './launcher.ts';
 import { fetchIfOnline, network } from './network.ts';
+import { photoPicker } from './photo-picker.ts';
 import { sharer } from './sharer.ts';
 
 export function createBrowserServices({ serverUrl }: DevConfig): Services {
@@ -23,6 +24,7 @@ export function createBrowserServices({ serverUrl }: DevConfig): Services {
     deviceLocale: readBrowserLocale(),
     network,
     documentPicker,
+    photoPicker,
     sharer,
     launcher,
     crashReporter: { reportError: (error, source) => console.error(`Reported ${source} error`, error) },

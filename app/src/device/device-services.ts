@@ -10,6 +10,7 @@ import { fileStore } from './file-store.ts';
 import { keychain } from './keychain.ts';
 import { launcher } from './launcher.ts';
 import { observeNetwork } from './network.ts';
+import { photoPicker } from './photo-picker.ts';
 import { sharer } from './sharer.ts';
 import { openSqliteDriver } from './sqlite-driver.ts';
 
@@ -26,6 +27,7 @@ export function createDeviceServices(): Services {
     deviceLocale: readDeviceLocale(),
     network: observeNetwork(),
     documentPicker,
+    photoPicker,
     sharer,
     launcher,
     session,

@@ -7,6 +7,7 @@ import { Notice } from '../../ui/Notice.tsx';
 import { Screen } from '../../ui/screen/Screen.tsx';
 import { Tabs } from '../../ui/Tabs.tsx';
 import { Text } from '../../ui/Text.tsx';
+import { GalleryList } from '../photos/GalleryList.tsx';
 import { ClientActions } from './ClientActions.tsx';
 import { ClientAvatar } from './ClientAvatar.tsx';
 import { ClientMenu } from './ClientMenu.tsx';
@@ -20,28 +21,31 @@ function ClientDetail({ client }: { client: Client }): ReactElement {
   const [selectedTab, setSelectedTab] = useState<(typeof TAB_LABELS)[number]>('Visits');
   return (
     <Screen
+      isScrollable={false}
       actions={<ClientMenu client={client} />}
       fab={{ label: 'Book', onPress: () => navigation.navigate('AppointmentForm', { clientId: client.id }) }}
     >
-      <Row gap="md">
-        <ClientAvatar client={client} isLarge />
-        <Column fill>
-          <Text role="heading" variant="display" maxFontSizeMultiplier={1.3}>
-            {formatClientName(client)}
-          </Text>
-        </Column>
-      </Row>
-      <ClientActions client={client} />
-      {client.alert ? <Notice message={client.alert} /> : null}
-      {client.archived && (
-        <Notice
-          tone="neutral"
-          icon="archive-outline"
-          message="Archived: left out of return reminders and group messages."
-        />
-      )}
-      <Tabs labels={TAB_LABELS} selectedLabel={selectedTab} onSelect={setSelectedTab} />
-      {selectedTab === 'Notes' && <ClientNotes client={client} />}
+      <GalleryList clientId={client.id} isGalleryVisible={selectedTab === 'Gallery'}>
+        <Row gap="md">
+          <ClientAvatar client={client} isLarge />
+          <Column fill>
+            <Text role="heading" variant="display" maxFontSizeMultiplier={1.3}>
+              {formatClientName(client)}
+            </Text>
+          </Column>
+        </Row>
+        <ClientActions client={client} />
+        {client.alert ? <Notice message={client.alert} /> : null}
+        {client.archived && (
+          <Notice
+            tone="neutral"
+            icon="archive-outline"
+            message="Archived: left out of return reminders and group messages."
+          />
+        )}
+        <Tabs labels={TAB_LABELS} selectedLabel={selectedTab} onSelect={setSelectedTab} />
+        {selectedTab === 'Notes' && <ClientNotes client={client} />}
+      </GalleryList>
     </Screen>
   );
 }

@@ -1,9 +1,11 @@
 import { addClient, updateClient } from '@regulars/book/clients/client-commands.ts';
 import { listClientTags } from '@regulars/book/clients/client-queries.ts';
 import { clientCollection, type Client, type ClientFields } from '@regulars/book/clients/tables.ts';
+import { writeWithAvatar } from '@regulars/book/photos/picture-commands.ts';
 import { parseBirthday } from '@regulars/core/clients/birthday.ts';
 import { createClientFormSchema, type ClientFormInput } from '@regulars/core/clients/client-form.ts';
 import type { Formatter } from '@regulars/core/locale/formatter.ts';
+import { pictureSchema } from '@regulars/core/photos/photo-form.ts';
 import type { ReactElement } from 'react';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes.ts';
 import { useBook } from '../../state/BookProvider.tsx';
@@ -18,6 +20,7 @@ import { FormField, FormTextField } from '../../ui/forms/FormField.tsx';
 import { useEditForm } from '../../ui/forms/use-edit-form.ts';
 import { Row } from '../../ui/layout.tsx';
 import { Screen } from '../../ui/screen/Screen.tsx';
+import { PictureField } from '../photos/PictureField.tsx';
 import { BirthdayField } from './BirthdayField.tsx';
 import { WithClient } from './WithClient.tsx';
 
@@ -43,10 +46,13 @@ function ClientForm({ client }: { client?: Client }): ReactElement {
   const knownTags = useBookQuery(listClientTags)?.map(({ tag }) => tag) ?? [];
 
   const { form, save } = useEditForm({
-    schema: createClientFormSchema(profile.region, today),
-    initialValues: toFormInput(client ?? clientCollection.defaults, formatter),
+    schema: createClientFormSchema(profile.region, today).extend({ avatar: pictureSchema }),
+    initialValues: {
+      ...toFormInput(client ?? clientCollection.defaults, formatter),
+      avatar: client?.avatarPhotoId ?? null,
+    },
     onSave: (values, changedValues) =>
-      book.write(async (tx) => {
+      writeWithAvatar(book, changedValues.avatar, async (tx) => {
         if (!client) return addClient(tx, values);
         await updateClient(tx, client.id, changedValues);
         return client.id;
@@ -57,6 +63,7 @@ function ClientForm({ client }: { client?: Client }): ReactElement {
 
   return (
     <Screen title={client ? 'Edit client' : 'New client'} footer={<Button label="Save" onPress={save.run} />}>
+      <FormField control={control} name="avatar" render={(field) => <PictureField {...field} kind="avatar" />} />
       <Row gap="md" align="flex-start">
         <FormTextField fill control={control} name="firstName" label="First name" kind="name" autoFocus={!client} />
         <FormTextField fill control={control} name="lastName" label="Last name" kind="name" />

@@ -33,7 +33,12 @@ function PhotoForm({ photo: { id, caption, tags } }: { photo: Photo }): ReactEle
         control={form.control}
         name="tags"
         render={(field) => (
-          <TagsField {...field} label="Tags" hint="Each tag becomes a hashtag when you share." suggestions={knownTags} />
+          <TagsField
+            {...field}
+            label="Tags"
+            hint="Each tag becomes a hashtag when you share."
+            suggestions={knownTags}
+          />
         )}
       />
     </Screen>
