@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { STAMP_PATTERN, type Stamp } from './stamp.ts';
 
 export const stampSchema = z.string().regex(STAMP_PATTERN);
+export const recordIdSchema = z.string().regex(/^[\w-]{1,64}$/);
 
 /**
  * The form in which a row is synced and archived.
@@ -11,7 +12,7 @@ export const stampSchema = z.string().regex(STAMP_PATTERN);
  * `fieldStamps`, or `stamp` if it has none.
  */
 export const syncRecordSchema = z.object({
-  id: z.string().regex(/^[\w-]{1,64}$/),
+  id: recordIdSchema,
   stamp: stampSchema,
   fieldStamps: z.record(z.string(), stampSchema),
   fields: z.record(z.string(), z.unknown()),

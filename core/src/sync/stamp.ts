@@ -6,6 +6,8 @@ export type Stamp = string;
 
 export const STAMP_PATTERN = /^[0-9a-z]{9}-[0-9a-z]{4}-[0-9a-z]{8}$/;
 export const NODE_ID_LENGTH = 8;
+/** The node id of stamps that are computed from data instead of being issued by one device's clock. */
+export const SYSTEM_NODE_ID = '00000000';
 
 const RADIX = 36;
 const TIME_LENGTH = 9;
@@ -20,6 +22,10 @@ function formatStamp(epochMs: number, counter: number, nodeId: string): Stamp {
 
 export function getStampTime(stamp: Stamp): number {
   return parseInt(stamp.slice(0, TIME_LENGTH), RADIX);
+}
+
+export function getStampNodeId(stamp: Stamp): string {
+  return stamp.slice(-NODE_ID_LENGTH);
 }
 
 /** Returns a stamp greater than `lastStamp`, even if `wallClockMs` has moved backwards. */
