@@ -1,3 +1,6 @@
+import { mkdtempDisposable } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import type { Clock } from '@regulars/core/time/clock.ts';
 import { startServer, type RunningServer } from '@regulars/server/server.ts';
 import { parseSettings } from '@regulars/server/settings.ts';
@@ -27,6 +30,8 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
   const smtp = await startSmtpListener();
   resources.defer(() => smtp.close());
 
+  const filesDirectory = resources.use(await mkdtempDisposable(join(tmpdir(), 'regulars-files-')));
+
   const port = options.environment?.PORT ?? String(await getPort({ host: '127.0.0.1' }));
   const url = `http://127.0.0.1:${port}`;
   const environment = {
@@ -36,6 +41,7 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
     PUBLIC_URL: url,
     SMTP_URL: smtp.url,
     MAIL_FROM: 'mail@regulars.example',
+    FILES_DIRECTORY: filesDirectory.path,
     LOG_LEVEL: 'error',
     ...options.environment,
   };

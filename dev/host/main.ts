@@ -22,7 +22,8 @@ async function startBackendIfPossible(): Promise<Backend | null> {
   try {
     const databaseUrl = getDatabaseUrl();
     await ensureDatabase(databaseUrl);
-    return await startBackend({ databaseUrl, environment: { PORT: String(await findFreePort(SERVER_PORT)) } });
+    const environment = { PORT: String(await findFreePort(SERVER_PORT)), FILES_DIRECTORY: 'data' };
+    return await startBackend({ databaseUrl, environment });
   } catch (error) {
     console.warn(`Cannot start the server on PostgreSQL: ${describeCause(error)}`);
     console.warn('Set DATABASE_URL, for example: DATABASE_URL=postgres://user:password@localhost:5432/regulars_dev');

@@ -16,6 +16,26 @@ CREATE TABLE "sessions" (
 	"expires_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "cloud_commits" (
+	"owner_id" uuid NOT NULL,
+	"sequence" bigint NOT NULL,
+	"token" text collate "C" NOT NULL,
+	CONSTRAINT "cloud_commits_owner_id_sequence_pk" PRIMARY KEY("owner_id","sequence")
+);
+--> statement-breakpoint
+CREATE TABLE "cloud_records" (
+	"owner_id" uuid NOT NULL,
+	"collection" text collate "C" NOT NULL,
+	"id" text collate "C" NOT NULL,
+	"sequence" bigint NOT NULL,
+	"run_id" uuid,
+	"start_ms" bigint,
+	"end_ms" bigint,
+	"text_history" text,
+	"json" text NOT NULL,
+	CONSTRAINT "cloud_records_owner_id_collection_id_pk" PRIMARY KEY("owner_id","collection","id")
+);
+--> statement-breakpoint
 CREATE TABLE "website_previews" (
 	"owner_id" uuid NOT NULL,
 	"content" jsonb NOT NULL,
@@ -40,8 +60,13 @@ CREATE TABLE "websites" (
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_owner_id_owners_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."owners"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cloud_commits" ADD CONSTRAINT "cloud_commits_owner_id_owners_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."owners"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cloud_records" ADD CONSTRAINT "cloud_records_owner_id_owners_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."owners"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "website_previews" ADD CONSTRAINT "website_previews_owner_id_owners_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."owners"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "website_slugs" ADD CONSTRAINT "website_slugs_owner_id_owners_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."owners"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "websites" ADD CONSTRAINT "websites_owner_id_owners_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."owners"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_by_owner" ON "sessions" USING btree ("owner_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "cloud_commits_by_token" ON "cloud_commits" USING btree ("owner_id","token");--> statement-breakpoint
+CREATE INDEX "cloud_records_by_sequence" ON "cloud_records" USING btree ("owner_id","sequence");--> statement-breakpoint
+CREATE INDEX "cloud_records_by_time" ON "cloud_records" USING btree ("owner_id","end_ms","start_ms") WHERE end_ms is not null;--> statement-breakpoint
 CREATE INDEX "website_slugs_by_owner" ON "website_slugs" USING btree ("owner_id");

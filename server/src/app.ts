@@ -8,6 +8,8 @@ import { registerAccountRoutes } from './accounts/routes.ts';
 import type { ServerContext } from './context.ts';
 import { registerErrorHandlers } from './http/error-handlers.ts';
 import { registerSystemRoutes } from './http/system-routes.ts';
+import { registerPhotoRoutes } from './photos/routes.ts';
+import { registerSyncRoutes } from './sync/routes.ts';
 
 export async function buildApp(context: ServerContext): Promise<FastifyInstance> {
   const loggerInstance: FastifyBaseLogger = context.logger;
@@ -30,5 +32,7 @@ export async function buildApp(context: ServerContext): Promise<FastifyInstance>
 
   registerSystemRoutes(app, context);
   registerAccountRoutes(app, context);
+  registerSyncRoutes(app, context);
+  registerPhotoRoutes(app, context);
   return app;
 }

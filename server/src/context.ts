@@ -2,6 +2,7 @@ import type { Clock } from '@regulars/core/time/clock.ts';
 import type { PgBoss } from 'pg-boss';
 import type { Logger } from 'pino';
 import type { Database } from './database/connection.ts';
+import type { FileStore } from './files/file-store.ts';
 import type { Mailer } from './mail/mailer.ts';
 import type { Settings } from './settings.ts';
 
@@ -13,4 +14,5 @@ export interface ServerContext {
   db: Database;
   jobs: PgBoss;
   mailer: Mailer;
+  files: FileStore;
 }

@@ -5,9 +5,11 @@ import { buildApp } from './app.ts';
 import type { ServerContext } from './context.ts';
 import { createDatabase, createPool, migrateDatabase } from './database/connection.ts';
 import { startJobQueue } from './database/job-queue.ts';
+import { openFileStore } from './files/open-file-store.ts';
 import { createLogger } from './logger.ts';
 import { createMailer } from './mail/mailer.ts';
 import { startOwnerMailWorker } from './mail/owner-mail.ts';
+import { startPhotoDeletionWorker } from './photos/photo-deletion.ts';
 import type { Settings } from './settings.ts';
 
 export interface ServerOptions {
@@ -35,6 +37,9 @@ export async function startServer(settings: Settings, options: ServerOptions = {
   const mailer = createMailer(settings);
   resources.defer(() => mailer.close());
 
+  const files = await openFileStore(settings);
+  resources.defer(() => files.close());
+
   const jobs = await startJobQueue(pool, logger);
   resources.defer(() => jobs.stop());
 
@@ -45,8 +50,10 @@ export async function startServer(settings: Settings, options: ServerOptions = {
     db: createDatabase(pool),
     jobs,
     mailer,
+    files,
   };
   await startOwnerMailWorker(context);
+  await startPhotoDeletionWorker(context);
 
   const app = await buildApp(context);
   resources.defer(() => app.close());

@@ -9,6 +9,11 @@ const settingsSchema = z.object({
   HOST: z.string().default('0.0.0.0'),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
   DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
+  FILES_DIRECTORY: z.string().default('data'),
+  S3_URL: z
+    .url()
+    .regex(/^https?:\/\/[^/]+\/[^/?]+\/?(\?|$)/, 'expected https://KEY_ID:SECRET@HOST/BUCKET')
+    .optional(),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;

@@ -1,6 +1,7 @@
+import { PHOTO_VARIANTS, type PhotoVariant } from '@regulars/core/sync/photo-files.ts';
+
+export { PHOTO_VARIANTS, type PhotoVariant };
 export const PHOTO_DIRECTORY = 'photos';
-export const PHOTO_VARIANTS = ['thumbnail', 'original'] as const;
-export type PhotoVariant = (typeof PHOTO_VARIANTS)[number];
 
 /** The `FileStore` path of a photo's JPEG. The file may be absent until sync downloads it. */
 export function getPhotoPath(photoId: string, variant: PhotoVariant): string {

@@ -1,5 +1,6 @@
 import { getFieldStamp, type SyncRecord } from '@regulars/core/sync/record.ts';
 import type { Stamp } from '@regulars/core/sync/stamp.ts';
+import { UNSET_BASE_STAMP } from '@regulars/core/sync/sync-routes.ts';
 import { sql } from 'drizzle-orm';
 import type { Collection } from './collection.ts';
 import type { Database } from './database.ts';
@@ -9,9 +10,6 @@ export interface RecordChange {
   previous: SyncRecord | undefined;
   current: SyncRecord;
 }
-
-/** The base stamp of a free text that had never been set. */
-export const UNSET_BASE_STAMP = '';
 
 function getTextStamp(record: SyncRecord | undefined, field: string): Stamp {
   return record && field in record.fields ? getFieldStamp(record, field) : UNSET_BASE_STAMP;

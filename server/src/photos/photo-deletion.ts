@@ -25,7 +25,11 @@ export async function erasePhotos(
 }
 
 /** Keeps the files of a photo that a restore has revived. The lock prevents a revival during the deletion. */
-export async function deleteFilesUnlessLive({ db, files }: ServerContext, ownerId: string, photoId: string): Promise<void> {
+export async function deleteFilesUnlessLive(
+  { db, files }: ServerContext,
+  ownerId: string,
+  photoId: string,
+): Promise<void> {
   const directory = getPhotoDirectory(ownerId, photoId);
   try {
     await db.transaction(async (tx) => {

@@ -1,5 +1,10 @@
 import { ApiError } from '@regulars/core/api/api-error.ts';
-import { getPhotoUrlPath, MAX_PHOTO_BYTES, PHOTO_CONTENT_TYPE, PHOTO_VARIANTS } from '@regulars/core/sync/photo-files.ts';
+import {
+  getPhotoUrlPath,
+  MAX_PHOTO_BYTES,
+  PHOTO_CONTENT_TYPE,
+  PHOTO_VARIANTS,
+} from '@regulars/core/sync/photo-files.ts';
 import { recordIdSchema } from '@regulars/core/sync/record.ts';
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';

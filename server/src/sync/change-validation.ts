@@ -24,7 +24,10 @@ function validateChange(input: unknown, now: Date): ValidChange | Refusal['reaso
 }
 
 /** Checks each item of a push separately. A second change to the same record is invalid. */
-export function validateChanges(inputs: readonly unknown[], now: Date): { changes: ValidChange[]; refusals: Refusal[] } {
+export function validateChanges(
+  inputs: readonly unknown[],
+  now: Date,
+): { changes: ValidChange[]; refusals: Refusal[] } {
   const changesByKey = new Map<string, ValidChange>();
   const refusals: Refusal[] = [];
   for (const [index, input] of inputs.entries()) {

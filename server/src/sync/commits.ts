@@ -27,5 +27,6 @@ export async function assertCommitsExist(db: Database, ownerId: string, commitTo
     cloudCommits,
     and(eq(cloudCommits.ownerId, ownerId), inArray(cloudCommits.token, tokens)),
   );
-  if (knownCount < tokens.length) throw new ApiError('conflict', 'The cloud copy was restored. Sync again to update it.');
+  if (knownCount < tokens.length)
+    throw new ApiError('conflict', 'The cloud copy was restored. Sync again to update it.');
 }

@@ -21,7 +21,10 @@ type CollectionBatch = {
 
 function getPhaseFilter({ phase, priorityEndSequence }: FeedCursor, now: Date): SQL | undefined {
   if (phase === 'complete') {
-    return or(notInArray(cloudRecords.collection, PRIORITY_COLLECTIONS), gt(cloudRecords.sequence, priorityEndSequence));
+    return or(
+      notInArray(cloudRecords.collection, PRIORITY_COLLECTIONS),
+      gt(cloudRecords.sequence, priorityEndSequence),
+    );
   }
   const isInComingWeek = between(cloudRecords.endMs, now.getTime() - DAY_MS, now.getTime() + 8 * DAY_MS);
   return or(inArray(cloudRecords.collection, PRIORITY_COLLECTIONS), isInComingWeek);

@@ -33,7 +33,11 @@ export async function loadRecords(
     .select({ id: cloudRecords.id, json: cloudRecords.json, textHistory: cloudRecords.textHistory })
     .from(cloudRecords)
     .where(
-      and(eq(cloudRecords.ownerId, ownerId), eq(cloudRecords.collection, collection), eq(cloudRecords.id, sql`requested_id`)),
+      and(
+        eq(cloudRecords.ownerId, ownerId),
+        eq(cloudRecords.collection, collection),
+        eq(cloudRecords.id, sql`requested_id`),
+      ),
     )
     .limit(1)
     .as('match');
