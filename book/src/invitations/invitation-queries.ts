@@ -1,0 +1,45 @@
+import { addDays, toInstant, type LocalDate } from '@regulars/core/time/local-time.ts';
+import { sql } from 'drizzle-orm';
+import { getDueOrder, isDue } from '../clients/due-queries.ts';
+import { clients } from '../clients/tables.ts';
+import type { BookReader } from '../store/database.ts';
+
+export const INVITATION_COOLDOWN_DAYS = 14;
+
+export interface InviteAllSelection {
+  /** In the order of the due list. */
+  clientIds: string[];
+  /** Due clients left out because they were invited within the cooldown, or have an invitation pending. */
+  recentlyInvitedCount: number;
+  /** Due clients left out because a past visit is still `booked`, so they may have come. */
+  unmarkedVisitCount: number;
+}
+
+export async function getInviteAllSelection(
+  { db }: BookReader,
+  today: LocalDate,
+  timezone: string,
+): Promise<InviteAllSelection> {
+  const cooldownStart = toInstant(addDays(today, 1 - INVITATION_COOLDOWN_DAYS), timezone);
+  const exclusion = sql<'invited' | 'unmarked' | null>`case
+    when exists (select 1 from invitations where client_id = clients.id and invited_at >= ${cooldownStart})
+      then 'invited'
+    when clients.id in (
+      select client_id from messages cross join message_recipients on message_id = messages.id
+      where created_at >= ${cooldownStart} and kind = 'returnInvite' and pending_count > 0
+        and message_recipients.status = 'sending')
+      then 'invited'
+    when ${clients.lastBookedOn} is not null then 'unmarked'
+  end`;
+  const rows = await db
+    .select({ id: clients.id, exclusion })
+    .from(clients)
+    .where(isDue(today))
+    .orderBy(...getDueOrder(today));
+
+  return {
+    clientIds: rows.filter((row) => row.exclusion === null).map(({ id }) => id),
+    recentlyInvitedCount: rows.filter((row) => row.exclusion === 'invited').length,
+    unmarkedVisitCount: rows.filter((row) => row.exclusion === 'unmarked').length,
+  };
+}
