@@ -1,5 +1,6 @@
 /** Everything that the app needs from the device and the backend. The entry point supplies it. */
 import type { FileReader, FileStore } from '@regulars/book/files/file-store.ts';
+import type { MessageSender } from '@regulars/book/messages/message-sender.ts';
 import type { SqlDriver } from '@regulars/book/store/sql-driver.ts';
 import type { ApiClient } from '@regulars/core/api/api-client.ts';
 import type { Clock } from '@regulars/core/time/clock.ts';
@@ -72,4 +73,5 @@ export interface Services {
   crashReporter: CrashReporter;
   session: SessionStore;
   api: ApiClient;
+  messageSender: MessageSender;
 }

@@ -90,6 +90,54 @@ CREATE TABLE `invitations` (
 );
 --> statement-breakpoint
 CREATE INDEX `invitations_by_client` ON `invitations` (`client_id`,`invited_at`);--> statement-breakpoint
+CREATE TABLE `message_recipients` (
+	`message_id` text NOT NULL,
+	`recipient_index` integer NOT NULL,
+	`client_id` text NOT NULL,
+	`status` text NOT NULL,
+	`error` text,
+	PRIMARY KEY(`message_id`, `recipient_index`)
+);
+--> statement-breakpoint
+CREATE INDEX `message_recipients_by_client` ON `message_recipients` (`client_id`);--> statement-breakpoint
+CREATE TABLE `messages` (
+	`id` text PRIMARY KEY NOT NULL,
+	`owner_id` text,
+	`is_in_outbox` integer NOT NULL,
+	`channel` text NOT NULL,
+	`kind` text NOT NULL,
+	`status` text NOT NULL,
+	`error` text,
+	`created_at` text NOT NULL,
+	`recipient_count` integer NOT NULL,
+	`pending_count` integer NOT NULL,
+	`sent_count` integer NOT NULL,
+	`failed_count` integer NOT NULL,
+	`unknown_count` integer NOT NULL,
+	`skipped_count` integer NOT NULL,
+	`subject` text,
+	`body` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `messages_by_time` ON `messages` (`created_at`);--> statement-breakpoint
+CREATE INDEX `messages_by_status` ON `messages` (`status`,`created_at`);--> statement-breakpoint
+CREATE TABLE `opt_outs` (
+	`channel` text NOT NULL,
+	`address` text NOT NULL,
+	PRIMARY KEY(`channel`, `address`)
+);
+--> statement-breakpoint
+CREATE TABLE `replies` (
+	`id` text PRIMARY KEY NOT NULL,
+	`client_id` text,
+	`from` text NOT NULL,
+	`is_opt_out` integer NOT NULL,
+	`received_at` text NOT NULL,
+	`body` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `replies_by_time` ON `replies` (`received_at`);--> statement-breakpoint
+CREATE INDEX `replies_by_client` ON `replies` (`client_id`);--> statement-breakpoint
 CREATE TABLE `note_items` (
 	`id` text PRIMARY KEY NOT NULL,
 	`stamp` text NOT NULL,

@@ -1,6 +1,8 @@
 import { cascadeClientDeletions } from './clients/cascade-deletions.ts';
+import { clientCollection } from './clients/tables.ts';
 import { refreshVisitSummaries } from './clients/visit-summary.ts';
 import { rederiveLocalTimes } from './appointments/local-times.ts';
+import { cascadeToMessages } from './messages/cascade-to-messages.ts';
 import { findTimezone } from './profile/profile.ts';
 import { profileCollection } from './profile/tables.ts';
 import type { BookTransaction } from './store/transaction.ts';
@@ -11,6 +13,7 @@ import type { BookTransaction } from './store/transaction.ts';
  */
 export async function restoreInvariants(tx: BookTransaction): Promise<void> {
   if (tx.affectedClientIds.size > 0) await cascadeClientDeletions(tx);
+  if (tx.changedCollections.has(clientCollection.name)) await cascadeToMessages(tx, tx.affectedClientIds);
 
   const timezone = tx.changedCollections.has(profileCollection.name) ? await findTimezone(tx) : undefined;
   if (timezone !== undefined && timezone !== tx.timezone) {

@@ -1,4 +1,5 @@
 import { createHttpClient } from '@regulars/app/backend/http-client.ts';
+import { createMessageSender } from '@regulars/app/backend/message-sender.ts';
 import { createSessionStore } from '@regulars/app/backend/session-store.ts';
 import type { Services } from '@regulars/app/services.ts';
 import { systemClock } from '@regulars/core/time/clock.ts';
@@ -30,5 +31,6 @@ export function createBrowserServices({ serverUrl }: DevConfig): Services {
     crashReporter: { reportError: (error, source) => console.error(`Reported ${source} error`, error) },
     session,
     api,
+    messageSender: createMessageSender(api),
   };
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { App } from '@regulars/app/App.tsx';
 import { createHttpClient } from '@regulars/app/backend/http-client.ts';
+import { createMessageSender } from '@regulars/app/backend/message-sender.ts';
 import { createObservable } from '@regulars/app/state/observable.ts';
 import { NEW_YORK_DEFAULTS } from '@regulars/dev/node/node-book.ts';
 import { openNodeSqliteDriver } from '@regulars/dev/node/sqlite-driver.ts';
@@ -39,6 +40,7 @@ export async function renderApp({ seedBook = async () => {}, ...overrides } = {}
     crashReporter: { reportError: jest.fn() },
     session,
     api,
+    messageSender: createMessageSender(api),
     ...overrides,
   };
   await render(<App services={services} />);

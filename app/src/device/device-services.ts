@@ -1,6 +1,7 @@
 import { systemClock } from '@regulars/core/time/clock.ts';
 import { randomUUID } from 'expo-crypto';
 import { createHttpClient } from '../backend/http-client.ts';
+import { createMessageSender } from '../backend/message-sender.ts';
 import { createSessionStore } from '../backend/session-store.ts';
 import type { Services } from '../services.ts';
 import { createCrashReporter } from './crash-reporter.ts';
@@ -32,5 +33,6 @@ export function createDeviceServices(): Services {
     launcher,
     session,
     api,
+    messageSender: createMessageSender(api),
   };
 }

@@ -25,10 +25,17 @@ export function isDue(today: LocalDate): SQL {
     and ifnull(${clients.snoozedUntil}, '') <= ${today} and ifnull(${clients.lastBookedOn}, '') < ${today})`;
 }
 
-/** Returns the most recently due first, with lapsed clients after all others. */
+function isLapsed(today: LocalDate): SQL<boolean> {
+  return sql`${clients.lastVisitOn} <= ${addMonths(today, -12)}`.mapWith(Boolean);
+}
+
+/** Sorts the most recently due first, with lapsed clients after all others. */
+export function getDueOrder(today: LocalDate): SQL[] {
+  return [asc(isLapsed(today)), desc(clients.dueOn), sql`rowid`];
+}
+
 export function listDueClients({ db }: BookReader, today: LocalDate, limit: number): Promise<DueClient[]> {
-  const isLapsed = sql`${clients.lastVisitOn} <= ${addMonths(today, -12)}`.mapWith(Boolean);
-  const order = [asc(isLapsed), desc(clients.dueOn), sql`rowid`];
+  const order = getDueOrder(today);
   // Sorting index entries first keeps the correlated subqueries to one page of clients.
   const page = db
     .select({ rowid: sql`rowid` })
@@ -51,7 +58,7 @@ export function listDueClients({ db }: BookReader, today: LocalDate, limit: numb
         where client_id = clients.id and status = 'done' and local_start >= clients.last_visit_on
         order by local_start desc limit 1)`,
       lastInvitedAt: sql<Instant | null>`(select max(invited_at) from invitations where client_id = clients.id)`,
-      isLapsed,
+      isLapsed: isLapsed(today),
     })
     .from(clients)
     .where(sql`rowid in ${page}`)

@@ -50,7 +50,9 @@ export async function recordMessageInvitations(tx: BookTransaction, message: Sen
   await tx.insertMany(
     invitationCollection,
     results
-      .filter(({ id, clientId, status }) => isSentStatus(status) && liveClientIds.has(clientId) && !deletionFlags.has(id))
+      .filter(
+        ({ id, clientId, status }) => isSentStatus(status) && liveClientIds.has(clientId) && !deletionFlags.has(id),
+      )
       .map(({ id, clientId }) => ({ id, clientId, messageId: message.id, invitedAt: message.createdAt })),
   );
   await tx.delete(

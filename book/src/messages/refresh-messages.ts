@@ -32,7 +32,7 @@ async function pullFeed<Page extends { cursor: number; hasMore: boolean }>(
   const cursorState = defineLocalState(`${name}Cursor:${context.ownerId}`, 0);
   const initialCursor = await cursorState.read(context.book);
   let cursor = initialCursor;
-  for (let hasMore = true; hasMore; ) {
+  for (let hasMore = true; hasMore;) {
     const page = await fetchPage(cursor);
     if (page.cursor === cursor) break;
     await writeIfLinked(context, async (tx) => {
