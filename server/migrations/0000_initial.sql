@@ -16,6 +16,24 @@ CREATE TABLE "sessions" (
 	"expires_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "sender_profiles" (
+	"owner_id" uuid NOT NULL,
+	"profile" jsonb NOT NULL,
+	CONSTRAINT "sender_profiles_owner_id_pk" PRIMARY KEY("owner_id")
+);
+--> statement-breakpoint
+CREATE TABLE "ledger_entries" (
+	"owner_id" uuid NOT NULL,
+	"id" bigint GENERATED ALWAYS AS IDENTITY (sequence name "ledger_entries_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"channel" text NOT NULL,
+	"source" text NOT NULL,
+	"amount" integer NOT NULL,
+	"period_start" timestamp with time zone,
+	"reference" text NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "ledger_entries_owner_id_id_pk" PRIMARY KEY("owner_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "cloud_commits" (
 	"owner_id" uuid NOT NULL,
 	"sequence" bigint NOT NULL,
@@ -60,12 +78,16 @@ CREATE TABLE "websites" (
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_owner_id_owners_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."owners"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sender_profiles" ADD CONSTRAINT "sender_profiles_owner_id_owners_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."owners"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_owner_id_owners_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."owners"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cloud_commits" ADD CONSTRAINT "cloud_commits_owner_id_owners_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."owners"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cloud_records" ADD CONSTRAINT "cloud_records_owner_id_owners_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."owners"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "website_previews" ADD CONSTRAINT "website_previews_owner_id_owners_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."owners"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "website_slugs" ADD CONSTRAINT "website_slugs_owner_id_owners_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."owners"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "websites" ADD CONSTRAINT "websites_owner_id_owners_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."owners"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_by_owner" ON "sessions" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "ledger_entries_by_period" ON "ledger_entries" USING btree ("owner_id","period_start");--> statement-breakpoint
+CREATE INDEX "ledger_entries_by_time" ON "ledger_entries" USING btree ("owner_id","created_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "cloud_commits_by_token" ON "cloud_commits" USING btree ("owner_id","token");--> statement-breakpoint
 CREATE INDEX "cloud_records_by_sequence" ON "cloud_records" USING btree ("owner_id","sequence");--> statement-breakpoint
 CREATE INDEX "cloud_records_by_time" ON "cloud_records" USING btree ("owner_id","end_ms","start_ms") WHERE end_ms is not null;--> statement-breakpoint

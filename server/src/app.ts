@@ -10,6 +10,8 @@ import { registerErrorHandlers } from './http/error-handlers.ts';
 import { registerSystemRoutes } from './http/system-routes.ts';
 import { registerPhotoRoutes } from './photos/routes.ts';
 import { registerSyncRoutes } from './sync/routes.ts';
+import { registerProfileRoutes } from './profile/routes.ts';
+import { registerQuotaRoutes } from './quota/routes.ts';
 
 export async function buildApp(context: ServerContext): Promise<FastifyInstance> {
   const loggerInstance: FastifyBaseLogger = context.logger;
@@ -34,5 +36,7 @@ export async function buildApp(context: ServerContext): Promise<FastifyInstance>
   registerAccountRoutes(app, context);
   registerSyncRoutes(app, context);
   registerPhotoRoutes(app, context);
+  registerProfileRoutes(app, context);
+  registerQuotaRoutes(app, context);
   return app;
 }

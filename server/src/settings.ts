@@ -9,6 +9,18 @@ const settingsSchema = z.object({
   HOST: z.string().default('0.0.0.0'),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
   DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
+  SMTP_POOL_SIZE: z.coerce.number().int().min(1).default(10),
+  TWILIO_ACCOUNT_SID: z.string().startsWith('AC').optional(),
+  TWILIO_AUTH_TOKEN: z.string().optional(),
+  TWILIO_FROM: z.e164().optional(),
+  TWILIO_API_URL: z.url({ protocol: /^https?$/ }).default('https://api.twilio.com'),
+  TEXT_COUNTRIES: z
+    .string()
+    .regex(/^[A-Z]{2}(, ?[A-Z]{2})*$/, 'expected country codes such as US,CA')
+    .default('US,CA,PR,GB,IE,AU,NZ')
+    .transform((list) => list.split(/, ?/)),
+  DAILY_EMAIL_LIMIT: z.coerce.number().int().min(0).default(20_000),
+  DAILY_TEXT_LIMIT: z.coerce.number().int().min(0).default(6000),
   FILES_DIRECTORY: z.string().default('data'),
   S3_URL: z
     .url()
