@@ -5,7 +5,7 @@ const UNTRANSPILED_PACKAGES = [
   '@expo',
   '@react-navigation',
   'standard-navigation',
-  '@sentry/react-native',
+  '@sentry',
   '@shopify/flash-list',
   '@exodus/bytes',
   'color',
