@@ -5,6 +5,7 @@ import type { SqlDriver } from '@regulars/book/store/sql-driver.ts';
 import type { ApiClient } from '@regulars/core/api/api-client.ts';
 import type { Clock } from '@regulars/core/time/clock.ts';
 import type { SessionStore } from './backend/session-store.ts';
+import type { Notifier } from './features/notifications/notifier.ts';
 import type { PhotoPicker } from './features/photos/photo-picker.ts';
 import type { Observable } from './state/observable.ts';
 
@@ -70,6 +71,7 @@ export interface Services {
   photoPicker: PhotoPicker;
   sharer: Sharer;
   launcher: Launcher;
+  notifier: Notifier;
   crashReporter: CrashReporter;
   session: SessionStore;
   api: ApiClient;

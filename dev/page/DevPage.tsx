@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import type { DevConfig } from '../protocol.ts';
 import './dev-page.css';
 import { MailPanel } from './MailPanel.tsx';
+import { NotificationsPanel } from './NotificationsPanel.tsx';
 import { PhoneFrame } from './PhoneFrame.tsx';
 
 export function DevPage({ config }: { config: DevConfig }): ReactElement {
@@ -32,6 +33,7 @@ export function DevPage({ config }: { config: DevConfig }): ReactElement {
             </button>
           </header>
           <MailPanel />
+          <NotificationsPanel />
         </div>
       </main>
     </div>

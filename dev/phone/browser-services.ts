@@ -11,6 +11,7 @@ import { fileStore } from './file-store.ts';
 import { keychain } from './keychain.ts';
 import { launcher } from './launcher.ts';
 import { fetchIfOnline, network } from './network.ts';
+import { notifier } from './notifier.ts';
 import { photoPicker } from './photo-picker.ts';
 import { sharer } from './sharer.ts';
 
@@ -28,6 +29,7 @@ export function createBrowserServices({ serverUrl }: DevConfig): Services {
     photoPicker,
     sharer,
     launcher,
+    notifier,
     crashReporter: { reportError: (error, source) => console.error(`Reported ${source} error`, error) },
     session,
     api,

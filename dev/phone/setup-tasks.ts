@@ -8,20 +8,24 @@ import { KEYCHAIN_PREFIX } from './keychain.ts';
 
 const STORAGE_KEY = 'pendingSetup';
 
+/** The keychain survives, as it does on iOS. */
+function erasePreferences(): void {
+  for (const key of Object.keys(localStorage)) {
+    if (!key.startsWith(KEYCHAIN_PREFIX)) localStorage.removeItem(key);
+  }
+}
+
 export function restartWithSetup(task: SetupTask): void {
+  if (task.type === 'reinstall') erasePreferences();
   sessionStorage.setItem(STORAGE_KEY, JSON.stringify(task));
   location.reload();
 }
 
-/** The keychain survives, as it does on iOS. */
-async function eraseAppData(): Promise<void> {
+async function eraseFiles(): Promise<void> {
   const root = await navigator.storage.getDirectory();
   for (const name of await Array.fromAsync(root.keys())) {
     // The previous document's SQLite worker holds its files for a moment after the reload.
     await retry(() => root.removeEntry(name, { recursive: true }), { retries: 50, delay: 100 });
-  }
-  for (const key of Object.keys(localStorage)) {
-    if (!key.startsWith(KEYCHAIN_PREFIX)) localStorage.removeItem(key);
   }
 }
 
@@ -38,6 +42,6 @@ async function addSampleBook(services: Services, size: SampleSize): Promise<void
 export async function runPendingSetup(services: Services): Promise<void> {
   const task = JSON.parse(sessionStorage.getItem(STORAGE_KEY) ?? 'null') as SetupTask | null;
   sessionStorage.removeItem(STORAGE_KEY);
-  if (task?.type === 'reinstall') await eraseAppData();
+  if (task?.type === 'reinstall') await eraseFiles();
   if (task?.type === 'loadSampleBook') await addSampleBook(services, task.size);
 }

@@ -37,6 +37,11 @@ export async function renderApp({ seedBook = async () => {}, ...overrides } = {}
       openWebPage: jest.fn(),
       openAppSettings: jest.fn(),
     },
+    notifier: {
+      hasPermission: async () => false,
+      requestPermission: async () => false,
+      subscribeToTaps: () => () => {},
+    },
     crashReporter: { reportError: jest.fn() },
     session,
     api,

@@ -11,6 +11,7 @@ import { fileStore } from './file-store.ts';
 import { keychain } from './keychain.ts';
 import { launcher } from './launcher.ts';
 import { observeNetwork } from './network.ts';
+import { createNotifier } from './notifier.ts';
 import { photoPicker } from './photo-picker.ts';
 import { sharer } from './sharer.ts';
 import { openSqliteDriver } from './sqlite-driver.ts';
@@ -31,6 +32,7 @@ export function createDeviceServices(): Services {
     photoPicker,
     sharer,
     launcher,
+    notifier: createNotifier(),
     session,
     api,
     messageSender: createMessageSender(api),

@@ -3,8 +3,8 @@ import type { BookReader, Database } from './database.ts';
 import { localState } from './tables.ts';
 
 export interface LocalState<Value> {
-  read(reader: BookReader): Promise<Value>;
-  write(tx: { db: Database }, value: Value): Promise<void>;
+  read: (reader: BookReader) => Promise<Value>;
+  write: (tx: { db: Database }, value: Value) => Promise<void>;
 }
 
 /** Declares a JSON value that is stored on this device only. */

@@ -17,6 +17,11 @@ function collectErrors(page, errors) {
   });
 }
 
+/** The prompt would otherwise cover the app as soon as a test gives a client a due date. */
+function grantNotifications() {
+  if (location.pathname === '/phone') localStorage.setItem('permission:notifications', 'granted');
+}
+
 export const test = baseTest.extend({
   /** The real server and its stand-ins. The tests of one worker share it, each with its own owner. */
   backend: [
@@ -41,8 +46,9 @@ export const test = baseTest.extend({
   installApp: async ({ backend, webHost }, use) => {
     const errors = [];
     backend.clock.setTime(TEST_NOW);
-    await use(async (page, { isFramed = false } = {}) => {
+    await use(async (page, { isFramed = false, asksForNotifications = false } = {}) => {
       collectErrors(page, errors);
+      if (!asksForNotifications) await page.addInitScript(grantNotifications);
       await page.clock.setSystemTime(backend.clock.now());
       if (isFramed) await page.setViewportSize({ width: 1400, height: 900 });
       await page.goto(isFramed ? webHost.url : `${webHost.url}/phone`);

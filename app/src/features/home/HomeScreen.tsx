@@ -22,7 +22,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
           <Section title="Your book" action={{ label: 'Insights', onPress: () => navigation.navigate('Insights') }}>
             <BookFigures summary={summary} />
           </Section>
-<BirthdaysSection />
+          <BirthdaysSection />
         </>
       )}
     </Screen>

@@ -1,6 +1,7 @@
 import type { ScreenDefinitions } from '../../navigation/routes.ts';
 import { BusinessProfileScreen } from './BusinessProfileScreen.tsx';
 import { MoreScreen } from './MoreScreen.tsx';
+import { SettingsScreen } from './SettingsScreen.tsx';
 
 declare module '../../navigation/routes.ts' {
   interface ScreenParams {
@@ -13,4 +14,5 @@ declare module '../../navigation/routes.ts' {
 export const moreScreens: ScreenDefinitions = {
   More: { component: MoreScreen },
   BusinessProfile: { component: BusinessProfileScreen, hidesTabBar: true },
+  Settings: { component: SettingsScreen },
 };

@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+import { Screen } from '../../ui/screen/Screen.tsx';
+import { Section } from '../../ui/Section.tsx';
+import { NotificationSettings } from '../notifications/NotificationSettings.tsx';
+import { LocaleSettings } from './LocaleSettings.tsx';
+
+export function SettingsScreen(): ReactElement {
+  return (
+    <Screen title="Settings">
+      <Section title="Reminders">
+        <NotificationSettings />
+      </Section>
+      <Section title="Where you work">
+        <LocaleSettings />
+      </Section>
+    </Screen>
+  );
+}
