@@ -1,0 +1,19 @@
+import type { Instant } from '@regulars/core/time/local-time.ts';
+import { defineLocalState } from '../store/local-state.ts';
+
+/** Holds the latest export until the next cleanup. */
+export const OUTGOING_DIRECTORY = 'archives/outgoing';
+export const SAFETY_COPY_DIRECTORY = 'archives/safety-copies';
+
+/** An archive of the book as it was before a "replace". */
+export interface SafetyCopy {
+  path: string;
+  createdAt: Instant;
+  clientCount: number;
+}
+
+/** Newest first. */
+export const safetyCopiesState = defineLocalState<SafetyCopy[]>('safetyCopies', []);
+
+/** When an archive last left this phone through the share sheet. */
+export const lastExportState = defineLocalState<Instant | null>('lastExportAt', null);
