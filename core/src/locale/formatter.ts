@@ -1,8 +1,8 @@
-import { once } from 'es-toolkit';
+import { memoize, once } from 'es-toolkit';
 import { parseBirthday, type Birthday } from '../clients/birthday.ts';
 import { formatPhone } from '../clients/phone.ts';
 import { getFractionDigits } from '../money/money.ts';
-import { getDatePart, type LocalDate, type LocalDateTime, type LocalTime } from '../time/local-time.ts';
+import { getDatePart, toLocalTime, type LocalDate, type LocalDateTime, type LocalTime } from '../time/local-time.ts';
 
 const DATE_STYLES = {
   /** Jan 7 */
@@ -38,6 +38,8 @@ export interface Formatter {
   /** Uses the `short` style, adding the year if it differs from the year of `today`. */
   formatNearbyDate(date: LocalDate | LocalDateTime, today: LocalDate): string;
   formatTime(time: LocalTime | LocalDateTime): string;
+  /** "9 AM" on a 12-hour clock, and "09:00" on a 24-hour clock. */
+  formatHour(hour: number): string;
   /** `amount` is in minor units. The fraction is omitted if it is zero. */
   formatMoney(amount: number): string;
   formatPhone(phone: string): string;
@@ -56,6 +58,8 @@ export function createFormatter({ locale, region, currency, uses24HourClock }: F
         ...(uses24HourClock !== undefined && { hourCycle: uses24HourClock ? 'h23' : 'h12' }),
       }),
   );
+  // A week of the calendar formats hundreds of times, and each Intl call is slow on Hermes.
+  const formatLocalTime = memoize((time: LocalTime) => getTimeFormat().format(new Date(`2000-01-01T${time}:00Z`)));
   const getMoneyFormat = once(() => new Intl.NumberFormat(locale, { style: 'currency', currency }));
   const getWholeMoneyFormat = once(
     () =>
@@ -75,7 +79,8 @@ export function createFormatter({ locale, region, currency, uses24HourClock }: F
   return {
     formatDate,
     formatNearbyDate: (date, today) => formatDate(date, date.startsWith(today.slice(0, 4)) ? 'short' : 'shortWithYear'),
-    formatTime: (time) => getTimeFormat().format(new Date(`2000-01-01T${time.slice(-5)}:00Z`)),
+    formatTime: (time) => formatLocalTime(time.slice(-5)),
+    formatHour: (hour) => formatLocalTime(toLocalTime(hour * 60)).replace(/:00(?=\s[ap])/i, ''),
     formatMoney(amount) {
       const major = amount / 10 ** getFractionDigits(currency);
       return (Number.isInteger(major) ? getWholeMoneyFormat() : getMoneyFormat()).format(major);

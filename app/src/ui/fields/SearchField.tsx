@@ -3,14 +3,14 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../Button.tsx';
 import { Icon } from '../Icon.tsx';
 import { MIN_TARGET_SIZE, radius, spacing } from '../theme/tokens.ts';
-import type { FieldProps } from './FieldFrame.tsx';
-import { TextBox } from './TextField.tsx';
+import { TextBox, type TextFieldProps } from './TextField.tsx';
 
 export function SearchField({
   label,
   value,
   onChange,
-}: Pick<FieldProps<string>, 'label' | 'value' | 'onChange'>): ReactElement {
+  autoFocus,
+}: Pick<TextFieldProps, 'label' | 'value' | 'onChange' | 'autoFocus'>): ReactElement {
   return (
     <View style={styles.container}>
       <TextBox
@@ -18,6 +18,7 @@ export function SearchField({
         placeholder={label}
         value={value}
         onChange={onChange}
+        autoFocus={autoFocus}
         maxLength={100}
         autoCapitalize="none"
         autoCorrect={false}

@@ -1,0 +1,107 @@
+import { findUsualServices } from '@regulars/book/appointments/client-visits.ts';
+import type { VisitDetails } from '@regulars/book/appointments/visit-details.ts';
+import type { ServiceSelection } from '@regulars/core/appointments/service-selection.ts';
+import { suggestStart } from '@regulars/core/appointments/suggested-starts.ts';
+import type { LocalDateTime } from '@regulars/core/time/local-time.ts';
+import { isEqual } from 'es-toolkit';
+import { useState, type ReactElement } from 'react';
+import type { ScreenProps } from '../../navigation/routes.ts';
+import { useBook } from '../../state/BookProvider.tsx';
+import { useProfile } from '../../state/ProfileProvider.tsx';
+import { useAction } from '../../state/use-action.ts';
+import { useBookQuery } from '../../state/use-book-query.ts';
+import { useLocalNow } from '../../state/use-local-now.ts';
+import { FormField, FormTextField } from '../../ui/forms/FormField.tsx';
+import { Screen } from '../../ui/screen/Screen.tsx';
+import { AppointmentFormFooter } from './AppointmentFormFooter.tsx';
+import { ClientField } from './ClientField.tsx';
+import { RepeatFields } from './RepeatFields.tsx';
+import { ServiceFields } from './ServiceFields.tsx';
+import { StartField } from './StartField.tsx';
+import {
+  NO_SERVICES,
+  setServiceFields,
+  toServiceInput,
+  useAppointmentForm,
+  type AppointmentDraft,
+} from './use-appointment-form.ts';
+import { WithVisit } from './WithVisit.tsx';
+
+function AppointmentEditor({ draft, details }: { draft: AppointmentDraft; details?: VisitDetails }): ReactElement {
+  const book = useBook();
+  const { currency } = useProfile().profile;
+  const { form, save } = useAppointmentForm(draft);
+  const { control } = form;
+  const [prefilledServices, setPrefilledServices] = useState<ServiceSelection>(draft);
+
+  const prefillUsualServices = useAction(async (clientId: string) => {
+    const { service, durationMin, price } = toServiceInput(prefilledServices, currency);
+    const areServicesEdited = !isEqual(form.getValues(['service', 'durationMin', 'price']), [
+      service,
+      durationMin,
+      price,
+    ]);
+    if (details || areServicesEdited) return;
+    const usualServices = (await findUsualServices(book, clientId)) ?? NO_SERVICES;
+    setPrefilledServices(usualServices);
+    setServiceFields(form, toServiceInput(usualServices, currency));
+  });
+
+  return (
+    <Screen
+      title={details ? 'Edit appointment' : 'New appointment'}
+      footer={<AppointmentFormFooter form={form} details={details} onSave={save.run} />}
+    >
+      <FormField
+        control={control}
+        name="clientId"
+        render={(field) => (
+          <ClientField
+            {...field}
+            label="Client"
+            onChange={(clientId) => {
+              field.onChange(clientId);
+              prefillUsualServices.run(clientId);
+            }}
+          />
+        )}
+      />
+      <FormField control={control} name="localStart" render={(field) => <StartField {...field} />} />
+      <ServiceFields form={form} />
+      <RepeatFields form={form} />
+      <FormTextField control={control} name="note" label="Note" kind="multiline" />
+    </Screen>
+  );
+}
+
+function NewAppointment({
+  clientId = '',
+  localStart,
+}: {
+  clientId?: string;
+  localStart?: LocalDateTime;
+}): ReactElement {
+  const { profile, today } = useProfile();
+  const localNow = useLocalNow(profile.timezone);
+  const usualServices = useBookQuery(findUsualServices, clientId);
+  if (clientId && usualServices === undefined) return <Screen />;
+
+  const draft = {
+    ...(usualServices ?? NO_SERVICES),
+    clientId,
+    localStart: localStart ?? suggestStart(today, localNow, profile.workingHours),
+    note: '',
+    repeatWeeks: null,
+  };
+  return <AppointmentEditor draft={draft} />;
+}
+
+export function AppointmentFormScreen({ route: { params = {} } }: ScreenProps<'AppointmentForm'>): ReactElement {
+  if (!params.appointmentId) return <NewAppointment {...params} />;
+  return (
+    <WithVisit
+      appointmentId={params.appointmentId}
+      render={(details) => <AppointmentEditor draft={details.appointment} details={details} />}
+    />
+  );
+}

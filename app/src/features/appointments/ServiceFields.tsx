@@ -1,0 +1,85 @@
+import { listServices } from '@regulars/book/services/service-menu.ts';
+import { combineServices } from '@regulars/core/appointments/service-selection.ts';
+import { formatDuration } from '@regulars/core/locale/formatter.ts';
+import { xor } from 'es-toolkit';
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useAppNavigation } from '../../navigation/routes.ts';
+import { useProfile } from '../../state/ProfileProvider.tsx';
+import { useBookQuery } from '../../state/use-book-query.ts';
+import { Chip, ChipScroller } from '../../ui/Chip.tsx';
+import { TextField } from '../../ui/fields/TextField.tsx';
+import { FormField, FormTextField } from '../../ui/forms/FormField.tsx';
+import { Column, Row } from '../../ui/layout.tsx';
+import { NO_SERVICES, setServiceFields, toServiceInput, type AppointmentForm } from './use-appointment-form.ts';
+
+/** A longer menu scrolls sideways, so that it does not push the other fields off the screen. */
+const MAX_WRAPPED_CHIP_COUNT = 12;
+
+function ServiceChips({ form }: { form: AppointmentForm }): ReactElement {
+  const navigation = useAppNavigation();
+  const { currency } = useProfile().profile;
+  const menu = useBookQuery(listServices);
+  const selectedIds = useWatch({ control: form.control, name: 'serviceItems' }).map(({ serviceId }) => serviceId);
+
+  function toggleService(serviceId: string): void {
+    const services = xor(selectedIds, [serviceId]).flatMap(
+      (selectedId) => menu?.find(({ id }) => id === selectedId) ?? [],
+    );
+    setServiceFields(form, toServiceInput(services.length > 0 ? combineServices(services) : NO_SERVICES, currency));
+  }
+
+  const chips = menu?.map(({ id, name }) => (
+    <Chip
+      key={id}
+      role="checkbox"
+      label={name}
+      isSelected={selectedIds.includes(id)}
+      onPress={() => toggleService(id)}
+    />
+  ));
+  if (chips && chips.length > MAX_WRAPPED_CHIP_COUNT) return <ChipScroller>{chips}</ChipScroller>;
+  return (
+    <Row gap="sm" wrap>
+      {chips}
+      {chips?.length === 0 && (
+        <Chip icon="plus" label="Set up your service menu" onPress={() => navigation.navigate('ServiceMenu')} />
+      )}
+    </Row>
+  );
+}
+
+export function ServiceFields({ form }: { form: AppointmentForm }): ReactElement {
+  const { control } = form;
+  const gapHint = useWatch({ control, name: 'processingGaps' })
+    .map(
+      ({ offsetMin, durationMin }) =>
+        `You’re free for ${formatDuration(durationMin)} after ${formatDuration(offsetMin)}.`,
+    )
+    .join(' ');
+
+  return (
+    <>
+      <Column gap="sm">
+        <FormField
+          control={control}
+          name="service"
+          render={(field) => (
+            <TextField
+              {...field}
+              label="Service"
+              placeholder="Choose below, or type one"
+              hint={gapHint}
+              onChange={(service) => setServiceFields(form, { service, serviceItems: [], processingGaps: [] })}
+            />
+          )}
+        />
+        <ServiceChips form={form} />
+      </Column>
+      <Row gap="md" align="flex-start">
+        <FormTextField fill control={control} name="durationMin" label="Duration in minutes" kind="integer" />
+        <FormTextField fill control={control} name="price" label="Price" kind="money" />
+      </Row>
+    </>
+  );
+}

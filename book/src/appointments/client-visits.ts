@@ -1,0 +1,81 @@
+import { copyServices, findUsualVisit, type ServiceSelection } from '@regulars/core/appointments/service-selection.ts';
+import type { LocalDate, LocalDateTime } from '@regulars/core/time/local-time.ts';
+import { and, desc, eq, gt, inArray, lt, ne, not, sql, type SQL } from 'drizzle-orm';
+import { listServices } from '../services/service-menu.ts';
+import type { BookReader } from '../store/database.ts';
+import { appointments, type Appointment } from './tables.ts';
+
+const USUAL_SAMPLE_SIZE = 5;
+
+export type PastFormula = Pick<Appointment, 'localStart' | 'formula'>;
+
+/** The services that the client had most often in their latest visits, or `null` if they had none. */
+export async function findUsualServices(reader: BookReader, clientId: string): Promise<ServiceSelection | null> {
+  const latestVisits = await reader.db
+    .select()
+    .from(appointments)
+    .where(
+      and(
+        eq(appointments.clientId, clientId),
+        inArray(appointments.status, ['booked', 'done']),
+        ne(appointments.service, ''),
+      ),
+    )
+    .orderBy(desc(appointments.localStart))
+    .limit(USUAL_SAMPLE_SIZE);
+  const usualVisit = findUsualVisit(latestVisits);
+  return usualVisit ? copyServices(usualVisit, await listServices(reader)) : null;
+}
+
+export async function findLastFormula(
+  { db }: BookReader,
+  clientId: string,
+  before: LocalDateTime,
+): Promise<PastFormula | null> {
+  const [lastFormula] = await db
+    .select({ localStart: appointments.localStart, formula: appointments.formula })
+    .from(appointments)
+    .where(and(eq(appointments.clientId, clientId), lt(appointments.localStart, before), ne(appointments.formula, '')))
+    .orderBy(desc(appointments.startAt))
+    .limit(1);
+  return lastFormula ?? null;
+}
+
+export async function findNextBookedStart(
+  { db }: BookReader,
+  clientId: string,
+  after: LocalDateTime,
+): Promise<LocalDateTime | null> {
+  const [nextVisit] = await db
+    .select({ localStart: appointments.localStart })
+    .from(appointments)
+    .where(
+      and(eq(appointments.clientId, clientId), eq(appointments.status, 'booked'), gt(appointments.localStart, after)),
+    )
+    .orderBy(appointments.localStart)
+    .limit(1);
+  return nextVisit?.localStart ?? null;
+}
+
+export interface ClientVisitSearch {
+  clientId: string;
+  /** `upcoming` is booked for today or later, `cancelled` is cancelled for those dates, and `past` is the rest. */
+  group: 'upcoming' | 'past' | 'cancelled';
+  today: LocalDate;
+}
+
+function buildGroupCondition({ group, today }: ClientVisitSearch): SQL | undefined {
+  const isAhead = sql`(${appointments.localStart} >= ${today} and ${appointments.status} in ('booked', 'cancelled'))`;
+  if (group === 'past') return not(isAhead);
+  return and(isAhead, eq(appointments.status, group === 'upcoming' ? 'booked' : 'cancelled'));
+}
+
+/** Returns the visits nearest to today first. */
+export function listClientVisits({ db }: BookReader, search: ClientVisitSearch, limit: number): Promise<Appointment[]> {
+  return db
+    .select()
+    .from(appointments)
+    .where(and(eq(appointments.clientId, search.clientId), buildGroupCondition(search)))
+    .orderBy(search.group === 'past' ? desc(appointments.startAt) : appointments.startAt)
+    .limit(limit);
+}
