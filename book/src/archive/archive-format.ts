@@ -8,6 +8,8 @@ export const FORMAT_NAME = 'regulars-archive';
 export const FORMAT_VERSION = 1;
 export const MANIFEST_NAME = 'regulars.json';
 export const RECORDS_PER_PAGE = 500;
+/** One message can have 5,000 recipients. */
+export const MESSAGES_PER_PAGE = 20;
 /** Messages are paged like a collection, but are neither stamped nor merged. */
 export const MESSAGES_SECTION = 'messages';
 

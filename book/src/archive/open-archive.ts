@@ -3,6 +3,7 @@ import { noop, sum } from 'es-toolkit';
 import { z } from 'zod';
 import { COLLECTIONS } from '../collections.ts';
 import type { FileReader } from '../files/file-store.ts';
+import { archivedMessageSchema } from '../messages/message-archive.ts';
 import { getPhotoPath, getPhotoPaths } from '../photos/photo-paths.ts';
 import { photoCollection } from '../photos/tables.ts';
 import { PROFILE_ID, profileCollection } from '../profile/tables.ts';
@@ -14,6 +15,7 @@ import { createStepReporter, type ProgressListener } from './archive-progress.ts
 import { createArchiveReader, type ArchiveReader } from './archive-reader.ts';
 
 const recordPageSchema = z.array(syncRecordSchema);
+export const messagePageSchema = z.array(archivedMessageSchema);
 
 /** An archive whose every record and photo has been verified. */
 export interface Archive extends ArchiveReader {
@@ -61,6 +63,13 @@ async function verifyCollection(
   return liveIds;
 }
 
+function verifyMessages(reader: ArchiveReader, reportStep: () => Promise<void>): Promise<void> {
+  return reader.forEachPage(MESSAGES_SECTION, async (page) => {
+    if (!messagePageSchema.safeParse(page).success) throw new ArchiveError('damaged');
+    await reportStep();
+  });
+}
+
 async function verifyPhotos(archive: Archive, reportStep: () => Promise<void>): Promise<void> {
   const names = [...getLiveIds(archive, photoCollection)].flatMap(getPhotoPaths).filter(archive.hasEntry);
   if (names.length !== archive.manifest.photoFileCount) throw new ArchiveError('damaged');
@@ -82,6 +91,7 @@ export async function openArchive(file: FileReader, onProgress: ProgressListener
     liveIds.set(collection.name, await verifyCollection(reader, collection, reportStep));
   const archive = { ...reader, liveIds };
   if (!getLiveIds(archive, profileCollection).has(PROFILE_ID)) throw new ArchiveError('damaged');
+  await verifyMessages(archive, reportStep);
   await verifyPhotos(archive, reportStep);
   return archive;
 }

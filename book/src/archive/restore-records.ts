@@ -1,26 +1,19 @@
 import { getLatestStamp, isTombstone, type SyncRecord } from '@regulars/core/sync/record.ts';
 import { sum } from 'es-toolkit';
 import { COLLECTIONS } from '../collections.ts';
+import { restoreArchivedMessages } from '../messages/message-archive.ts';
 import type { RecordChange } from '../store/change-log.ts';
 import type { Collection, Row } from '../store/collection.ts';
 import { observeStamp } from '../store/logical-clock.ts';
 import { diffFields, stampFields } from '../store/record-edits.ts';
 import { toRow } from '../store/record-mapping.ts';
 import { loadRecords } from '../store/record-storage.ts';
-import { changeLog } from '../store/tables.ts';
 import type { BookTransaction } from '../store/transaction.ts';
+import { MESSAGES_SECTION } from './archive-format.ts';
 import { createStepReporter, type ProgressListener } from './archive-progress.ts';
-import type { Archive } from './open-archive.ts';
+import { messagePageSchema, type Archive } from './open-archive.ts';
+import { dropAllRecords, removeRecords } from './remove-records.ts';
 import { listRemovedIds, type ReplacePlan } from './replace-plan.ts';
-
-/** Leaves no tombstones, which would delete the same records in the cloud if the book were tied later. */
-async function dropAllRecords(tx: BookTransaction): Promise<void> {
-  await tx.db.delete(changeLog);
-  for (const { name, table } of COLLECTIONS) {
-    await tx.db.delete(table);
-    tx.changedCollections.add(name);
-  }
-}
 
 /** `deleted` is always included, so that the record survives a deletion that this phone has not pulled yet. */
 function getEditedFields(collection: Collection, previous: SyncRecord | undefined, archived: SyncRecord): Row {
@@ -63,6 +56,10 @@ export async function restoreRecords(
       else await tx.merge(collection, records, 'local');
       await reportStep();
     });
-    if (strategy === 'edit') await tx.delete(collection, await listRemovedIds(tx, archive, collection));
+    if (strategy === 'edit') await removeRecords(tx, collection, await listRemovedIds(tx, archive, collection));
   }
+  await archive.forEachPage(MESSAGES_SECTION, async (page) => {
+    await restoreArchivedMessages(tx, messagePageSchema.parse(page));
+    await reportStep();
+  });
 }

@@ -2,6 +2,7 @@ import { strToU8 } from 'fflate';
 import type { Book } from '../book.ts';
 import { COLLECTIONS } from '../collections.ts';
 import type { FileStore } from '../files/file-store.ts';
+import { listArchivedMessages } from '../messages/message-archive.ts';
 import { getPhotoPaths } from '../photos/photo-paths.ts';
 import { listPhotoIds } from '../photos/photo-queries.ts';
 import type { BookReader } from '../store/database.ts';
@@ -12,6 +13,8 @@ import {
   FORMAT_VERSION,
   getPageName,
   MANIFEST_NAME,
+  MESSAGES_PER_PAGE,
+  MESSAGES_SECTION,
   RECORDS_PER_PAGE,
   type Manifest,
 } from './archive-format.ts';
@@ -67,6 +70,12 @@ async function writeRecords(
       reportStep,
     );
   }
+  pageCounts[MESSAGES_SECTION] = await writeSection(
+    writer,
+    MESSAGES_SECTION,
+    (afterId) => listArchivedMessages(reader, afterId, MESSAGES_PER_PAGE),
+    reportStep,
+  );
   return pageCounts;
 }
 

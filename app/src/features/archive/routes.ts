@@ -1,4 +1,5 @@
 import type { ScreenDefinitions } from '../../navigation/routes.ts';
+import { ExportScreen } from './ExportScreen.tsx';
 
 declare module '../../navigation/routes.ts' {
   interface ScreenParams {
@@ -6,4 +7,4 @@ declare module '../../navigation/routes.ts' {
   }
 }
 
-export const archiveScreens: ScreenDefinitions = {};
+export const archiveScreens: ScreenDefinitions = { Export: { component: ExportScreen } };
