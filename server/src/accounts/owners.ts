@@ -13,6 +13,15 @@ export async function getOwner(db: Database, ownerId: string): Promise<Owner> {
   return requireOwner(await db.select().from(owners).where(eq(owners.id, ownerId)));
 }
 
+export async function findOwnerByEmail(db: Database, email: string): Promise<Owner | undefined> {
+  const [owner] = await db.select().from(owners).where(eq(owners.email, email));
+  return owner;
+}
+
+export async function hasOwner(db: Database, ownerId: string): Promise<boolean> {
+  return (await db.$count(owners, eq(owners.id, ownerId))) > 0;
+}
+
 /** Serializes the transactions of one owner across all servers. */
 export async function lockOwner(tx: Transaction, ownerId: string): Promise<Owner> {
   return requireOwner(await tx.select().from(owners).where(eq(owners.id, ownerId)).for('no key update'));

@@ -36,3 +36,7 @@ export async function authenticateToken(db: Database, token: string, now: Date):
   }
   return session?.ownerId;
 }
+
+export async function deleteSession(db: Database, token: string): Promise<void> {
+  await db.delete(sessions).where(eq(sessions.tokenHash, hashToken(token)));
+}

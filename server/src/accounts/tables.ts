@@ -1,5 +1,5 @@
 import { TIERS } from '@regulars/core/plans/entitlements.ts';
-import { index, integer, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
+import { index, integer, pgTable, primaryKey, text, timestamp, uuid } from 'drizzle-orm/pg-core';
 
 export const owners = pgTable('owners', {
   id: uuid().primaryKey().defaultRandom(),
@@ -11,6 +11,8 @@ export const owners = pgTable('owners', {
   /** The last verified tier. Read it through `getActiveTier`, which applies `tierExpiresAt`. */
   tier: text({ enum: TIERS }).notNull().default('none'),
   tierExpiresAt: timestamp({ withTimezone: true }),
+  /** RevenueCat's time for the response that `tier` came from. An older response never replaces it. */
+  tierVerifiedAt: timestamp({ withTimezone: true }),
   textBalance: integer().notNull().default(0),
 });
 
@@ -31,4 +33,16 @@ export const sessions = pgTable(
     expiresAt: timestamp({ withTimezone: true }).notNull(),
   },
   (table) => [index('sessions_by_owner').on(table.ownerId)],
+);
+
+export const accountCodes = pgTable(
+  'account_codes',
+  {
+    ...ownerColumns,
+    purpose: text({ enum: ['confirmEmail', 'resetPassword'] }).notNull(),
+    codeHash: text().notNull(),
+    attemptCount: integer().notNull(),
+    expiresAt: timestamp({ withTimezone: true }).notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.ownerId, table.purpose] })],
 );

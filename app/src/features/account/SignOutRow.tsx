@@ -1,0 +1,58 @@
+import { clearBook } from '@regulars/book/account/account-commands.ts';
+import { signOutRoute } from '@regulars/core/accounts/account-routes.ts';
+import { useQueryClient } from '@tanstack/react-query';
+import { noop } from 'es-toolkit';
+import { useState, type ReactElement } from 'react';
+import { useBook } from '../../state/BookProvider.tsx';
+import { useAction } from '../../state/use-action.ts';
+import { useServices } from '../../state/use-services.ts';
+import { useFeedback } from '../../ui/feedback/feedback.ts';
+import { ListRow } from '../../ui/ListRow.tsx';
+import { ActionSheet, type SheetAction } from '../../ui/Sheet.tsx';
+import { CLEAR_BOOK_CONFIRMATION } from './clear-book-confirmation.ts';
+
+export function SignOutRow({ ownerId }: { ownerId: string }): ReactElement {
+  const book = useBook();
+  const queryClient = useQueryClient();
+  const { api, session } = useServices();
+  const { confirm, showToast } = useFeedback();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  async function endSession(): Promise<void> {
+    // Signing out also works offline. The token is then erased here and expires on the server.
+    api.request(signOutRoute, {}).catch(noop);
+    await session.clear();
+    queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey.includes(ownerId) });
+  }
+
+  const signOut = useAction(endSession);
+  const signOutAndClear = useAction(async () => {
+    if (!(await confirm(CLEAR_BOOK_CONFIRMATION))) return;
+    await endSession();
+    await clearBook(book);
+    showToast('The book was removed from this phone.');
+  });
+
+  const actions: SheetAction[] = [
+    {
+      label: 'Sign out and keep the book',
+      description: 'It keeps working on this phone',
+      icon: 'logout',
+      onPress: signOut.run,
+    },
+    {
+      label: 'Sign out and remove the book',
+      description: 'For a phone you’re passing on',
+      icon: 'cellphone-remove',
+      isDestructive: true,
+      onPress: signOutAndClear.run,
+    },
+  ];
+
+  return (
+    <>
+      <ListRow icon="logout" title="Sign out" trailing={null} onPress={() => setIsSheetOpen(true)} />
+      {isSheetOpen && <ActionSheet title="Sign out" actions={actions} onClose={() => setIsSheetOpen(false)} />}
+    </>
+  );
+}
