@@ -2,6 +2,7 @@ import type { AppStore, StoreOutcome } from '@regulars/app/backend/billing-servi
 import { UserError } from '@regulars/core/errors/user-error.ts';
 import { findPack, findPlan } from '@regulars/core/plans/products.ts';
 import { noop } from 'es-toolkit';
+import type { StoreSheets } from '../local/local-backend.ts';
 import { SAMPLE_OFFERS } from '../local/offers.ts';
 import { STORE_PATH, type StoreCommand } from '../store-protocol.ts';
 import { KEYCHAIN_PREFIX } from './keychain.ts';
@@ -18,13 +19,13 @@ function getStoreAccountId(): string {
   return storeAccountId;
 }
 
-async function sendCommand(command: StoreCommand): Promise<void> {
+export async function sendStoreCommand(command: StoreCommand, sendRequest = fetchIfOnline): Promise<void> {
   const init = { method: 'POST', headers: { 'content-type': 'application/json' }, body: JSON.stringify(command) };
-  const response = await fetchIfOnline(STORE_PATH, init).catch(() => null);
+  const response = await sendRequest(STORE_PATH, init).catch(() => null);
   if (!response?.ok) throw new UserError('We couldn’t reach the store.');
 }
 
-export async function showStoreSheet(productId: string): Promise<StoreOutcome> {
+async function showPurchaseSheet(productId: string): Promise<StoreOutcome> {
   const plan = findPlan(productId);
   const price = SAMPLE_OFFERS.find((offer) => offer.productId === productId)?.price;
   const choice = await showSystemDialog({
@@ -36,24 +37,25 @@ export async function showStoreSheet(productId: string): Promise<StoreOutcome> {
   return choice === 'Ask for approval' ? 'pending' : 'cancelled';
 }
 
-/** Resolves to whether the owner chose to cancel the subscription. */
-export async function showSubscriptionSettings(): Promise<boolean> {
+async function showSubscriptionSettings(): Promise<boolean> {
   const choice = await showSystemDialog({ title: 'Subscriptions', buttons: ['Cancel subscription', 'Done'] });
   return choice === 'Cancel subscription';
 }
+
+export const storeSheets: StoreSheets = { showPurchaseSheet, showSubscriptionSettings };
 
 export const appStore: AppStore = {
   getOffers: () => Promise.resolve(SAMPLE_OFFERS),
 
   async purchase(ownerId, productId) {
-    const outcome = await showStoreSheet(productId);
+    const outcome = await showPurchaseSheet(productId);
     if (outcome === 'cancelled') return outcome;
     const isPending = outcome === 'pending';
-    await sendCommand({ type: 'purchase', storeAccountId: getStoreAccountId(), ownerId, productId, isPending });
+    await sendStoreCommand({ type: 'purchase', storeAccountId: getStoreAccountId(), ownerId, productId, isPending });
     return outcome;
   },
 
-  restorePurchases: (ownerId) => sendCommand({ type: 'restore', storeAccountId: getStoreAccountId(), ownerId }),
+  restorePurchases: (ownerId) => sendStoreCommand({ type: 'restore', storeAccountId: getStoreAccountId(), ownerId }),
 
   watchPurchases(ownerId, listener) {
     const storageKey = `purchases:${ownerId}`;
@@ -68,6 +70,6 @@ export const appStore: AppStore = {
   },
 
   async openSubscriptionSettings() {
-    if (await showSubscriptionSettings()) await sendCommand({ type: 'cancelRenewal', storeAccountId: getStoreAccountId() });
+    if (await showSubscriptionSettings()) await sendStoreCommand({ type: 'cancelRenewal', storeAccountId: getStoreAccountId() });
   },
 };

@@ -1,3 +1,12 @@
+CREATE TABLE "account_codes" (
+	"owner_id" uuid NOT NULL,
+	"purpose" text NOT NULL,
+	"code_hash" text NOT NULL,
+	"attempt_count" integer NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "account_codes_owner_id_purpose_pk" PRIMARY KEY("owner_id","purpose")
+);
+--> statement-breakpoint
 CREATE TABLE "owners" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"email" text NOT NULL,
@@ -6,6 +15,7 @@ CREATE TABLE "owners" (
 	"created_at" timestamp with time zone NOT NULL,
 	"tier" text DEFAULT 'none' NOT NULL,
 	"tier_expires_at" timestamp with time zone,
+	"tier_verified_at" timestamp with time zone,
 	"text_balance" integer DEFAULT 0 NOT NULL,
 	CONSTRAINT "owners_email_unique" UNIQUE("email")
 );
@@ -14,6 +24,15 @@ CREATE TABLE "sessions" (
 	"owner_id" uuid NOT NULL,
 	"token_hash" text PRIMARY KEY NOT NULL,
 	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "pack_transactions" (
+	"transaction_id" text PRIMARY KEY NOT NULL,
+	"owner_id" uuid,
+	"text_count" integer NOT NULL,
+	"credited_count" integer DEFAULT 0 NOT NULL,
+	"is_refunded" boolean DEFAULT false NOT NULL,
+	"refund_changed_at" timestamp with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "sender_profiles" (
@@ -54,6 +73,12 @@ CREATE TABLE "cloud_records" (
 	CONSTRAINT "cloud_records_owner_id_collection_id_pk" PRIMARY KEY("owner_id","collection","id")
 );
 --> statement-breakpoint
+CREATE TABLE "rate_limit_windows" (
+	"key_hash" text PRIMARY KEY NOT NULL,
+	"request_count" integer NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "website_previews" (
 	"owner_id" uuid NOT NULL,
 	"content" jsonb NOT NULL,
@@ -77,7 +102,9 @@ CREATE TABLE "websites" (
 	CONSTRAINT "websites_owner_id_pk" PRIMARY KEY("owner_id")
 );
 --> statement-breakpoint
+ALTER TABLE "account_codes" ADD CONSTRAINT "account_codes_owner_id_owners_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."owners"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_owner_id_owners_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."owners"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pack_transactions" ADD CONSTRAINT "pack_transactions_owner_id_owners_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."owners"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sender_profiles" ADD CONSTRAINT "sender_profiles_owner_id_owners_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."owners"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_owner_id_owners_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."owners"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cloud_commits" ADD CONSTRAINT "cloud_commits_owner_id_owners_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."owners"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -86,9 +113,11 @@ ALTER TABLE "website_previews" ADD CONSTRAINT "website_previews_owner_id_owners_
 ALTER TABLE "website_slugs" ADD CONSTRAINT "website_slugs_owner_id_owners_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."owners"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "websites" ADD CONSTRAINT "websites_owner_id_owners_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."owners"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_by_owner" ON "sessions" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "pack_transactions_by_owner" ON "pack_transactions" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "ledger_entries_by_period" ON "ledger_entries" USING btree ("owner_id","period_start");--> statement-breakpoint
 CREATE INDEX "ledger_entries_by_time" ON "ledger_entries" USING btree ("owner_id","created_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "cloud_commits_by_token" ON "cloud_commits" USING btree ("owner_id","token");--> statement-breakpoint
 CREATE INDEX "cloud_records_by_sequence" ON "cloud_records" USING btree ("owner_id","sequence");--> statement-breakpoint
 CREATE INDEX "cloud_records_by_time" ON "cloud_records" USING btree ("owner_id","end_ms","start_ms") WHERE end_ms is not null;--> statement-breakpoint
+CREATE INDEX "rate_limit_windows_by_expiry" ON "rate_limit_windows" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "website_slugs_by_owner" ON "website_slugs" USING btree ("owner_id");

@@ -1,6 +1,5 @@
 import type { ApiClient } from '@regulars/core/api/api-client.ts';
-import type { Entitlements } from '@regulars/core/plans/entitlements.ts';
-import { getEntitlementsRoute } from '@regulars/core/plans/entitlements.ts';
+import { getEntitlementsRoute, type Entitlements } from '@regulars/core/plans/entitlements.ts';
 import { verifyPurchasesRoute, type Subscription } from '@regulars/core/plans/subscription.ts';
 import { noop } from 'es-toolkit';
 import { createObservable } from '../state/observable.ts';

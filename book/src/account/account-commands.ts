@@ -1,13 +1,11 @@
 import { eq, sql } from 'drizzle-orm';
 import type { Book } from '../book.ts';
 import { COLLECTIONS } from '../collections.ts';
-import { PHOTO_DIRECTORY } from '../photos/photo-paths.ts';
+import { deleteUnusedFiles } from '../files/file-cleanup.ts';
 import { profileCollection } from '../profile/tables.ts';
 import type { BookReader } from '../store/database.ts';
 import type { BookTransaction } from '../store/transaction.ts';
 import { accountLinkState } from './account-link.ts';
-
-const FILE_DIRECTORIES = [PHOTO_DIRECTORY];
 
 /** Whether the book has any record besides the profile, which every book has. */
 export async function hasRecords({ db }: BookReader): Promise<boolean> {
@@ -36,7 +34,5 @@ async function deleteAllRows(tx: BookTransaction): Promise<void> {
 /** Resets this phone to a fresh install. It writes no tombstones, so the cloud copy is unaffected. */
 export async function clearBook(book: Book): Promise<void> {
   await book.write(deleteAllRows);
-  for (const directory of FILE_DIRECTORIES) {
-    for (const fileName of await book.files.listFiles(directory)) await book.files.deleteFile(`${directory}/${fileName}`);
-  }
+  await deleteUnusedFiles(book);
 }

@@ -1,4 +1,5 @@
 import type { ScreenDefinitions } from '../../navigation/routes.ts';
+import { PlansScreen } from './PlansScreen.tsx';
 
 declare module '../../navigation/routes.ts' {
   interface ScreenParams {
@@ -7,4 +8,4 @@ declare module '../../navigation/routes.ts' {
   }
 }
 
-export const planScreens: ScreenDefinitions = {};
+export const planScreens: ScreenDefinitions = { Plans: { component: PlansScreen } };
