@@ -1,8 +1,12 @@
+import { useDeletedAccountCheck } from './features/account/use-deleted-account-check.ts';
 import { useReturnNotifications } from './features/notifications/use-return-notifications.ts';
 import { useFileCleanup } from './features/photos/use-file-cleanup.ts';
+import { useBillingUpdates } from './features/plans/use-entitlements.ts';
 
 /** Runs the work that continues on every screen. Each feature contributes one hook. */
 export function BackgroundTasks(): null {
+  useBillingUpdates();
+  useDeletedAccountCheck();
   useFileCleanup();
   useReturnNotifications();
   return null;

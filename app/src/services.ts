@@ -4,6 +4,7 @@ import type { MessageSender } from '@regulars/book/messages/message-sender.ts';
 import type { SqlDriver } from '@regulars/book/store/sql-driver.ts';
 import type { ApiClient } from '@regulars/core/api/api-client.ts';
 import type { Clock } from '@regulars/core/time/clock.ts';
+import type { BillingService } from './backend/billing-service.ts';
 import type { SessionStore } from './backend/session-store.ts';
 import type { Notifier } from './features/notifications/notifier.ts';
 import type { PhotoPicker } from './features/photos/photo-picker.ts';
@@ -75,5 +76,7 @@ export interface Services {
   crashReporter: CrashReporter;
   session: SessionStore;
   api: ApiClient;
+  billing: BillingService;
+  legalUrls: { terms?: string; privacy?: string };
   messageSender: MessageSender;
 }

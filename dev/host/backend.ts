@@ -1,10 +1,11 @@
 import { mkdtempDisposable } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import type { Clock } from '@regulars/core/time/clock.ts';
+import { systemClock, type Clock } from '@regulars/core/time/clock.ts';
 import { startServer, type RunningServer } from '@regulars/server/server.ts';
 import { parseSettings } from '@regulars/server/settings.ts';
 import getPort from 'get-port';
+import { startRevenueCatServer, type RevenueCatServer } from './revenuecat-server.ts';
 import { startSmtpListener, type SmtpListener } from './smtp-listener.ts';
 
 export interface BackendOptions {
@@ -20,6 +21,7 @@ export interface Backend {
   environment: Record<string, string | undefined>;
   server: RunningServer;
   smtp: SmtpListener;
+  revenueCat: RevenueCatServer;
   close(): Promise<void>;
 }
 
@@ -34,6 +36,14 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
 
   const port = options.environment?.PORT ?? String(await getPort({ host: '127.0.0.1' }));
   const url = `http://127.0.0.1:${port}`;
+
+  const revenueCat = await startRevenueCatServer({
+    serverUrl: url,
+    clock: options.clock ?? systemClock,
+    stateFile: join(options.environment?.FILES_DIRECTORY ?? filesDirectory.path, 'store-purchases.json'),
+  });
+  resources.defer(() => revenueCat.close());
+
   const environment = {
     DATABASE_URL: options.databaseUrl,
     HOST: '127.0.0.1',
@@ -43,11 +53,12 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
     MAIL_FROM: 'mail@regulars.example',
     FILES_DIRECTORY: filesDirectory.path,
     LOG_LEVEL: 'error',
+    ...revenueCat.environment,
     ...options.environment,
   };
   const server = await startServer(parseSettings(environment), { clock: options.clock });
   resources.defer(() => server.close());
 
   const runningResources = resources.move();
-  return { url, environment, server, smtp, close: () => runningResources.disposeAsync() };
+  return { url, environment, server, smtp, revenueCat, close: () => runningResources.disposeAsync() };
 }

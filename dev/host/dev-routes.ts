@@ -1,6 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import { createSampleWorkbook } from '../sample/sample-workbook.ts';
 import type { Backend } from './backend.ts';
+import { registerStoreRoutes } from './revenuecat-server.ts';
 
 const MAX_LISTED_ITEMS = 50;
 const MAX_SAMPLE_ROW_COUNT = 10_000;
@@ -8,6 +9,8 @@ const MAX_SAMPLE_ROW_COUNT = 10_000;
 /** The routes behind the dev page's panels. */
 export function registerDevRoutes(app: FastifyInstance, backend: Backend | null): void {
   app.get('/favicon.ico', (_request, reply) => reply.status(204).send());
+
+  if (backend) registerStoreRoutes(app, backend.revenueCat);
 
   app.get('/dev/mail', () => backend?.smtp.mails.slice(-MAX_LISTED_ITEMS).reverse() ?? []);
 

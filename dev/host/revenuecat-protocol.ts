@@ -39,10 +39,15 @@ function renderEntitlements(purchase: StorePurchase): [string, WireObject][] {
 export function renderSubscriber(purchases: StorePurchase[]): WireObject {
   const paidPurchases = purchases.filter(({ status }) => status !== 'pending');
   const packs = paidPurchases.filter(({ productId }) => findPack(productId));
-  const subscriptions = sortBy(paidPurchases.filter(({ productId }) => findPlan(productId)), ['expiresAt']);
+  const subscriptions = sortBy(
+    paidPurchases.filter(({ productId }) => findPlan(productId)),
+    ['expiresAt'],
+  );
   return {
     entitlements: Object.fromEntries(subscriptions.flatMap(renderEntitlements)),
-    subscriptions: Object.fromEntries(subscriptions.map((purchase) => [purchase.productId, renderSubscription(purchase)])),
+    subscriptions: Object.fromEntries(
+      subscriptions.map((purchase) => [purchase.productId, renderSubscription(purchase)]),
+    ),
     non_subscriptions: mapValues(
       groupBy(packs, ({ productId }) => productId),
       (group) => group.map((purchase) => ({ id: `rc_${purchase.transactionId}`, ...renderTransaction(purchase) })),

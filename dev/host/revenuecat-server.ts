@@ -32,7 +32,11 @@ export interface RevenueCatServer {
   close(): Promise<void>;
 }
 
-export async function startRevenueCatServer({ serverUrl, clock, stateFile }: RevenueCatOptions): Promise<RevenueCatServer> {
+export async function startRevenueCatServer({
+  serverUrl,
+  clock,
+  stateFile,
+}: RevenueCatOptions): Promise<RevenueCatServer> {
   const purchases = existsSync(stateFile) ? (JSON.parse(readFileSync(stateFile, 'utf8')) as StorePurchase[]) : [];
 
   function listPurchases(ownerId?: string): StorePurchase[] {
@@ -58,7 +62,8 @@ export async function startRevenueCatServer({ serverUrl, clock, stateFile }: Rev
 
   const app = Fastify({ forceCloseConnections: true });
   app.get<{ Params: { userId: string } }>('/v1/subscribers/:userId', ({ headers, params }, reply) => {
-    if (headers.authorization !== `Bearer ${API_KEY}`) return reply.status(401).send({ code: 7225, message: 'Invalid API Key.' });
+    if (headers.authorization !== `Bearer ${API_KEY}`)
+      return reply.status(401).send({ code: 7225, message: 'Invalid API Key.' });
     return { request_date_ms: clock.now().getTime(), subscriber: renderSubscriber(listPurchases(params.userId)) };
   });
 

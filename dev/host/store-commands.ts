@@ -2,7 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { findPack } from '@regulars/core/plans/products.ts';
 import { DAY_MS } from '@regulars/core/time/local-time.ts';
 import { uniq } from 'es-toolkit';
-import { completePurchase, createPendingPurchase, isActiveSubscription, setPurchaseStatus } from '../local/store-rules.ts';
+import {
+  completePurchase,
+  createPendingPurchase,
+  isActiveSubscription,
+  setPurchaseStatus,
+} from '../local/store-rules.ts';
 import type { PurchaseAction, StoreCommand, StorePurchase } from '../store-protocol.ts';
 import { renderEvent, type WireObject } from './revenuecat-protocol.ts';
 
@@ -14,7 +19,12 @@ function getPurchaseEventType(purchases: StorePurchase[], { ownerId, productId }
   return hasPlan ? 'PRODUCT_CHANGE' : 'INITIAL_PURCHASE';
 }
 
-function applyAction(purchases: StorePurchase[], purchase: StorePurchase, action: PurchaseAction, now: Date): WireObject {
+function applyAction(
+  purchases: StorePurchase[],
+  purchase: StorePurchase,
+  action: PurchaseAction,
+  now: Date,
+): WireObject {
   switch (action) {
     case 'approve': {
       const eventType = getPurchaseEventType(purchases, purchase);

@@ -52,10 +52,11 @@ export function createAccountRoutes({ clock, createId }: LocalContext): LocalRou
       isEmailConfirmed: true,
     })),
     defineLocalRoute(deleteAccountRoute, async (driver, { params, body }) => {
-      const deletedId = await selectValue(driver, 'delete from accounts where id = ? and password_digest = ? returning id', [
-        params.ownerId,
-        digestPassword(body.password),
-      ]);
+      const deletedId = await selectValue(
+        driver,
+        'delete from accounts where id = ? and password_digest = ? returning id',
+        [params.ownerId, digestPassword(body.password)],
+      );
       if (!deletedId) throw new ApiError('invalid_credentials', 'That isn’t your password.');
       return {};
     }),

@@ -26,7 +26,9 @@ export function createLocalApi(database: LocalDatabase, routes: LocalRoute[]): A
     request<Route extends RouteContract>(route: Route, input: RouteRequest<Route>) {
       const localRoute = routes.find((candidate) => candidate.route === route);
       if (!localRoute) return rejectUnsupported();
-      return database.runTransaction((driver) => localRoute.handleRequest(driver, input)) as Promise<RouteResponse<Route>>;
+      return database.runTransaction((driver) => localRoute.handleRequest(driver, input)) as Promise<
+        RouteResponse<Route>
+      >;
     },
     uploadFile: rejectUnsupported,
     downloadFile: rejectUnsupported,

@@ -36,7 +36,11 @@ export function createLocalBilling({ database, session, clock, createId, storeSh
       const outcome = await storeSheets.showPurchaseSheet(productId);
       if (outcome !== 'purchased') return outcome;
       await updateState(ownerId, ({ purchases, entitlements }) => {
-        const purchase = createPendingPurchase({ storeAccountId: ownerId, ownerId, productId }, createId(), clock.now());
+        const purchase = createPendingPurchase(
+          { storeAccountId: ownerId, ownerId, productId },
+          createId(),
+          clock.now(),
+        );
         purchases.push(purchase);
         completePurchase(purchases, purchase, clock.now());
         entitlements.textBalance += findPack(productId)?.textCount ?? 0;
@@ -47,7 +51,8 @@ export function createLocalBilling({ database, session, clock, createId, storeSh
     async openSubscriptionSettings() {
       if (!(await storeSheets.showSubscriptionSettings())) return;
       await updateState(requireOwnerId(session), ({ purchases }) => {
-        for (const purchase of purchases.filter(isActiveSubscription)) setPurchaseStatus(purchase, 'cancelled', clock.now());
+        for (const purchase of purchases.filter(isActiveSubscription))
+          setPurchaseStatus(purchase, 'cancelled', clock.now());
       });
     },
 

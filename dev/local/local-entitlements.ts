@@ -23,7 +23,9 @@ function findSubscription(purchases: StorePurchase[]): Subscription | null {
 
 /** Applies the renewals and the monthly reset that are due by `now`. */
 export async function readBillingState(driver: SqlDriver, ownerId: string, now: Date): Promise<BillingState> {
-  const [row] = await driver.executeStatement('select created_at, purchases, entitlements from accounts where id = ?', [ownerId]);
+  const [row] = await driver.executeStatement('select created_at, purchases, entitlements from accounts where id = ?', [
+    ownerId,
+  ]);
   if (!row) throw new ApiError('unauthorized', 'Please sign in again.');
   const [createdAt, purchasesJson, entitlementsJson] = row as [string, string, string | null];
 
@@ -39,7 +41,10 @@ export async function readBillingState(driver: SqlDriver, ownerId: string, now: 
 
 /** Stores the balance and the monthly counters. `tier` is derived from the purchases when it is read. */
 export async function writeEntitlements(driver: SqlDriver, ownerId: string, entitlements: Entitlements): Promise<void> {
-  await driver.executeStatement('update accounts set entitlements = ? where id = ?', [JSON.stringify(entitlements), ownerId]);
+  await driver.executeStatement('update accounts set entitlements = ? where id = ?', [
+    JSON.stringify(entitlements),
+    ownerId,
+  ]);
 }
 
 export async function writePurchases(driver: SqlDriver, ownerId: string, purchases: StorePurchase[]): Promise<void> {

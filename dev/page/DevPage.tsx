@@ -4,6 +4,7 @@ import './dev-page.css';
 import { MailPanel } from './MailPanel.tsx';
 import { NotificationsPanel } from './NotificationsPanel.tsx';
 import { PhoneFrame } from './PhoneFrame.tsx';
+import { PurchasesPanel } from './PurchasesPanel.tsx';
 
 export function DevPage({ config }: { config: DevConfig }): ReactElement {
   const [hasSecondPhone, setHasSecondPhone] = useState(false);
@@ -34,6 +35,7 @@ export function DevPage({ config }: { config: DevConfig }): ReactElement {
           </header>
           <MailPanel />
           <NotificationsPanel />
+          {config.serverUrl !== null && <PurchasesPanel />}
         </div>
       </main>
     </div>

@@ -30,7 +30,10 @@ async function showPurchaseSheet(productId: string): Promise<StoreOutcome> {
   const price = SAMPLE_OFFERS.find((offer) => offer.productId === productId)?.price;
   const choice = await showSystemDialog({
     title: 'App store',
-    content: [plan ? `${plan.name}, ${price} a month` : `${findPack(productId)?.name}, ${price}`, 'Nothing is charged.'],
+    content: [
+      plan ? `${plan.name}, ${price} a month` : `${findPack(productId)?.name}, ${price}`,
+      'Nothing is charged.',
+    ],
     buttons: ['Buy', 'Ask for approval', 'Cancel'],
   });
   if (choice === 'Buy') return 'purchased';
@@ -70,6 +73,7 @@ export const appStore: AppStore = {
   },
 
   async openSubscriptionSettings() {
-    if (await showSubscriptionSettings()) await sendStoreCommand({ type: 'cancelRenewal', storeAccountId: getStoreAccountId() });
+    if (await showSubscriptionSettings())
+      await sendStoreCommand({ type: 'cancelRenewal', storeAccountId: getStoreAccountId() });
   },
 };

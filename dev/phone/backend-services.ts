@@ -12,7 +12,13 @@ import { fetchIfOnline } from './network.ts';
 export function createBackendServices(serverUrl: string | null, session: SessionStore): BackendServices {
   if (serverUrl === null) {
     const database = createLocalDatabase(() => openBrowserDatabase('local-backend.db'));
-    return createLocalBackend({ database, session, storeSheets, clock: systemClock, createId: () => crypto.randomUUID() });
+    return createLocalBackend({
+      database,
+      session,
+      storeSheets,
+      clock: systemClock,
+      createId: () => crypto.randomUUID(),
+    });
   }
   const api = createHttpClient({ serverUrl, session, fetch: fetchIfOnline });
   return { api, billing: createStoreBilling({ api, session, store: appStore }) };

@@ -1,23 +1,23 @@
-import { createHttpClient } from '@regulars/app/backend/http-client.ts';
 import { createMessageSender } from '@regulars/app/backend/message-sender.ts';
 import { createSessionStore } from '@regulars/app/backend/session-store.ts';
 import type { Services } from '@regulars/app/services.ts';
 import { systemClock } from '@regulars/core/time/clock.ts';
 import type { DevConfig } from '../protocol.ts';
+import { createBackendServices } from './backend-services.ts';
 import { openBrowserDatabase } from './database.ts';
 import { readBrowserLocale } from './device-locale.ts';
 import { documentPicker } from './document-picker.ts';
 import { fileStore } from './file-store.ts';
 import { keychain } from './keychain.ts';
 import { launcher } from './launcher.ts';
-import { fetchIfOnline, network } from './network.ts';
+import { network } from './network.ts';
 import { notifier } from './notifier.ts';
 import { photoPicker } from './photo-picker.ts';
 import { sharer } from './sharer.ts';
 
 export function createBrowserServices({ serverUrl }: DevConfig): Services {
   const session = createSessionStore(keychain);
-  const api = createHttpClient({ serverUrl: serverUrl ?? '', session, fetch: fetchIfOnline });
+  const { api, billing } = createBackendServices(serverUrl, session);
   return {
     clock: systemClock,
     createId: () => crypto.randomUUID(),
@@ -33,6 +33,8 @@ export function createBrowserServices({ serverUrl }: DevConfig): Services {
     crashReporter: { reportError: (error, source) => console.error(`Reported ${source} error`, error) },
     session,
     api,
+    billing,
+    legalUrls: { terms: 'https://regulars.example/terms', privacy: 'https://regulars.example/privacy' },
     messageSender: createMessageSender(api),
   };
 }

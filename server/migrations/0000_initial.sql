@@ -30,7 +30,7 @@ CREATE TABLE "pack_transactions" (
 	"transaction_id" text PRIMARY KEY NOT NULL,
 	"owner_id" uuid,
 	"text_count" integer NOT NULL,
-	"credited_count" integer DEFAULT 0 NOT NULL,
+	"is_credited" boolean DEFAULT false NOT NULL,
 	"is_refunded" boolean DEFAULT false NOT NULL,
 	"refund_changed_at" timestamp with time zone
 );

@@ -5,6 +5,7 @@ import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { requireAuthentication } from './accounts/authentication.ts';
 import { registerAccountRoutes } from './accounts/routes.ts';
+import { registerBillingRoutes } from './billing/routes.ts';
 import type { ServerContext } from './context.ts';
 import { registerErrorHandlers } from './http/error-handlers.ts';
 import { registerSystemRoutes } from './http/system-routes.ts';
@@ -15,7 +16,7 @@ import { registerQuotaRoutes } from './quota/routes.ts';
 
 export async function buildApp(context: ServerContext): Promise<FastifyInstance> {
   const loggerInstance: FastifyBaseLogger = context.logger;
-  const app = Fastify({ loggerInstance, requestTimeout: 120_000 });
+  const app = Fastify({ loggerInstance, requestTimeout: 120_000, trustProxy: context.settings.TRUST_PROXY });
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   registerErrorHandlers(app);
@@ -34,6 +35,7 @@ export async function buildApp(context: ServerContext): Promise<FastifyInstance>
 
   registerSystemRoutes(app, context);
   registerAccountRoutes(app, context);
+  registerBillingRoutes(app, context);
   registerSyncRoutes(app, context);
   registerPhotoRoutes(app, context);
   registerProfileRoutes(app, context);

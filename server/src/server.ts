@@ -1,7 +1,9 @@
 import { systemClock, type Clock } from '@regulars/core/time/clock.ts';
 import { once } from 'es-toolkit';
 import type { FastifyInstance } from 'fastify';
+import { startExpiryCleanup } from './accounts/expiry-cleanup.ts';
 import { buildApp } from './app.ts';
+import { startRenewalCheck } from './billing/renewal-check.ts';
 import type { ServerContext } from './context.ts';
 import { createDatabase, createPool, migrateDatabase } from './database/connection.ts';
 import { startJobQueue } from './database/job-queue.ts';
@@ -53,6 +55,8 @@ export async function startServer(settings: Settings, options: ServerOptions = {
     files,
   };
   await startOwnerMailWorker(context);
+  await startExpiryCleanup(context);
+  await startRenewalCheck(context);
   await startPhotoDeletionWorker(context);
 
   const app = await buildApp(context);

@@ -21,6 +21,12 @@ const settingsSchema = z.object({
     .transform((list) => list.split(/, ?/)),
   DAILY_EMAIL_LIMIT: z.coerce.number().int().min(0).default(20_000),
   DAILY_TEXT_LIMIT: z.coerce.number().int().min(0).default(6000),
+  /** Comma-separated addresses or CIDR ranges of the proxies whose `X-Forwarded-For` is trusted. */
+  TRUST_PROXY: z.string().optional(),
+  REVENUECAT_API_KEY: z.string().optional(),
+  REVENUECAT_WEBHOOK_AUTHORIZATION: z.string().optional(),
+  REVENUECAT_API_URL: z.url({ protocol: /^https?$/ }).default('https://api.revenuecat.com'),
+  REVENUECAT_ALLOW_SANDBOX: z.stringbool().default(false),
   FILES_DIRECTORY: z.string().default('data'),
   S3_URL: z
     .url()

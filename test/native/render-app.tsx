@@ -7,6 +7,7 @@ import { NEW_YORK_DEFAULTS } from '@regulars/dev/node/node-book.ts';
 import { openNodeSqliteDriver } from '@regulars/dev/node/sqlite-driver.ts';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { openTestBook } from '../support/book.ts';
+import { createTestLocalBackend } from '../support/local-backend.ts';
 import { createMemorySessionStore } from '../support/session.ts';
 
 /** Renders the whole app, offline, on a real SQLite book that `seedBook` can fill first. */
@@ -45,6 +46,8 @@ export async function renderApp({ seedBook = async () => {}, ...overrides } = {}
     crashReporter: { reportError: jest.fn() },
     session,
     api,
+    billing: createTestLocalBackend({ session }).billing,
+    legalUrls: { terms: 'https://regulars.example/terms', privacy: 'https://regulars.example/privacy' },
     messageSender: createMessageSender(api),
     ...overrides,
   };

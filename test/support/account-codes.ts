@@ -4,7 +4,9 @@ import { retry } from 'es-toolkit';
 export function waitForCode(backend, email, subjectPrefix, mailIndex = 0) {
   return retry(
     async () => {
-      const mail = backend.smtp.mails.filter(({ to, subject }) => to === email && subject.startsWith(subjectPrefix))[mailIndex];
+      const mail = backend.smtp.mails.filter(({ to, subject }) => to === email && subject.startsWith(subjectPrefix))[
+        mailIndex
+      ];
       if (!mail) throw new Error(`No mail with subject prefix "${subjectPrefix}" at index ${mailIndex} for ${email}`);
       return /\d{6}/.exec(mail.text)[0];
     },

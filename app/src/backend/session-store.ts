@@ -1,3 +1,4 @@
+import { ApiError } from '@regulars/core/api/api-error.ts';
 import { createObservable, type Observable } from '../state/observable.ts';
 
 export interface Session {
@@ -38,4 +39,10 @@ export function createSessionStore(keychain: Keychain): SessionStore {
       setValue(null);
     },
   };
+}
+
+export function requireOwnerId(sessionStore: SessionStore): string {
+  const session = sessionStore.getValue();
+  if (!session) throw new ApiError('unauthorized', 'Please sign in first.');
+  return session.ownerId;
 }

@@ -74,7 +74,10 @@ export function createAppStore(apiKeys: Record<'ios' | 'android', string | undef
     async getOffers() {
       configureSdk();
       const products = await fetchProducts().catch(throwUserError);
-      return products.map(({ identifier, priceString }) => ({ productId: toProductId(identifier), price: priceString }));
+      return products.map(({ identifier, priceString }) => ({
+        productId: toProductId(identifier),
+        price: priceString,
+      }));
     },
 
     async purchase(ownerId, productId) {

@@ -3,7 +3,9 @@ import { randomUUID } from 'expo-crypto';
 import { createHttpClient } from '../backend/http-client.ts';
 import { createMessageSender } from '../backend/message-sender.ts';
 import { createSessionStore } from '../backend/session-store.ts';
+import { createStoreBilling } from '../backend/store-billing.ts';
 import type { Services } from '../services.ts';
+import { createAppStore } from './app-store.ts';
 import { createCrashReporter } from './crash-reporter.ts';
 import { readDeviceLocale } from './device-locale.ts';
 import { documentPicker } from './document-picker.ts';
@@ -20,6 +22,10 @@ import { openSqliteDriver } from './sqlite-driver.ts';
 export function createDeviceServices(): Services {
   const session = createSessionStore(keychain);
   const api = createHttpClient({ serverUrl: process.env.EXPO_PUBLIC_SERVER_URL ?? '', session, fetch });
+  const store = createAppStore({
+    ios: process.env.EXPO_PUBLIC_REVENUECAT_IOS_KEY,
+    android: process.env.EXPO_PUBLIC_REVENUECAT_ANDROID_KEY,
+  });
   return {
     crashReporter: createCrashReporter(process.env.EXPO_PUBLIC_SENTRY_DSN),
     clock: systemClock,
@@ -35,6 +41,8 @@ export function createDeviceServices(): Services {
     notifier: createNotifier(),
     session,
     api,
+    billing: createStoreBilling({ api, session, store }),
+    legalUrls: { terms: process.env.EXPO_PUBLIC_TERMS_URL, privacy: process.env.EXPO_PUBLIC_PRIVACY_URL },
     messageSender: createMessageSender(api),
   };
 }

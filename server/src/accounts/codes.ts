@@ -31,11 +31,19 @@ function hashCode(ownerId: string, code: string): string {
 
 /** One message for every cause, so that it reveals nothing about the account. */
 export function createInvalidCodeError(): ApiError {
-  return new ApiError('invalid_request', 'That code is wrong or has expired. Check the latest email, or send a new code.');
+  return new ApiError(
+    'invalid_request',
+    'That code is wrong or has expired. Check the latest email, or send a new code.',
+  );
 }
 
 /** Mails a new code, which replaces any earlier code for `purpose`. */
-export async function sendCode(context: ServerContext, tx: Transaction, owner: Owner, purpose: CodePurpose): Promise<void> {
+export async function sendCode(
+  context: ServerContext,
+  tx: Transaction,
+  owner: Owner,
+  purpose: CodePurpose,
+): Promise<void> {
   const { lifetimeMs, subject, instructions } = CODE_TYPES[purpose];
   const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
   const columns = {
@@ -66,9 +74,13 @@ export async function consumeCode(
   const attempt = await db
     .update(accountCodes)
     .set({ attemptCount: sql`${accountCodes.attemptCount} + 1` })
-    .where(and(matchesPurpose, gt(accountCodes.expiresAt, clock.now()), lt(accountCodes.attemptCount, MAX_ATTEMPT_COUNT)));
+    .where(
+      and(matchesPurpose, gt(accountCodes.expiresAt, clock.now()), lt(accountCodes.attemptCount, MAX_ATTEMPT_COUNT)),
+    );
   if (attempt.rowCount === 0) throw createInvalidCodeError();
 
-  const deletion = await db.delete(accountCodes).where(and(matchesPurpose, eq(accountCodes.codeHash, hashCode(ownerId, code))));
+  const deletion = await db
+    .delete(accountCodes)
+    .where(and(matchesPurpose, eq(accountCodes.codeHash, hashCode(ownerId, code))));
   if (deletion.rowCount === 0) throw createInvalidCodeError();
 }

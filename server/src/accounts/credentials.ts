@@ -8,7 +8,11 @@ import type { Owner } from './tables.ts';
 
 type RequestSource = Pick<FastifyRequest, 'ip'>;
 
-export async function resetPasswordFailures(context: ServerContext, request: RequestSource, email: string): Promise<void> {
+export async function resetPasswordFailures(
+  context: ServerContext,
+  request: RequestSource,
+  email: string,
+): Promise<void> {
   await resetRateLimit(context, ACCOUNT_LIMITS.passwordFailuresPerEmailAndIp, `${email} ${getIpKey(request)}`);
   await resetRateLimit(context, ACCOUNT_LIMITS.passwordFailuresPerEmail, email);
 }

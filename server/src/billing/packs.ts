@@ -27,7 +27,11 @@ export async function recordPackPurchases(db: Database, ownerId: string, purchas
  * Keeps the newest refund state, which may arrive before the purchase. Returns the account that
  * holds the transaction, which differs from `ownerId` after a transfer.
  */
-export async function recordRefundChange(db: Database, ownerId: string | null, change: RefundChange): Promise<string | null> {
+export async function recordRefundChange(
+  db: Database,
+  ownerId: string | null,
+  change: RefundChange,
+): Promise<string | null> {
   const { transactionId, isRefunded, refundChangedAt } = change;
   await db
     .insert(packTransactions)

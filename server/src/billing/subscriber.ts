@@ -8,7 +8,10 @@ interface SubscriberOptions {
   allowsSandbox: boolean;
 }
 
-function getExpiry({ expires_date: periodEnd, grace_period_expires_date: graceEnd }: Subscriber['entitlements'][string]): Date | null {
+function getExpiry({
+  expires_date: periodEnd,
+  grace_period_expires_date: graceEnd,
+}: Subscriber['entitlements'][string]): Date | null {
   return periodEnd && graceEnd && graceEnd > periodEnd ? graceEnd : periodEnd;
 }
 
@@ -17,7 +20,11 @@ function getStatus(details: Subscriber['subscriptions'][string] | undefined): Su
   return details?.unsubscribe_detected_at ? 'ending' : 'renewing';
 }
 
-function findPlanSubscription(subscriber: Subscriber, plan: Plan, { now, allowsSandbox }: SubscriberOptions): Subscription | null {
+function findPlanSubscription(
+  subscriber: Subscriber,
+  plan: Plan,
+  { now, allowsSandbox }: SubscriberOptions,
+): Subscription | null {
   const entitlement = subscriber.entitlements[plan.entitlementId];
   if (!entitlement) return null;
   const details = subscriber.subscriptions[entitlement.product_identifier];

@@ -7,7 +7,12 @@ import { reconcileTextBalance, recordPackPurchases } from './packs.ts';
 import { fetchCustomerInfo } from './revenuecat.ts';
 import { findSubscription, listPackPurchases } from './subscriber.ts';
 
-async function saveTier(db: Database, ownerId: string, subscription: Subscription | null, verifiedAt: Date): Promise<void> {
+async function saveTier(
+  db: Database,
+  ownerId: string,
+  subscription: Subscription | null,
+  verifiedAt: Date,
+): Promise<void> {
   await db
     .update(owners)
     .set({

@@ -32,7 +32,11 @@ export function getIpKey({ ip }: Pick<FastifyRequest, 'ip'>): string {
  * Counts one request for `key`, across all servers, and throws `rate_limited` above `rule.maxCount`.
  * Call it outside a transaction: it takes its own connection, and the count must survive a rollback.
  */
-export async function enforceRateLimit({ db, clock }: RateLimitContext, rule: RateLimitRule, key: string): Promise<void> {
+export async function enforceRateLimit(
+  { db, clock }: RateLimitContext,
+  rule: RateLimitRule,
+  key: string,
+): Promise<void> {
   const now = clock.now();
   const isExpired = lte(rateLimitWindows.expiresAt, now);
   const [currentWindow] = await db

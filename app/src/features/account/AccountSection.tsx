@@ -25,7 +25,12 @@ function SignedOutCard(): ReactElement {
           onPress={() => navigation.navigate('SignIn', { mode: 'signUp' })}
         />
       )}
-      <ListRow icon="login" title="Sign in" subtitle={link?.email} onPress={() => navigation.navigate('SignIn', { mode: 'signIn' })} />
+      <ListRow
+        icon="login"
+        title="Sign in"
+        subtitle={link?.email}
+        onPress={() => navigation.navigate('SignIn', { mode: 'signIn' })}
+      />
     </ListCard>
   );
 }

@@ -58,7 +58,13 @@ export function ConfirmEmailSheet({ onConfirmed, onClose }: ConfirmEmailSheetPro
       />
       <Column gap="sm">
         <Button label="Confirm" isPending={submit.isPending} onPress={submit.run} />
-        <Button isCompact label="Send a new code" variant="text" isPending={requestCode.isPending} onPress={requestCode.run} />
+        <Button
+          isCompact
+          label="Send a new code"
+          variant="text"
+          isPending={requestCode.isPending}
+          onPress={requestCode.run}
+        />
       </Column>
     </Sheet>
   );

@@ -15,7 +15,13 @@ import { PasswordField } from './PasswordField.tsx';
 import { useAccountForm } from './use-account-form.ts';
 import { useSessionStart } from './use-session-start.ts';
 
-function CodeRequestForm({ initialEmail, onSent }: { initialEmail: string; onSent: (email: string) => void }): ReactElement {
+function CodeRequestForm({
+  initialEmail,
+  onSent,
+}: {
+  initialEmail: string;
+  onSent: (email: string) => void;
+}): ReactElement {
   const { api } = useServices();
   const { form, submit, requestError } = useAccountForm({
     schema: resetRequestFormSchema,
@@ -26,7 +32,10 @@ function CodeRequestForm({ initialEmail, onSent }: { initialEmail: string; onSen
     },
   });
   return (
-    <Screen title="Reset password" footer={<Button label="Email me a code" isPending={submit.isPending} onPress={submit.run} />}>
+    <Screen
+      title="Reset password"
+      footer={<Button label="Email me a code" isPending={submit.isPending} onPress={submit.run} />}
+    >
       <Text color="softText">Enter your account’s email and we’ll send you a code.</Text>
       {requestError && <Notice message={requestError.message} />}
       <FormTextField
@@ -67,14 +76,30 @@ function NewPasswordForm({ email }: { email: string }): ReactElement {
   });
 
   return (
-    <Screen title="Reset password" footer={<Button label="Save and sign in" isPending={submit.isPending} onPress={submit.run} />}>
+    <Screen
+      title="Reset password"
+      footer={<Button label="Save and sign in" isPending={submit.isPending} onPress={submit.run} />}
+    >
       <Text color="softText">
         If {email} has an account, a {CODE_LENGTH}-digit code is on its way there.
       </Text>
       {requestError && <Notice message={requestError.message} />}
-      <FormTextField control={form.control} name="code" label="Code" kind="integer" autoComplete="one-time-code" autoFocus />
+      <FormTextField
+        control={form.control}
+        name="code"
+        label="Code"
+        kind="integer"
+        autoComplete="one-time-code"
+        autoFocus
+      />
       <PasswordField control={form.control} name="password" label="New password" isNew onSubmit={submit.run} />
-      <Button isCompact label="Send a new code" variant="text" isPending={requestCode.isPending} onPress={requestCode.run} />
+      <Button
+        isCompact
+        label="Send a new code"
+        variant="text"
+        isPending={requestCode.isPending}
+        onPress={requestCode.run}
+      />
       {otherAccountPrompt && <OtherAccountSheet {...otherAccountPrompt} />}
     </Screen>
   );

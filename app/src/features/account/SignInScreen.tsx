@@ -61,7 +61,9 @@ function SignInForm({ initialTab, initialEmail }: { initialTab: TabLabel; initia
   return (
     <Screen
       title={isSignUp ? 'Create your account' : 'Welcome back'}
-      footer={<Button label={isSignUp ? 'Create account' : 'Sign in'} isPending={submit.isPending} onPress={submit.run} />}
+      footer={
+        <Button label={isSignUp ? 'Create account' : 'Sign in'} isPending={submit.isPending} onPress={submit.run} />
+      }
     >
       <Tabs labels={TAB_LABELS} selectedLabel={selectedTab} onSelect={selectTab} />
       <SignInNotice error={requestError} />

@@ -29,7 +29,9 @@ export function useSessionStart(): SessionStart {
   const [otherAccountPrompt, setOtherAccountPrompt] = useState<OtherAccountPrompt | null>(null);
 
   async function confirmClearing(linkedEmail: string): Promise<boolean> {
-    const choice = await new Promise<OtherAccountChoice>((onChoose) => setOtherAccountPrompt({ linkedEmail, onChoose }));
+    const choice = await new Promise<OtherAccountChoice>((onChoose) =>
+      setOtherAccountPrompt({ linkedEmail, onChoose }),
+    );
     setOtherAccountPrompt(null);
     if (choice === 'export') navigation.navigate('Export');
     return choice === 'clear' && confirm(CLEAR_BOOK_CONFIRMATION);

@@ -5,6 +5,7 @@ import { useProfile } from '../../state/ProfileProvider.tsx';
 import { useBookQuery } from '../../state/use-book-query.ts';
 import { Screen } from '../../ui/screen/Screen.tsx';
 import { Section } from '../../ui/Section.tsx';
+import { MessagesLeftCard } from '../plans/MessagesLeftCard.tsx';
 import { BirthdaysSection } from './BirthdaysSection.tsx';
 import { BookFigures } from './BookFigures.tsx';
 import { DueCard } from './DueCard.tsx';
@@ -21,6 +22,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
           <DueCard due={summary.due} />
           <Section title="Your book" action={{ label: 'Insights', onPress: () => navigation.navigate('Insights') }}>
             <BookFigures summary={summary} />
+            <MessagesLeftCard />
           </Section>
           <BirthdaysSection />
         </>

@@ -4,6 +4,7 @@ import { ListCard } from '../../ui/Card.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { Screen } from '../../ui/screen/Screen.tsx';
 import { Section } from '../../ui/Section.tsx';
+import { AccountSection } from '../account/AccountSection.tsx';
 
 export function MoreScreen({ navigation }: ScreenProps<'More'>): ReactElement {
   return (
@@ -39,6 +40,7 @@ export function MoreScreen({ navigation }: ScreenProps<'More'>): ReactElement {
           <ListRow icon="cog-outline" title="Settings" onPress={() => navigation.navigate('Settings')} />
         </ListCard>
       </Section>
+      <AccountSection />
     </Screen>
   );
 }

@@ -10,7 +10,11 @@ import { Column, Row } from '../../ui/layout.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { useColors } from '../../ui/theme/ThemeProvider.tsx';
 
-const STATUS_LABELS: Record<Subscription['status'], string> = { renewing: 'Renews', ending: 'Ends', grace: 'Payment needed by' };
+const STATUS_LABELS: Record<Subscription['status'], string> = {
+  renewing: 'Renews',
+  ending: 'Ends',
+  grace: 'Payment needed by',
+};
 
 interface CurrentPlanCardProps {
   entitlements: Entitlements;

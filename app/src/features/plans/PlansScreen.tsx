@@ -22,7 +22,10 @@ import { usePurchases } from './use-purchases.ts';
 
 function StoreNotice({ error, onRetry }: { error: Error | null; onRetry: () => void }): ReactElement | null {
   const isOffline = useNetwork() === 'offline';
-  if (isOffline) return <Notice tone="neutral" icon="cloud-off-outline" message="You’re offline. Connect to buy a plan or a pack." />;
+  if (isOffline)
+    return (
+      <Notice tone="neutral" icon="cloud-off-outline" message="You’re offline. Connect to buy a plan or a pack." />
+    );
   if (!error) return null;
   const message = error instanceof UserError ? error.message : 'We couldn’t load the prices.';
   return <Notice message={message} action={{ label: 'Try again', onPress: onRetry }} />;
@@ -41,7 +44,10 @@ export function PlansScreen({ route }: ScreenProps<'Plans'>): ReactElement {
   });
 
   function getOfferProps(productId: string): { price: string | undefined; isPending: boolean } {
-    return { price: offers.data?.find((offer) => offer.productId === productId)?.price, isPending: productId === activeProductId };
+    return {
+      price: offers.data?.find((offer) => offer.productId === productId)?.price,
+      isPending: productId === activeProductId,
+    };
   }
 
   return (
@@ -57,11 +63,21 @@ export function PlansScreen({ route }: ScreenProps<'Plans'>): ReactElement {
           action={{ label: 'Update payment', onPress: manageSubscription.run }}
         />
       )}
-      {isLoading ? <Progress label="Checking your plan" /> : <CurrentPlanCard entitlements={entitlements} subscription={subscription} />}
+      {isLoading ? (
+        <Progress label="Checking your plan" />
+      ) : (
+        <CurrentPlanCard entitlements={entitlements} subscription={subscription} />
+      )}
 
       <Section title="Monthly plans">
         {PLANS.map((plan) => (
-          <PlanCard key={plan.productId} {...getOfferProps(plan.productId)} plan={plan} currentTier={tier} onBuy={buy} />
+          <PlanCard
+            key={plan.productId}
+            {...getOfferProps(plan.productId)}
+            plan={plan}
+            currentTier={tier}
+            onBuy={buy}
+          />
         ))}
       </Section>
       <Section title="Text packs">

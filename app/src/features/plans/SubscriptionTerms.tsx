@@ -19,7 +19,9 @@ export function SubscriptionTerms(): ReactElement {
       </Text>
       <Row wrap justify="center">
         {terms ? <Button isCompact label="Terms of Use" variant="text" onPress={() => openPage.run(terms)} /> : null}
-        {privacy ? <Button isCompact label="Privacy Policy" variant="text" onPress={() => openPage.run(privacy)} /> : null}
+        {privacy ? (
+          <Button isCompact label="Privacy Policy" variant="text" onPress={() => openPage.run(privacy)} />
+        ) : null}
       </Row>
     </Column>
   );

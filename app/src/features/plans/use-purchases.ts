@@ -17,11 +17,17 @@ interface Purchases {
   hasPurchased: boolean;
 }
 
-function describeOutcome(outcome: Exclude<PurchaseOutcome, 'cancelled'>, product: Plan | Pack, previousTier: Tier): string {
+function describeOutcome(
+  outcome: Exclude<PurchaseOutcome, 'cancelled'>,
+  product: Plan | Pack,
+  previousTier: Tier,
+): string {
   if (outcome === 'pending') return 'The store is waiting for approval. Your purchase arrives once that’s done.';
   if (outcome === 'unverified') return 'Your payment went through. It will show here shortly, so don’t buy again.';
   if ('textCount' in product) return `${product.name} added.`;
-  return includesTier(product.tier, previousTier) ? `${product.name} is active.` : `${product.name} starts at your next renewal.`;
+  return includesTier(product.tier, previousTier)
+    ? `${product.name} is active.`
+    : `${product.name} starts at your next renewal.`;
 }
 
 export function usePurchases(currentTier: Tier): Purchases {
@@ -46,7 +52,9 @@ export function usePurchases(currentTier: Tier): Purchases {
   const restore = useAction(async () => {
     if (!ownerId) return navigation.navigate('SignIn', { mode: 'signIn' });
     const { tier } = await billing.restorePurchases();
-    showToast(tier === 'none' ? 'Your purchases are up to date. We found no active plan.' : `${getTierName(tier)} is restored.`);
+    showToast(
+      tier === 'none' ? 'Your purchases are up to date. We found no active plan.' : `${getTierName(tier)} is restored.`,
+    );
   });
 
   const manageSubscription = useAction(async () => {
@@ -54,5 +62,11 @@ export function usePurchases(currentTier: Tier): Purchases {
     await queryClient.invalidateQueries({ queryKey: ['subscription', ownerId] });
   });
 
-  return { buy: buy.run, restore, manageSubscription, hasPurchased, activeProductId: buy.isPending ? lastProductId : undefined };
+  return {
+    buy: buy.run,
+    restore,
+    manageSubscription,
+    hasPurchased,
+    activeProductId: buy.isPending ? lastProductId : undefined,
+  };
 }
