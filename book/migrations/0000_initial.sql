@@ -229,6 +229,19 @@ CREATE TABLE `local_state` (
 	`value` text
 );
 --> statement-breakpoint
+CREATE TABLE `cloud_photo_files` (
+	`variant` text NOT NULL,
+	`photo_id` text NOT NULL,
+	PRIMARY KEY(`photo_id`, `variant`)
+);
+--> statement-breakpoint
+CREATE TABLE `quarantined_records` (
+	`collection` text NOT NULL,
+	`record_id` text NOT NULL,
+	`record` text NOT NULL,
+	PRIMARY KEY(`collection`, `record_id`)
+);
+--> statement-breakpoint
 CREATE TABLE `templates` (
 	`id` text PRIMARY KEY NOT NULL,
 	`stamp` text NOT NULL,

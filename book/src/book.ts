@@ -53,6 +53,7 @@ export async function openBook({ driver, files, clock, createId, deviceDefaults 
     const logicalClock = (await logicalClockState.read(reader)) ?? {
       nodeId: createId().slice(-NODE_ID_LENGTH),
       lastStamp: null,
+      verifiedStamp: null,
       serverOffsetMs: 0,
     };
     const timezone = (await findTimezone(reader)) ?? deviceDefaults.timezone;

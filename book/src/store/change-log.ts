@@ -35,3 +35,10 @@ export async function logChanges(
     select ${collection.name}, value ->> 0, ${version}, value ->> 1 from jsonb_each(${entries}) where true
     on conflict do update set version = excluded.version, base_stamps = json_patch(excluded.base_stamps, base_stamps)`);
 }
+
+/** Marks every record of `collection` for upload. Existing entries keep their base stamps. */
+export async function logAllRecords(db: Database, collection: Collection, version: Stamp): Promise<void> {
+  await db.run(sql`
+    insert or ignore into ${changeLog} (collection, record_id, version, base_stamps)
+    select ${collection.name}, id, ${version}, '{}' from ${collection.table}`);
+}

@@ -33,6 +33,10 @@ export interface Collection<Fields = Row> {
   freeTextFields: readonly string[];
   deriveColumns(row: Row, timezone: string): Row;
   defaults: Fields;
+  /** The metadata and field columns, from which a record is built. */
+  storedColumns: readonly { key: string; dataType: string }[];
+  /** Has every stored column, so that rows copied from it share one object shape. */
+  blankRow: Row;
 }
 
 interface CollectionOptions<Table extends RecordTable, Derived extends ColumnName<Table>> {
@@ -76,8 +80,9 @@ export function defineCollection<Table extends RecordTable, Derived extends Colu
   const nonFieldColumns = new Set<string>([...METADATA_COLUMNS, ...derivedColumns]);
   const fields = new Map<string, Field>();
   const defaults: Row = {};
+  const columns = Object.entries<SQLiteColumn>(getTableColumns(table));
 
-  for (const [fieldName, column] of Object.entries<SQLiteColumn>(getTableColumns(table))) {
+  for (const [fieldName, column] of columns) {
     if (nonFieldColumns.has(fieldName)) continue;
     const isSet = setFields.includes(fieldName);
     const schema = options.schemas?.[fieldName as ColumnName<Table>] ?? inferSchema(column, isSet);
@@ -86,6 +91,10 @@ export function defineCollection<Table extends RecordTable, Derived extends Colu
     defaults[fieldName] = defaultValue;
   }
 
+  const storedColumns = columns
+    .filter(([key]) => !derivedColumns.includes(key as Derived))
+    .map(([key, { dataType }]) => ({ key, dataType }));
+
   return {
     name,
     table,
@@ -93,5 +102,7 @@ export function defineCollection<Table extends RecordTable, Derived extends Colu
     freeTextFields,
     deriveColumns: (row, timezone) => options.deriveColumns?.(row as InferSelectModel<Table>, timezone) ?? {},
     defaults: defaults as InferSelectModel<Table>,
+    storedColumns,
+    blankRow: Object.fromEntries(storedColumns.map(({ key }) => [key, defaults[key] ?? null])),
   };
 }

@@ -24,6 +24,6 @@ export function createDatabase(executeStatement: SqlDriver['executeStatement']):
 }
 
 /** Like drizzle's `inArray`, but binds one parameter however long `values` is. */
-export function isInList(column: SQLiteColumn, values: Iterable<string>): SQL {
+export function isInList(column: SQLiteColumn | SQL, values: Iterable<string>): SQL {
   return sql`${column} in (select value from json_each(${JSON.stringify([...values])}))`;
 }

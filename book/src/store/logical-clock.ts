@@ -5,6 +5,8 @@ export interface LogicalClockState {
   nodeId: string;
   /** The greatest stamp that this device has created or received. */
   lastStamp: Stamp | null;
+  /** The value of `lastStamp` when it was last checked against the server's clock. */
+  verifiedStamp: Stamp | null;
   /** Server time minus device time, as last measured. */
   serverOffsetMs: number;
 }

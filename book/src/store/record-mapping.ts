@@ -38,7 +38,7 @@ export function toRow(collection: Collection, record: SyncRecord): Row {
   const { id, stamp } = record;
   const fieldStamps = { ...record.fieldStamps };
   const updatedAt = new Date(getStampTime(getLatestStamp(record))).toISOString();
-  const row: Row = { ...collection.defaults, id, stamp, fieldStamps, updatedAt, unknownFields: null };
+  const row: Row = { ...collection.blankRow, id, stamp, fieldStamps, updatedAt };
 
   for (const [key, value] of Object.entries(record.fields)) {
     const resolved = resolveKey(collection, key);

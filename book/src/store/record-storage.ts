@@ -1,11 +1,11 @@
 /**
- * Bulk reads and writes of records. Rows are bound as one JSON parameter per batch: drizzle's
- * insert builder and the native bridge both cost time per parameter.
+ * Bulk reads and writes of records. Rows cross the driver as JSON: drizzle's builders and the native
+ * bridge both cost time per value.
  */
 import type { SyncRecord } from '@regulars/core/sync/record.ts';
-import { asc, getTableColumns, gt, sql, type SQL } from 'drizzle-orm';
+import { gt, sql, type SQL } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
-import { chunk } from 'es-toolkit';
+import { chunk, memoize } from 'es-toolkit';
 import type { Collection, Row } from './collection.ts';
 import { isInList, type BookReader, type Database } from './database.ts';
 import { toRecord } from './record-mapping.ts';
@@ -13,15 +13,37 @@ import { toRecord } from './record-mapping.ts';
 const WRITE_BATCH_SIZE = 1000;
 const NO_LIMIT = -1;
 
-async function selectRecords(
+const quoteColumn = memoize((key: string) => `"${toSnakeCase(key)}"`);
+
+/** An expression for the JSON text that `parseRecord` takes. */
+export const selectRecordJson = memoize((collection: Collection): SQL => {
+  const values = collection.storedColumns.map(({ key, dataType }) =>
+    dataType === 'json' ? `json(${quoteColumn(key)})` : quoteColumn(key),
+  );
+  return sql.raw(`json_array(${values.join()})`);
+});
+
+export function parseRecord(collection: Collection, json: string): SyncRecord {
+  const values = JSON.parse(json) as unknown[];
+  const row = { ...collection.blankRow };
+  collection.storedColumns.forEach(({ key, dataType }, index) => {
+    const value = values[index];
+    row[key] = dataType === 'boolean' && value !== null ? value === 1 : value;
+  });
+  return toRecord(collection, row as Row & SyncRecord);
+}
+
+/** Returns the records that match `where`, in id order. */
+export async function selectRecords(
   { db }: BookReader,
   collection: Collection,
   where: SQL,
-  limit: number,
+  limit = NO_LIMIT,
 ): Promise<SyncRecord[]> {
-  const { table } = collection;
-  const rows = await db.select(getTableColumns(table)).from(table).where(where).orderBy(asc(table.id)).limit(limit);
-  return rows.map((row) => toRecord(collection, row as Row & SyncRecord));
+  const rows = await db.values<[string]>(
+    sql`select ${selectRecordJson(collection)} from ${collection.table} where ${where} order by id limit ${limit}`,
+  );
+  return rows.map(([json]) => parseRecord(collection, json));
 }
 
 /** Includes tombstones. Unknown ids are absent from the result. */
@@ -30,7 +52,8 @@ export async function loadRecords(
   collection: Collection,
   ids: readonly string[],
 ): Promise<Map<string, SyncRecord>> {
-  const records = await selectRecords(reader, collection, isInList(collection.table.id, ids), NO_LIMIT);
+  if (ids.length === 0) return new Map();
+  const records = await selectRecords(reader, collection, isInList(collection.table.id, ids));
   return new Map(records.map((record) => [record.id, record]));
 }
 
@@ -47,7 +70,7 @@ export function listRecords(
 /** Inserts or updates `rows`, which must all have the same keys. Other columns keep their values. */
 export async function upsertRows(db: Database, collection: Collection, rows: readonly Row[]): Promise<void> {
   const keys = Object.keys(rows[0] ?? {});
-  const columns = keys.map((key) => `"${toSnakeCase(key)}"`);
+  const columns = keys.map((key) => quoteColumn(key));
   const selections = keys.map((_key, index) => `value ->> ${index}`);
   const assignments = columns.filter((column) => column !== '"id"').map((column) => `${column} = excluded.${column}`);
 

@@ -13,6 +13,11 @@ import { loadRecords, upsertRows } from './record-storage.ts';
 export type NewValues<Fields> = Partial<Fields> & { id?: string };
 export type Patch<Fields> = Partial<Fields> & { id: string };
 
+/** Thrown before any record of the call is written. */
+export class InvalidRecordError extends TypeError {
+  override name = 'InvalidRecordError';
+}
+
 interface TransactionContext {
   db: Database;
   now: Date;
@@ -152,7 +157,7 @@ export class BookTransaction {
     const rows = changes.map(({ previous, current }) => {
       const invalidField = findInvalidField(collection, current);
       if (invalidField)
-        throw new TypeError(`Invalid value for field "${invalidField}" in collection "${collection.name}"`);
+        throw new InvalidRecordError(`Invalid value for field "${invalidField}" in collection "${collection.name}"`);
       this.trackClient(collection, previous);
       this.trackClient(collection, current);
       const row = toRow(collection, current);

@@ -1,5 +1,5 @@
 /** Reads of the live cloud copy for other parts of the server. Records omit default values, so the schemas add them. */
-import { processingGapSchema } from '@regulars/core/appointments/appointment.ts';
+import { APPOINTMENT_STATUSES, isOccupyingStatus, processingGapSchema } from '@regulars/core/appointments/appointment.ts';
 import type { Interval, ScheduledItem } from '@regulars/core/appointments/intervals.ts';
 import { DEFAULT_WORKING_HOURS, workingHoursSchema } from '@regulars/core/profile/working-hours.ts';
 import type { SyncRecord } from '@regulars/core/sync/record.ts';
@@ -13,6 +13,7 @@ import { cloudRecords } from './tables.ts';
 const scheduledItemSchema = z.object({
   startAt: z.string(),
   durationMin: z.number(),
+  status: z.enum(APPOINTMENT_STATUSES).default('booked').catch('booked'),
   processingGaps: z.array(processingGapSchema).default([]).catch([]),
 });
 
@@ -28,7 +29,7 @@ const cloudProfileSchema = z.object({
 
 type CloudProfile = z.infer<typeof cloudProfileSchema>;
 
-/** Returns the time blocks and the appointments, other than cancelled ones, that overlap `range`. */
+/** Returns the time blocks and the booked or done appointments that overlap `range`. */
 export async function listScheduledItems(db: Database, ownerId: string, range: Interval): Promise<ScheduledItem[]> {
   const rows = await db
     .select({ json: cloudRecords.json })
@@ -37,9 +38,8 @@ export async function listScheduledItems(db: Database, ownerId: string, range: I
       and(eq(cloudRecords.ownerId, ownerId), gt(cloudRecords.endMs, range.start), lt(cloudRecords.startMs, range.end)),
     );
   return rows
-    .map(({ json }) => (JSON.parse(json) as SyncRecord).fields)
-    .filter(({ status }) => status !== 'cancelled')
-    .map((fields) => scheduledItemSchema.parse(fields));
+    .map(({ json }) => scheduledItemSchema.parse((JSON.parse(json) as SyncRecord).fields))
+    .filter(({ status }) => isOccupyingStatus(status));
 }
 
 /** Returns the defaults if the owner has never synced. */
