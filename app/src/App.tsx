@@ -4,6 +4,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { BackgroundTasks } from './BackgroundTasks.tsx';
 import { ErrorBoundary } from './features/errors/ErrorBoundary.tsx';
+import { SyncProvider } from './features/sync/SyncProvider.tsx';
 import { Navigation } from './navigation/Navigation.tsx';
 import type { Services } from './services.ts';
 import { BackendQueryProvider } from './state/BackendQueryProvider.tsx';
@@ -24,10 +25,12 @@ export function App({ services }: { services: Services }): ReactElement {
                 <BookProvider>
                   <ProfileProvider>
                     <BackendQueryProvider>
-                      <FeedbackProvider>
-                        <Navigation />
-                        <BackgroundTasks />
-                      </FeedbackProvider>
+                      <SyncProvider>
+                        <FeedbackProvider>
+                          <Navigation />
+                          <BackgroundTasks />
+                        </FeedbackProvider>
+                      </SyncProvider>
                     </BackendQueryProvider>
                   </ProfileProvider>
                 </BookProvider>

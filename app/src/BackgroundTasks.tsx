@@ -2,6 +2,7 @@ import { useDeletedAccountCheck } from './features/account/use-deleted-account-c
 import { useReturnNotifications } from './features/notifications/use-return-notifications.ts';
 import { useFileCleanup } from './features/photos/use-file-cleanup.ts';
 import { useBillingUpdates } from './features/plans/use-entitlements.ts';
+import { useBackgroundSync } from './features/sync/use-background-sync.ts';
 
 /** Runs the work that continues on every screen. Each feature contributes one hook. */
 export function BackgroundTasks(): null {
@@ -9,5 +10,6 @@ export function BackgroundTasks(): null {
   useDeletedAccountCheck();
   useFileCleanup();
   useReturnNotifications();
+  useBackgroundSync();
   return null;
 }

@@ -162,6 +162,7 @@ CREATE TABLE `notes` (
 	`deleted` integer DEFAULT false NOT NULL,
 	`title` text DEFAULT '' NOT NULL,
 	`kind` text DEFAULT 'note' NOT NULL,
+	`client_id` text,
 	`body` text DEFAULT '' NOT NULL
 );
 --> statement-breakpoint

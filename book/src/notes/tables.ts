@@ -7,6 +7,8 @@ export const notes = sqliteTable('notes', {
   kind: text({ enum: ['note', 'list'] })
     .notNull()
     .default('note'),
+  /** Set on a note that holds the losing version of a client's text. Deleting the client deletes it. */
+  clientId: text(),
   body: text().notNull().default(''),
 });
 

@@ -14,7 +14,10 @@ function getIds(records: readonly SyncRecord[]): string[] {
   return records.map(({ id }) => id);
 }
 
-async function storeFileAvailability({ db, changedCollections }: BookTransaction, records: readonly SyncRecord[]): Promise<void> {
+async function storeFileAvailability(
+  { db, changedCollections }: BookTransaction,
+  records: readonly SyncRecord[],
+): Promise<void> {
   await db.delete(cloudPhotoFiles).where(isInList(cloudPhotoFiles.photoId, getIds(records)));
   const rows = records.flatMap(({ id, fields }) =>
     PHOTO_VARIANTS.filter((variant) => fields[variant] === true).map((variant) => ({ photoId: id, variant })),

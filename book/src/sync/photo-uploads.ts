@@ -1,5 +1,10 @@
 import { hasErrorCode } from '@regulars/core/api/api-error.ts';
-import { getPhotoUrlPath, PHOTO_CONTENT_TYPE, PHOTO_VARIANTS, type PhotoVariant } from '@regulars/core/sync/photo-files.ts';
+import {
+  getPhotoUrlPath,
+  PHOTO_CONTENT_TYPE,
+  PHOTO_VARIANTS,
+  type PhotoVariant,
+} from '@regulars/core/sync/photo-files.ts';
 import { and, desc, eq, isNull } from 'drizzle-orm';
 import type { Book } from '../book.ts';
 import { getPhotoPath } from '../photos/photo-paths.ts';

@@ -60,7 +60,8 @@ export async function pushChanges(run: SyncRun): Promise<number> {
     const pageRefusedCount = await pushPage(run, page);
     refusedCount += pageRefusedCount;
     sentCount += page.length;
-    if (totalCount > run.pageSize) run.onProgress({ direction: 'upload', fraction: Math.min(1, sentCount / totalCount) });
+    if (totalCount > run.pageSize)
+      run.onProgress({ direction: 'upload', fraction: Math.min(1, sentCount / totalCount) });
   }
 
   let latestRequest = Promise.resolve();

@@ -1,5 +1,9 @@
 /** Reads of the live cloud copy for other parts of the server. Records omit default values, so the schemas add them. */
-import { APPOINTMENT_STATUSES, isOccupyingStatus, processingGapSchema } from '@regulars/core/appointments/appointment.ts';
+import {
+  APPOINTMENT_STATUSES,
+  isOccupyingStatus,
+  processingGapSchema,
+} from '@regulars/core/appointments/appointment.ts';
 import type { Interval, ScheduledItem } from '@regulars/core/appointments/intervals.ts';
 import { DEFAULT_WORKING_HOURS, workingHoursSchema } from '@regulars/core/profile/working-hours.ts';
 import type { SyncRecord } from '@regulars/core/sync/record.ts';

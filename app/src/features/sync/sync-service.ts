@@ -28,7 +28,10 @@ export interface SyncService {
   /** Syncs, then uploads the files of these photos that the server lacks, on any network. */
   uploadPhotos: (photoIds: readonly string[], onProgress?: TransferOptions['onProgress']) => Promise<void>;
   /** Downloads missing originals on any network and any plan. Resolves to the ids that are still missing. */
-  downloadOriginals: (photoIds: readonly string[] | 'all', onProgress?: TransferOptions['onProgress']) => Promise<string[]>;
+  downloadOriginals: (
+    photoIds: readonly string[] | 'all',
+    onProgress?: TransferOptions['onProgress'],
+  ) => Promise<string[]>;
 }
 
 export function getSyncTarget({ book, api, session }: SyncDependencies): SyncTarget {
@@ -49,7 +52,10 @@ export function createSyncService(dependencies: SyncDependencies): SyncService {
     await mutex.acquire();
     try {
       updateStatus({ isSyncing: true });
-      await work(getSyncTarget(dependencies), { pageSize, onProgress: (recordProgress) => updateStatus({ recordProgress }) });
+      await work(getSyncTarget(dependencies), {
+        pageSize,
+        onProgress: (recordProgress) => updateStatus({ recordProgress }),
+      });
       pageSize = MAX_PAGE_SIZE;
       completedPullCount.setValue(completedPullCount.getValue() + 1);
     } catch (error) {
