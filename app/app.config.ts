@@ -1,0 +1,61 @@
+import type { ExpoConfig } from 'expo/config';
+
+const ACCENT_COLOR = '#1F5C4D';
+const APPLICATION_ID = process.env.APPLICATION_ID ?? 'app.regulars';
+
+if (process.env.EAS_BUILD && !process.env.EXPO_PUBLIC_SERVER_URL) {
+  throw new Error('EXPO_PUBLIC_SERVER_URL is not set. Set it to the PUBLIC_URL of the server.');
+}
+
+const config: ExpoConfig = {
+  name: 'Regulars',
+  slug: 'regulars',
+  scheme: 'regulars',
+  version: '1.0.0',
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  primaryColor: ACCENT_COLOR,
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      // react-native-image-crop-picker has no config plugin.
+      NSCameraUsageDescription: 'Regulars uses the camera to take photos of your work for a client’s gallery.',
+      NSPhotoLibraryUsageDescription: 'Regulars adds the photos you choose to a client’s gallery.',
+      // "Save Image" in the share sheet terminates the app without this key.
+      NSPhotoLibraryAddUsageDescription: 'Regulars saves a photo to your library when you choose Save Image.',
+    },
+  },
+  android: {
+    package: APPLICATION_ID,
+    adaptiveIcon: {
+      foregroundImage: './assets/mark.png',
+      monochromeImage: './assets/mark.png',
+      backgroundColor: ACCENT_COLOR,
+    },
+    permissions: ['android.permission.CAMERA'],
+    blockedPermissions: [
+      'WRITE_CONTACTS',
+      'SYSTEM_ALERT_WINDOW',
+      'READ_MEDIA_IMAGES',
+      'READ_MEDIA_VIDEO',
+      'RECORD_AUDIO',
+    ].map((name) => `android.permission.${name}`),
+  },
+  plugins: [
+    ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 220, backgroundColor: ACCENT_COLOR }],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: ACCENT_COLOR }],
+    [
+      'expo-contacts',
+      { contactsPermission: 'Regulars shows your contacts so that you can choose which to add as clients.' },
+    ],
+    ['expo-secure-store', { faceIDPermission: false }],
+    // The plugin uploads source maps, and fails the build if it has no token.
+    ...(process.env.SENTRY_AUTH_TOKEN ? ['@sentry/react-native/expo'] : []),
+  ],
+};
+
+export default config;
