@@ -1,4 +1,5 @@
 import type { ScreenDefinitions } from '../../navigation/routes.ts';
+import { ImportScreen } from './ImportScreen.tsx';
 
 declare module '../../navigation/routes.ts' {
   interface ScreenParams {
@@ -6,4 +7,4 @@ declare module '../../navigation/routes.ts' {
   }
 }
 
-export const importScreens: ScreenDefinitions = {};
+export const importScreens: ScreenDefinitions = { Import: { component: ImportScreen, hidesTabBar: true } };
