@@ -7,6 +7,7 @@ import type { Clock } from '@regulars/core/time/clock.ts';
 import type { BillingService } from './backend/billing-service.ts';
 import type { SessionStore } from './backend/session-store.ts';
 import type { Notifier } from './features/notifications/notifier.ts';
+import type { AddressBook } from './features/import/address-book.ts';
 import type { PhotoPicker } from './features/photos/photo-picker.ts';
 import type { Observable } from './state/observable.ts';
 
@@ -69,6 +70,7 @@ export interface Services {
   deviceLocale: DeviceLocale;
   network: Observable<NetworkType>;
   documentPicker: DocumentPicker;
+  addressBook: AddressBook;
   photoPicker: PhotoPicker;
   sharer: Sharer;
   launcher: Launcher;

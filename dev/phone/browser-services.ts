@@ -3,6 +3,7 @@ import { createSessionStore } from '@regulars/app/backend/session-store.ts';
 import type { Services } from '@regulars/app/services.ts';
 import { systemClock } from '@regulars/core/time/clock.ts';
 import type { DevConfig } from '../protocol.ts';
+import { addressBook } from './address-book.ts';
 import { createBackendServices } from './backend-services.ts';
 import { openBrowserDatabase } from './database.ts';
 import { readBrowserLocale } from './device-locale.ts';
@@ -26,6 +27,7 @@ export function createBrowserServices({ serverUrl }: DevConfig): Services {
     deviceLocale: readBrowserLocale(),
     network,
     documentPicker,
+    addressBook,
     photoPicker,
     sharer,
     launcher,

@@ -5,6 +5,7 @@ import { createMessageSender } from '../backend/message-sender.ts';
 import { createSessionStore } from '../backend/session-store.ts';
 import { createStoreBilling } from '../backend/store-billing.ts';
 import type { Services } from '../services.ts';
+import { addressBook } from './address-book.ts';
 import { createAppStore } from './app-store.ts';
 import { createCrashReporter } from './crash-reporter.ts';
 import { readDeviceLocale } from './device-locale.ts';
@@ -35,6 +36,7 @@ export function createDeviceServices(): Services {
     deviceLocale: readDeviceLocale(),
     network: observeNetwork(),
     documentPicker,
+    addressBook,
     photoPicker,
     sharer,
     launcher,

@@ -17,7 +17,7 @@ import {
 } from './appointment.ts';
 import { getRepeatLimit } from './repeat.ts';
 
-const MAX_SERVICE_TEXT_LENGTH = 1000;
+export const MAX_SERVICE_TEXT_LENGTH = 1000;
 
 export const SKIPPED_TIME_ERROR = 'The clocks go forward that day and skip this time. Choose another.';
 export const LAST_DATE_ERROR = 'Choose a date from the first day to a year after it.';

@@ -13,7 +13,7 @@ import { MAX_RETURN_INTERVAL_DAYS, MIN_RETURN_INTERVAL_DAYS } from './due.ts';
 
 export const MAX_TAG_LENGTH = 50;
 export const MAX_TAG_COUNT = 50;
-const MAX_ALERT_LENGTH = 300;
+export const MAX_ALERT_LENGTH = 300;
 const MIN_BIRTH_YEAR = 1900;
 
 export interface BirthdayInput {

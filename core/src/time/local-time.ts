@@ -50,6 +50,12 @@ export function toLocalDate(instant: Instant | Date, timezone: string): LocalDat
 
 /** A wall-clock time that does not exist in `timezone` moves forward; see `isSkippedTime`. */
 export function toInstant(local: LocalDateTime | LocalDate, timezone: string): Instant {
+  const wallClockMs = Date.parse(local.includes('T') ? `${local}Z` : local);
+  const epochDay = Math.floor(wallClockMs / DAY_MS);
+  // Every offset is under a day, so the instant lies between these two midnights.
+  const offset = getOffsetAtUtcMidnight(epochDay - 1, timezone);
+  const isNearTransition = offset !== getOffsetAtUtcMidnight(epochDay + 2, timezone);
+  if (!isNearTransition) return new Date(wallClockMs - offset * MINUTE_MS).toISOString();
   return DateTime.fromISO(local, { zone: timezone }).toJSDate().toISOString();
 }
 

@@ -28,13 +28,11 @@ interface ColumnsStepProps {
 const KIND_LABELS = { clients: 'Clients', appointments: 'Appointments' };
 
 function listHeaderOptions({ rows }: Sheet): SelectOption<number>[] {
-  const rowOptions = rows
-    .slice(0, HEADER_SEARCH_ROW_COUNT)
-    .map((cells, index) => ({
-      value: index,
-      label: `In row ${index + 1}`,
-      description: cells.filter(Boolean).join(', '),
-    }));
+  const rowOptions = rows.slice(0, HEADER_SEARCH_ROW_COUNT).map((cells, index) => ({
+    value: index,
+    label: `In row ${index + 1}`,
+    description: cells.filter(Boolean).join(', '),
+  }));
   return [{ value: NO_HEADER, label: 'There are none' }, ...rowOptions.filter(({ description }) => description)];
 }
 
