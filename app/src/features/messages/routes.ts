@@ -1,14 +1,29 @@
-import type { Channel, MessageKind } from '@regulars/core/messages/message.ts';
+import type { Template } from '@regulars/core/templates/built-in-templates.ts';
 import type { ScreenDefinitions } from '../../navigation/routes.ts';
+import { ComposerScreen, ReviewRequestScreen } from './composer/ComposerScreen.tsx';
+import type { ComposerParams } from './composer/use-draft.ts';
+import { MessageDetailScreen } from './history/MessageDetailScreen.tsx';
+import { MessagesScreen } from './MessagesScreen.tsx';
+import { TemplateFormScreen } from './templates/TemplateFormScreen.tsx';
+import { TemplatesScreen } from './templates/TemplatesScreen.tsx';
 
 declare module '../../navigation/routes.ts' {
   interface ScreenParams {
     Messages: undefined;
-    /** `subject` and `body` replace those of the default template for `kind`. */
-    Composer:
-      { clientIds?: string[]; channel?: Channel; kind?: MessageKind; subject?: string; body?: string } | undefined;
+    MessageDetail: { messageId: string };
+    Composer: ComposerParams | undefined;
     ReviewRequest: { clientIds?: string[] } | undefined;
+    Templates: undefined;
+    /** Without an `id`, the form adds a template that starts from the other values. */
+    TemplateForm: Partial<Template> | undefined;
   }
 }
 
-export const messageScreens: ScreenDefinitions = {};
+export const messageScreens: ScreenDefinitions = {
+  Messages: { component: MessagesScreen },
+  MessageDetail: { component: MessageDetailScreen },
+  Composer: { component: ComposerScreen, hidesTabBar: true },
+  ReviewRequest: { component: ReviewRequestScreen, hidesTabBar: true },
+  Templates: { component: TemplatesScreen },
+  TemplateForm: { component: TemplateFormScreen, hidesTabBar: true },
+};

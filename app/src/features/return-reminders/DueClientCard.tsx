@@ -1,14 +1,17 @@
 import type { DueClient } from '@regulars/book/clients/due-queries.ts';
 import { formatClientName } from '@regulars/core/clients/client-name.ts';
 import { formatOverdue, SNOOZE_DAYS } from '@regulars/core/clients/due.ts';
+import { toLocalDate, type Instant } from '@regulars/core/time/local-time.ts';
 import type { ReactElement } from 'react';
 import { useAppNavigation } from '../../navigation/routes.ts';
 import { useProfile } from '../../state/ProfileProvider.tsx';
 import { Badge } from '../../ui/Badge.tsx';
 import { Button } from '../../ui/Button.tsx';
 import { Card } from '../../ui/Card.tsx';
+import { Icon } from '../../ui/Icon.tsx';
 import { Row } from '../../ui/layout.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
+import { Text } from '../../ui/Text.tsx';
 import { spacing } from '../../ui/theme/tokens.ts';
 import { ClientAvatar } from '../clients/ClientAvatar.tsx';
 
@@ -17,10 +20,26 @@ interface DueClientCardProps {
   onSnooze: (client: DueClient) => void;
 }
 
+function InvitedLabel({ invitedAt }: { invitedAt: Instant }): ReactElement {
+  const { profile, formatter, today } = useProfile();
+  const invitedOn = toLocalDate(invitedAt, profile.timezone);
+  return (
+    <Row gap="xs" style={{ paddingBottom: spacing.md }}>
+      <Icon name="check" size={16} color="accent" />
+      <Text variant="label" color="accent">
+        {invitedOn === today ? 'Invited today' : `Invited on ${formatter.formatNearbyDate(invitedOn, today)}`}
+      </Text>
+    </Row>
+  );
+}
+
 export function DueClientCard({ client, onSnooze }: DueClientCardProps): ReactElement {
   const navigation = useAppNavigation();
-  const { formatter, today } = useProfile();
+  const { profile, formatter, today } = useProfile();
   const name = formatClientName(client);
+  const { lastInvitedAt } = client;
+  // An invitation from before the last visit has already done its job.
+  const hasOpenInvitation = lastInvitedAt !== null && toLocalDate(lastInvitedAt, profile.timezone) > client.lastVisitOn;
   return (
     <Card role="group" aria-label={name} style={{ gap: 0, paddingTop: 0, paddingBottom: spacing.md }}>
       <ListRow
@@ -30,6 +49,7 @@ export function DueClientCard({ client, onSnooze }: DueClientCardProps): ReactEl
         trailing={<Badge tone={client.isLapsed ? 'neutral' : 'attention'} label={formatOverdue(client.dueOn, today)} />}
         onPress={() => navigation.navigate('ClientDetail', { clientId: client.id })}
       />
+      {hasOpenInvitation && <InvitedLabel invitedAt={lastInvitedAt} />}
       <Row gap="sm">
         <Button
           fill

@@ -11,6 +11,7 @@ import { ScreenList } from '../../ui/screen/ScreenList.tsx';
 import { Section } from '../../ui/Section.tsx';
 import { spacing } from '../../ui/theme/tokens.ts';
 import { DueClientCard } from './DueClientCard.tsx';
+import { InviteAllFooter } from './InviteAllFooter.tsx';
 import { useSnooze } from './use-snooze.ts';
 
 export function ReturnRemindersScreen(): ReactElement {
@@ -24,6 +25,7 @@ export function ReturnRemindersScreen(): ReactElement {
       title="Return reminders"
       subtitle={dueCount ? `${formatCount(dueCount, 'client')} with nothing booked` : undefined}
       isScrollable={false}
+      footer={dueCount ? <InviteAllFooter /> : null}
     >
       <ScreenList
         data={items}

@@ -1,0 +1,30 @@
+import { refreshMessages } from '@regulars/book/messages/refresh-messages.ts';
+import { skipToken, useQuery } from '@tanstack/react-query';
+import { use } from 'react';
+import { ScreenFocusContext } from '../../state/use-book-query.ts';
+import { useEntitlements } from '../plans/use-entitlements.ts';
+import { useSenderContext } from './use-sender-context.ts';
+
+const SCREEN_POLL_INTERVAL_MS = 5000;
+
+/** Keeps the cached history, replies and opt-outs current while the calling screen is shown. */
+export function useMessageRefresh(intervalMs: number | false = SCREEN_POLL_INTERVAL_MS): { isError: boolean } {
+  const context = useSenderContext();
+  const isFocused = use(ScreenFocusContext);
+  const { refresh: refreshEntitlements } = useEntitlements();
+
+  const { isError } = useQuery({
+    queryKey: ['messages', context?.ownerId],
+    queryFn: context
+      ? async () => {
+          const result = await refreshMessages(context);
+          // A reminder that went out, or a refund for a failed recipient, changes the messages left.
+          if (result.hasMessageChanges) void refreshEntitlements();
+          return result;
+        }
+      : skipToken,
+    subscribed: isFocused,
+    refetchInterval: intervalMs,
+  });
+  return { isError };
+}
