@@ -1,4 +1,5 @@
 import { useDeletedAccountCheck } from './features/account/use-deleted-account-check.ts';
+import { useMessageTasks } from './features/messages/use-message-tasks.ts';
 import { useReturnNotifications } from './features/notifications/use-return-notifications.ts';
 import { useFileCleanup } from './features/photos/use-file-cleanup.ts';
 import { useBillingUpdates } from './features/plans/use-entitlements.ts';
@@ -9,6 +10,7 @@ export function BackgroundTasks(): null {
   useBillingUpdates();
   useDeletedAccountCheck();
   useFileCleanup();
+  useMessageTasks();
   useReturnNotifications();
   useBackgroundSync();
   return null;

@@ -7,6 +7,7 @@ import { Notice } from '../../ui/Notice.tsx';
 import { Screen } from '../../ui/screen/Screen.tsx';
 import { Tabs } from '../../ui/Tabs.tsx';
 import { Text } from '../../ui/Text.tsx';
+import { ClientMessages, ClientOptOuts } from '../messages/ClientMessages.tsx';
 import { GalleryList } from '../photos/GalleryList.tsx';
 import { ClientActions } from './ClientActions.tsx';
 import { ClientAvatar } from './ClientAvatar.tsx';
@@ -14,7 +15,7 @@ import { ClientMenu } from './ClientMenu.tsx';
 import { ClientNotes } from './ClientNotes.tsx';
 import { WithClient } from './WithClient.tsx';
 
-const TAB_LABELS = ['Visits', 'Gallery', 'Notes'] as const;
+const TAB_LABELS = ['Visits', 'Gallery', 'Notes', 'Messages'] as const;
 
 function ClientDetail({ client }: { client: Client }): ReactElement {
   const navigation = useAppNavigation();
@@ -43,8 +44,10 @@ function ClientDetail({ client }: { client: Client }): ReactElement {
             message="Archived: left out of return reminders and group messages."
           />
         )}
+        <ClientOptOuts clientId={client.id} />
         <Tabs labels={TAB_LABELS} selectedLabel={selectedTab} onSelect={setSelectedTab} />
         {selectedTab === 'Notes' && <ClientNotes client={client} />}
+        {selectedTab === 'Messages' && <ClientMessages clientId={client.id} />}
       </GalleryList>
     </Screen>
   );

@@ -7,17 +7,18 @@ import { Chip, ChipScroller } from '../../ui/Chip.tsx';
 interface ClientFiltersProps {
   selectedFilter: ClientFilter;
   onSelect: (filter: ClientFilter) => void;
+  hidesArchived?: boolean;
 }
 
-export function ClientFilters({ selectedFilter, onSelect }: ClientFiltersProps): ReactElement {
+export function ClientFilters({ selectedFilter, onSelect, hidesArchived }: ClientFiltersProps): ReactElement {
   const tags = useBookQuery(listClientTags) ?? [];
   const options: { label: string; filter: ClientFilter }[] = [
     { label: 'All', filter: { kind: 'all' } },
     { label: 'Due for return', filter: { kind: 'due' } },
     { label: 'New', filter: { kind: 'newThisMonth' } },
     ...tags.map(({ tag }) => ({ label: tag, filter: { kind: 'tag', tag } as const })),
-    { label: 'Archived', filter: { kind: 'archived' } },
   ];
+  if (!hidesArchived) options.push({ label: 'Archived', filter: { kind: 'archived' } });
   return (
     <ChipScroller>
       {options.map(({ label, filter }) => (

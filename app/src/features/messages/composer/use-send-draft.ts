@@ -20,10 +20,7 @@ import { useSenderContext } from '../use-sender-context.ts';
 import type { DraftState } from './use-draft.ts';
 
 /** `closeComposer` receives the id of a message whose progress or failure the owner should see. */
-export function useSendDraft(
-  draft: DraftState,
-  closeComposer: (messageId?: string) => void,
-): SendAction<[]> {
+export function useSendDraft(draft: DraftState, closeComposer: (messageId?: string) => void): SendAction<[]> {
   const { form, channel, kind, recipients = [], audience } = draft;
   const book = useBook();
   const navigation = useAppNavigation();
