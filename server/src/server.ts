@@ -1,6 +1,7 @@
 import { systemClock, type Clock } from '@regulars/core/time/clock.ts';
 import { once } from 'es-toolkit';
 import type { FastifyInstance } from 'fastify';
+import { startOwnerFileDeletionWorker } from './accounts/deletion.ts';
 import { startExpiryCleanup } from './accounts/expiry-cleanup.ts';
 import { buildApp } from './app.ts';
 import { startRenewalCheck } from './billing/renewal-check.ts';
@@ -55,6 +56,7 @@ export async function startServer(settings: Settings, options: ServerOptions = {
     files,
   };
   await startOwnerMailWorker(context);
+  await startOwnerFileDeletionWorker(context);
   await startExpiryCleanup(context);
   await startRenewalCheck(context);
   await startPhotoDeletionWorker(context);

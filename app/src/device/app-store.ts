@@ -13,6 +13,7 @@ import Purchases, {
 } from 'react-native-purchases';
 import type { AppStore } from '../backend/billing-service.ts';
 
+const DEVICE_STORE = Platform.OS === 'ios' ? 'APP_STORE' : 'PLAY_STORE';
 const PLAY_SUBSCRIPTIONS_URL = 'https://play.google.com/store/account/subscriptions';
 const DEFAULT_ERROR_MESSAGE = 'The store had a problem. If you were charged, tap Restore purchases.';
 const CONNECTION_ERROR_MESSAGE = 'We couldn’t reach the store. Anything you paid for arrives once you’re back online.';
@@ -42,10 +43,13 @@ async function fetchProducts(): Promise<PurchasesStoreProduct[]> {
 /** Apple replaces a plan within its subscription group. Google Play bills both unless it is given the old product. */
 async function getProductChange(productId: string): Promise<StoreProductChangeInfo | null> {
   const newPlan = findPlan(productId);
-  if (Platform.OS !== 'android' || !newPlan) return null;
-  const { activeSubscriptions } = await Purchases.getCustomerInfo();
-  const oldPlan = activeSubscriptions.map(findPlan).find((plan) => plan && plan !== newPlan);
-  if (!oldPlan) return null;
+  if (!newPlan) return null;
+  const entitlements = Object.values((await Purchases.getCustomerInfo()).entitlements.active);
+  if (entitlements.some(({ store, willRenew }) => willRenew && store !== DEVICE_STORE)) {
+    throw new UserError('Your plan is billed by another store. Change it there, so that you don’t pay twice.');
+  }
+  const oldPlan = findPlan(entitlements.find(({ store }) => store === 'PLAY_STORE')?.productIdentifier ?? '');
+  if (DEVICE_STORE !== 'PLAY_STORE' || !oldPlan || oldPlan === newPlan) return null;
   return {
     oldProductIdentifier: oldPlan.productId,
     replacementMode: includesTier(newPlan.tier, oldPlan.tier)

@@ -6,6 +6,8 @@ const HOUR_MS = 60 * MINUTE_MS;
 /** Limits per IP address are high, because a mobile carrier puts thousands of phones behind one address. */
 export const ACCOUNT_LIMITS = {
   signUpsPerIp: { name: 'sign-ups-per-ip', maxCount: 500, windowMs: HOUR_MS },
+  /** Bounds the mail that repeated sign-up and deletion can send to one address. */
+  signUpsPerEmail: { name: 'sign-ups-per-email', maxCount: 30, windowMs: DAY_MS },
   signInsPerIp: { name: 'sign-ins-per-ip', maxCount: 1000, windowMs: HOUR_MS },
   resetRequestsPerIp: { name: 'reset-requests-per-ip', maxCount: 100, windowMs: HOUR_MS },
   /** Keyed by IP address too, so that one stranger cannot lock an owner out. */

@@ -9,13 +9,14 @@ import { ApiError } from '@regulars/core/api/api-error.ts';
 import type { FastifyInstance } from 'fastify';
 import type { ServerContext } from '../context.ts';
 import { registerRoute } from '../http/register-route.ts';
-import { enforceIpRateLimit } from '../throttling/rate-limit.ts';
+import { enforceIpRateLimit, enforceRateLimit } from '../throttling/rate-limit.ts';
 import { readBearerToken } from './authentication.ts';
 import { registerConfirmationRoutes, registerPasswordResetRoutes } from './code-routes.ts';
 import { sendCode } from './codes.ts';
 import { verifyCredentials } from './credentials.ts';
+import { registerDeletionRoute } from './deletion.ts';
 import { ACCOUNT_LIMITS } from './limits.ts';
-import { getOwner, hasOwner } from './owners.ts';
+import { getOwner, hasOwner, lockOwner } from './owners.ts';
 import { hashPassword } from './passwords.ts';
 import { createSession, deleteSession } from './sessions.ts';
 import { owners } from './tables.ts';
@@ -25,6 +26,7 @@ function registerSessionRoutes(app: FastifyInstance, context: ServerContext): vo
 
   registerRoute(app, signUpRoute, async (request) => {
     await enforceIpRateLimit(context, ACCOUNT_LIMITS.signUpsPerIp, request);
+    await enforceRateLimit(context, ACCOUNT_LIMITS.signUpsPerEmail, request.body.email);
     const passwordHash = await hashPassword(request.body.password);
     return db.transaction(async (tx) => {
       const [owner] = await tx
@@ -41,8 +43,13 @@ function registerSessionRoutes(app: FastifyInstance, context: ServerContext): vo
   registerRoute(app, signInRoute, async (request) => {
     await enforceIpRateLimit(context, ACCOUNT_LIMITS.signInsPerIp, request);
     const owner = await verifyCredentials(context, request, request.body);
-    if (!owner) throw new ApiError('invalid_credentials', 'That email and password don’t match.');
-    return { token: await createSession(db, owner.id, clock.now()), ownerId: owner.id };
+    return db.transaction(async (tx) => {
+      // A password reset during the verification must not leave a session for the old password.
+      if (!owner || (await lockOwner(tx, owner.id)).passwordHash !== owner.passwordHash) {
+        throw new ApiError('invalid_credentials', 'That email and password don’t match.');
+      }
+      return { token: await createSession(tx, owner.id, clock.now()), ownerId: owner.id };
+    });
   });
 
   registerRoute(app, signOutRoute, async (request) => {
@@ -56,6 +63,7 @@ export function registerAccountRoutes(app: FastifyInstance, context: ServerConte
   registerSessionRoutes(app, context);
   registerConfirmationRoutes(app, context);
   registerPasswordResetRoutes(app, context);
+  registerDeletionRoute(app, context);
 
   registerRoute(app, checkAccountRoute, async ({ body }) => ({ exists: await hasOwner(db, body.ownerId) }));
 
