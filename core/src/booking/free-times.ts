@@ -19,7 +19,7 @@ const MAX_DAYS_AHEAD = 56;
 
 type ServiceTiming = Pick<WebsiteService, 'durationMin' | 'processingGap'>;
 
-export interface Schedule {
+interface Schedule {
   timezone: string;
   workingHours: WorkingHours;
   busyIntervals: readonly Interval[];
@@ -31,13 +31,6 @@ export function getBookableDates(now: Date, timezone: string): DateRange {
     start: toLocalDate(new Date(now.getTime() + MIN_NOTICE_MS), timezone),
     end: addDays(toLocalDate(now, timezone), MAX_DAYS_AHEAD + 1),
   };
-}
-
-export function scheduleService(
-  { durationMin, processingGap }: ServiceTiming,
-  startAt: Instant,
-): Required<ScheduledItem> {
-  return { startAt, durationMin, processingGaps: processingGap ? [processingGap] : [] };
 }
 
 function findWorkingInterval({ workingHours, timezone }: Schedule, date: LocalDate): Interval | undefined {
@@ -53,18 +46,22 @@ function listStartsWithin({ start, end }: Interval, durationMin: number): Instan
   return range(firstStartMs, lastStartMs + 1, STEP_MS).map((startMs) => new Date(startMs).toISOString());
 }
 
-/** Returns the starts on `date` at which `service` fits the working hours and overlaps no busy interval. */
-export function listFreeStarts(schedule: Schedule, service: ServiceTiming, date: LocalDate, now: Date): Instant[] {
+/** Returns the starts on `date`, from `earliest` on, at which `visit` fits the working hours and overlaps nothing. */
+export function listOpenStarts(schedule: Schedule, visit: Omit<ScheduledItem, 'startAt'>, date: LocalDate, earliest: Date): Instant[] {
   const workingInterval = findWorkingInterval(schedule, date);
-  if (!workingInterval || date >= getBookableDates(now, schedule.timezone).end) return [];
+  if (!workingInterval) return [];
 
-  const bookableInterval = {
-    ...workingInterval,
-    start: Math.max(workingInterval.start, now.getTime() + MIN_NOTICE_MS),
-  };
-  const busyIntervals = schedule.busyIntervals.filter((busy) => hasOverlap(busy, bookableInterval));
+  const openInterval = { ...workingInterval, start: Math.max(workingInterval.start, earliest.getTime()) };
+  const busyIntervals = schedule.busyIntervals.filter((busy) => hasOverlap(busy, openInterval));
   const isFree = (interval: Interval): boolean => !busyIntervals.some((busy) => hasOverlap(busy, interval));
-  return listStartsWithin(bookableInterval, service.durationMin).filter((startAt) =>
-    getBusyIntervals(scheduleService(service, startAt)).every(isFree),
+  return listStartsWithin(openInterval, visit.durationMin).filter((startAt) =>
+    getBusyIntervals({ ...visit, startAt }).every(isFree),
   );
+}
+
+/** Returns the open starts on `date` that a visitor can request at `now`. */
+export function listFreeStarts(schedule: Schedule, { durationMin, processingGap }: ServiceTiming, date: LocalDate, now: Date): Instant[] {
+  if (date >= getBookableDates(now, schedule.timezone).end) return [];
+  const visit = { durationMin, processingGaps: processingGap ? [processingGap] : [] };
+  return listOpenStarts(schedule, visit, date, new Date(now.getTime() + MIN_NOTICE_MS));
 }

@@ -7,6 +7,7 @@ import { getActiveTier, lockOwner } from '../accounts/owners.ts';
 import { owners, type Owner } from '../accounts/tables.ts';
 import type { ServerContext } from '../context.ts';
 import type { Transaction } from '../database/connection.ts';
+import { retainUploadedImages } from './snapshot-photos.ts';
 import { websites, websiteSlugs } from './tables.ts';
 
 const MAX_SLUGS_PER_OWNER = 10;
@@ -63,13 +64,14 @@ async function reserveSlug(tx: Transaction, ownerId: string, slug: string): Prom
 export function publishWebsite(
   context: PublicationContext,
   ownerId: string,
-  { slug, content }: { slug: string; content: WebsiteContent },
+  { slug, content: draftContent }: { slug: string; content: WebsiteContent },
 ): Promise<Publication> {
   return context.db.transaction(async (tx) => {
     const owner = await lockOwner(tx, ownerId);
     const now = context.clock.now();
     if (!hasWebsiteTier(owner, now)) throw new ApiError('plan_required', 'Publishing needs the Website plan.');
     await reserveSlug(tx, ownerId, slug);
+    const content = await retainUploadedImages(tx, ownerId, draftContent);
     const site = { ownerId, slug, content, revision: randomUUID(), publishedAt: now };
     await tx.insert(websites).values(site).onConflictDoUpdate({ target: websites.ownerId, set: site });
     return toPublication(context, site, owner);

@@ -1,0 +1,3 @@
+export function formatWebAddress(url: string): string {
+  return url.replace(/^https?:\/\//, '');
+}
