@@ -13,6 +13,8 @@ import { registerPhotoRoutes } from './photos/routes.ts';
 import { registerSyncRoutes } from './sync/routes.ts';
 import { registerProfileRoutes } from './profile/routes.ts';
 import { registerQuotaRoutes } from './quota/routes.ts';
+import { registerBookingRequestRoutes } from './booking/routes.ts';
+import { registerWebsiteRoutes } from './website/routes.ts';
 
 export async function buildApp(context: ServerContext): Promise<FastifyInstance> {
   const loggerInstance: FastifyBaseLogger = context.logger;
@@ -40,5 +42,7 @@ export async function buildApp(context: ServerContext): Promise<FastifyInstance>
   registerPhotoRoutes(app, context);
   registerProfileRoutes(app, context);
   registerQuotaRoutes(app, context);
+  registerWebsiteRoutes(app, context);
+  registerBookingRequestRoutes(app, context);
   return app;
 }

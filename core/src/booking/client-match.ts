@@ -25,6 +25,8 @@ export function findMatchingClient<Client extends Visitor>(
   visitor: Visitor,
   candidates: readonly Client[],
 ): Client | undefined {
-  const matches = candidates.filter((client) => hasSharedAddress(visitor, client) && hasCompatibleName(visitor, client));
+  const matches = candidates.filter(
+    (client) => hasSharedAddress(visitor, client) && hasCompatibleName(visitor, client),
+  );
   return matches.length === 1 ? matches[0] : undefined;
 }

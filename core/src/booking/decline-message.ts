@@ -6,7 +6,12 @@ interface DeclineMessageValues {
   bookingLink: string | null;
 }
 
-export function createDeclineMessage({ firstName, businessName, startText, bookingLink }: DeclineMessageValues): string {
+export function createDeclineMessage({
+  firstName,
+  businessName,
+  startText,
+  bookingLink,
+}: DeclineMessageValues): string {
   return [
     businessName ? `Hi ${firstName}, it’s ${businessName}.` : `Hi ${firstName}!`,
     'Thank you for your request.',

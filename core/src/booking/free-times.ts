@@ -47,7 +47,12 @@ function listStartsWithin({ start, end }: Interval, durationMin: number): Instan
 }
 
 /** Returns the starts on `date`, from `earliest` on, at which `visit` fits the working hours and overlaps nothing. */
-export function listOpenStarts(schedule: Schedule, visit: Omit<ScheduledItem, 'startAt'>, date: LocalDate, earliest: Date): Instant[] {
+export function listOpenStarts(
+  schedule: Schedule,
+  visit: Omit<ScheduledItem, 'startAt'>,
+  date: LocalDate,
+  earliest: Date,
+): Instant[] {
   const workingInterval = findWorkingInterval(schedule, date);
   if (!workingInterval) return [];
 
@@ -60,7 +65,12 @@ export function listOpenStarts(schedule: Schedule, visit: Omit<ScheduledItem, 's
 }
 
 /** Returns the open starts on `date` that a visitor can request at `now`. */
-export function listFreeStarts(schedule: Schedule, { durationMin, processingGap }: ServiceTiming, date: LocalDate, now: Date): Instant[] {
+export function listFreeStarts(
+  schedule: Schedule,
+  { durationMin, processingGap }: ServiceTiming,
+  date: LocalDate,
+  now: Date,
+): Instant[] {
   if (date >= getBookableDates(now, schedule.timezone).end) return [];
   const visit = { durationMin, processingGaps: processingGap ? [processingGap] : [] };
   return listOpenStarts(schedule, visit, date, new Date(now.getTime() + MIN_NOTICE_MS));

@@ -19,7 +19,12 @@ function matchKey({ ownerId, requestId }: RequestKey): SQL | undefined {
   return and(eq(bookingRequests.ownerId, ownerId), eq(bookingRequests.id, requestId));
 }
 
-function toBookingRequest({ id, createdAt, submission, acceptance }: typeof bookingRequests.$inferSelect): BookingRequest {
+function toBookingRequest({
+  id,
+  createdAt,
+  submission,
+  acceptance,
+}: typeof bookingRequests.$inferSelect): BookingRequest {
   return { ...submission, id, createdAt: createdAt.toISOString(), acceptance };
 }
 

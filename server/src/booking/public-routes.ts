@@ -41,7 +41,10 @@ async function submitForm(
   const result = createBookingRequestFormSchema(request.site.content.region, startAt !== null).safeParse(values);
   if (!result.success) {
     const errors = Object.fromEntries(result.error.issues.map(({ path, message }) => [String(path[0]), message]));
-    return { status: ERROR_STATUS.invalid_request, errors: { ...errors, form: 'Not sent yet. Check the marked fields.' } };
+    return {
+      status: ERROR_STATUS.invalid_request,
+      errors: { ...errors, form: 'Not sent yet. Check the marked fields.' },
+    };
   }
   try {
     await submitBookingRequest(context, request, { ...result.data, service, startAt }, timezone);

@@ -26,7 +26,11 @@ function getPeriodName(time: LocalTime): string {
 }
 
 /** Weeks are counted from the first bookable date. */
-async function loadWeek(availability: Availability, service: WebsiteService, date: LocalDate): Promise<WeekAvailability> {
+async function loadWeek(
+  availability: Availability,
+  service: WebsiteService,
+  date: LocalDate,
+): Promise<WeekAvailability> {
   const dates = getWeekRange(date, getWeekday(availability.bookableDates.start));
   return { ...dates, days: await availability.listDays(service, dates) };
 }

@@ -1,7 +1,7 @@
 import { ApiError, ERROR_STATUS, type ServerErrorCode } from '@regulars/core/api/api-error.ts';
 import type { FastifyError, FastifyInstance } from 'fastify';
 
-function toApiError(error: FastifyError): ApiError<ServerErrorCode> {
+export function toApiError(error: FastifyError): ApiError<ServerErrorCode> {
   if (error instanceof ApiError && error.code in ERROR_STATUS) return error as ApiError<ServerErrorCode>;
   if (error.statusCode === 413) return new ApiError('payload_too_large', 'That is too large to send.');
   if (error.statusCode !== undefined && error.statusCode < 500) return new ApiError('invalid_request', error.message);

@@ -4,6 +4,7 @@ import { fromDrizzle } from 'pg-boss';
 import { lockOwner } from '../accounts/owners.ts';
 import type { ServerContext } from '../context.ts';
 import type { Transaction } from '../database/connection.ts';
+import { removeWebsitePhotos } from '../website/snapshot-photos.ts';
 import { getPhotoDirectory, isLivePhoto, publishFileAvailability } from './photo-files.ts';
 
 const QUEUE_NAME = 'photo-deletion';
@@ -21,6 +22,7 @@ export async function erasePhotos(
   photoIds: readonly string[],
 ): Promise<void> {
   await publishFileAvailability(tx, ownerId, photoIds, { thumbnail: false, original: false });
+  await removeWebsitePhotos(tx, ownerId, photoIds);
   await context.jobs.send(QUEUE_NAME, { ownerId, photoIds } satisfies PhotoDeletionJob, { db: fromDrizzle(tx, sql) });
 }
 

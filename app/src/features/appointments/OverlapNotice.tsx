@@ -10,10 +10,16 @@ interface OverlapNoticeProps {
   items: ScheduledItem[];
   /** The stored rows that `items` will replace. */
   excludedIds?: string[];
+  /** The verb in "You can still save." */
+  actionName?: string;
 }
 
 /** Names the first visit or block that overlaps `items`. Renders nothing if there is none. */
-export function OverlapNotice({ items, excludedIds = [] }: OverlapNoticeProps): ReactElement | null {
+export function OverlapNotice({
+  items,
+  excludedIds = [],
+  actionName = 'save',
+}: OverlapNoticeProps): ReactElement | null {
   const { formatter, today } = useProfile();
   const { formatTimeRange } = useVisitFormatter();
   const [first, ...others] = useBookQuery(findOverlaps, items, excludedIds) ?? [];
@@ -24,7 +30,7 @@ export function OverlapNotice({ items, excludedIds = [] }: OverlapNoticeProps): 
   return (
     <Notice
       icon="calendar-alert-outline"
-      message={`Overlaps ${formatEntryTitle(first)} on ${dateText}, ${formatTimeRange(first)}${othersText}. You can still save.`}
+      message={`Overlaps ${formatEntryTitle(first)} on ${dateText}, ${formatTimeRange(first)}${othersText}. You can still ${actionName}.`}
     />
   );
 }

@@ -15,7 +15,11 @@ function EmptyRequests({ query }: { query: ReturnType<typeof useBookingRequests>
   if (query.isLoading) return <Progress label="Checking for requests" />;
   if (query.isError || query.isPaused) {
     return (
-      <EmptyState icon="cloud-off-outline" title="Can’t check for requests" message="Check your connection. They wait for you.">
+      <EmptyState
+        icon="cloud-off-outline"
+        title="Can’t check for requests"
+        message="Check your connection. They wait for you."
+      >
         <Button variant="tonal" label="Try again" onPress={() => void query.refetch()} />
       </EmptyState>
     );

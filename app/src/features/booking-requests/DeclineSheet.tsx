@@ -25,12 +25,15 @@ export function DeclineSheet({ request, onClose }: { request: BookingRequest; on
 
   const { id: requestId, firstName, phone, email, startAt } = request;
   const startText = startAt && formatStart(formatter, startAt, profile.timezone);
-  const message = editedMessage ?? createDeclineMessage({ firstName, businessName: profile.businessName, startText, bookingLink });
+  const message =
+    editedMessage ?? createDeclineMessage({ firstName, businessName: profile.businessName, startText, bookingLink });
 
   /** The sheet stays open if `composeMessage` fails or resolves to `false`, because it has the only copy of the address. */
   const decline = useAction(async (composeMessage?: () => Promise<unknown>) => {
     if (!isDeclined) {
-      await sendAnswer(requestId, ({ api, ownerId }) => api.request(declineBookingRequestRoute, { params: { ownerId, requestId } }));
+      await sendAnswer(requestId, ({ api, ownerId }) =>
+        api.request(declineBookingRequestRoute, { params: { ownerId, requestId } }),
+      );
       setIsDeclined(true);
     }
     if ((await composeMessage?.()) !== false) onClose();
@@ -47,7 +50,9 @@ export function DeclineSheet({ request, onClose }: { request: BookingRequest; on
         style={{ minHeight: 160 }}
       />
       <Column gap="sm">
-        {phone ? <Button label="Decline and text" onPress={() => decline.run(() => launcher.composeText(phone, message))} /> : null}
+        {phone ? (
+          <Button label="Decline and text" onPress={() => decline.run(() => launcher.composeText(phone, message))} />
+        ) : null}
         {email ? (
           <Button
             variant={phone ? 'tonal' : 'primary'}

@@ -81,7 +81,14 @@ export function RequestCard({ request, onDecline }: { request: BookingRequest; o
       {note ? <Text selectable>“{note}”</Text> : null}
       {startAt && !visit && <Notice message="That time has passed. Accept to choose another." />}
       {visit && <OverlapNotice items={[visit]} excludedIds={[deriveAppointmentId(request.id)]} actionName="accept" />}
-      {candidates && <ClientChoice visitor={request} candidates={candidates} value={client?.id ?? null} onChange={setChosenClientId} />}
+      {candidates && (
+        <ClientChoice
+          visitor={request}
+          candidates={candidates}
+          value={client?.id ?? null}
+          onChange={setChosenClientId}
+        />
+      )}
       <Row gap="sm">
         <Button fill isCompact variant="outline" label="Decline" onPress={onDecline} />
         <Button
@@ -93,7 +100,9 @@ export function RequestCard({ request, onDecline }: { request: BookingRequest; o
           onPress={() => (visit ? accept.run(visit) : setIsTimeSheetOpen(true))}
         />
       </Row>
-      {isTimeSheetOpen && <RequestTimeSheet request={request} accept={accept} onClose={() => setIsTimeSheetOpen(false)} />}
+      {isTimeSheetOpen && (
+        <RequestTimeSheet request={request} accept={accept} onClose={() => setIsTimeSheetOpen(false)} />
+      )}
     </Card>
   );
 }

@@ -1,7 +1,11 @@
 import { findOverlaps } from '@regulars/book/appointments/schedule-queries.ts';
 import { acceptBookingRequest } from '@regulars/book/booking/answer-requests.ts';
 import type { ClientCandidate } from '@regulars/book/booking/client-candidates.ts';
-import { deriveAppointmentId, type BookingRequest, type RequestedVisit } from '@regulars/core/booking/booking-request.ts';
+import {
+  deriveAppointmentId,
+  type BookingRequest,
+  type RequestedVisit,
+} from '@regulars/core/booking/booking-request.ts';
 import { useAppNavigation } from '../../navigation/routes.ts';
 import { useBook } from '../../state/BookProvider.tsx';
 import { useAction, type Action } from '../../state/use-action.ts';
@@ -10,7 +14,10 @@ import { formatEntryTitle, useVisitFormatter } from '../appointments/visit-text.
 import { useAnswerSender } from './use-booking-requests.ts';
 
 /** `client` is `undefined` if the visitor is to be added as a new client. */
-export function useAcceptRequest(request: BookingRequest, client: ClientCandidate | undefined): Action<[RequestedVisit]> {
+export function useAcceptRequest(
+  request: BookingRequest,
+  client: ClientCandidate | undefined,
+): Action<[RequestedVisit]> {
   const book = useBook();
   const navigation = useAppNavigation();
   const sendAnswer = useAnswerSender();
@@ -33,7 +40,9 @@ export function useAcceptRequest(request: BookingRequest, client: ClientCandidat
     const { confirmationError } = await sendAnswer(request.id, (source) =>
       acceptBookingRequest(source, request.id, visit, client),
     );
-    const outcome = confirmationError ? `No confirmation went out. ${confirmationError}` : 'A confirmation is on its way.';
+    const outcome = confirmationError
+      ? `No confirmation went out. ${confirmationError}`
+      : 'A confirmation is on its way.';
     showToast(`${request.firstName} is booked. ${outcome}`, {
       label: 'View',
       onPress: () => navigation.navigate('AppointmentDetail', { appointmentId }),

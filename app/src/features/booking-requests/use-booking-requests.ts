@@ -41,7 +41,9 @@ export function useAnswerSender(): AnswerSender {
     const queryKey = [QUERY_NAME, source.ownerId];
     try {
       const result = await send(source);
-      queryClient.setQueryData<BookingRequest[]>(queryKey, (requests) => requests?.filter(({ id }) => id !== requestId));
+      queryClient.setQueryData<BookingRequest[]>(queryKey, (requests) =>
+        requests?.filter(({ id }) => id !== requestId),
+      );
       return result;
     } finally {
       // After a failure too: the server may have acted, or another phone may have answered.

@@ -6,6 +6,7 @@ import { useBookQuery } from '../../state/use-book-query.ts';
 import { Screen } from '../../ui/screen/Screen.tsx';
 import { Section } from '../../ui/Section.tsx';
 import { MessagesLeftCard } from '../plans/MessagesLeftCard.tsx';
+import { BookingRequestsCard } from '../booking-requests/BookingRequestsCard.tsx';
 import { BirthdaysSection } from './BirthdaysSection.tsx';
 import { BookFigures } from './BookFigures.tsx';
 import { DueCard } from './DueCard.tsx';
@@ -20,6 +21,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
         <>
           {summary.clientCount === 0 && <WelcomeCard />}
           <DueCard due={summary.due} />
+          <BookingRequestsCard />
           <Section title="Your book" action={{ label: 'Insights', onPress: () => navigation.navigate('Insights') }}>
             <BookFigures summary={summary} />
             <MessagesLeftCard />

@@ -13,6 +13,7 @@ import { useBookQuery } from '../../state/use-book-query.ts';
 import { Button, IconButton } from '../../ui/Button.tsx';
 import { useFeedback } from '../../ui/feedback/feedback.ts';
 import { Screen } from '../../ui/screen/Screen.tsx';
+import { WebsitePhotoSwitch } from '../website/WebsitePhotoSwitch.tsx';
 import { PhotoCaption } from './PhotoCaption.tsx';
 import { PhotoPager } from './PhotoPager.tsx';
 import { useSharePhoto } from './use-share-photo.ts';
@@ -57,6 +58,7 @@ function GalleryPhoto({ photo, onSelect }: { photo: Photo; onSelect: (photoId: s
     >
       <PhotoPager photoIds={photoIds} selectedId={photo.id} onSelect={onSelect} />
       <PhotoCaption photo={photo} />
+      {client && <WebsitePhotoSwitch photoId={photo.id} clientName={formatClientName(client)} />}
     </Screen>
   );
 }

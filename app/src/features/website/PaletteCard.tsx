@@ -67,7 +67,12 @@ const styles = StyleSheet.create({
   card: { padding: 0, gap: 0, overflow: 'hidden' },
   hero: { paddingHorizontal: spacing.lg },
   heroText: { minHeight: 136, paddingVertical: spacing.lg },
-  cover: { width: COVER_WIDTH, height: 120, borderTopLeftRadius: COVER_WIDTH / 2, borderTopRightRadius: COVER_WIDTH / 2 },
+  cover: {
+    width: COVER_WIDTH,
+    height: 120,
+    borderTopLeftRadius: COVER_WIDTH / 2,
+    borderTopRightRadius: COVER_WIDTH / 2,
+  },
   swatches: { padding: spacing.md },
   swatch: {
     width: MIN_TARGET_SIZE,

@@ -21,7 +21,13 @@ export function PhotoChoiceTile({ photo, selectionIndex, onPress }: PhotoChoiceT
   const clientName = formatClientName(photo);
   const markerColors = { borderColor: colors.card, backgroundColor: isSelected ? colors.accent : colors.backdrop };
   return (
-    <Touchable role="checkbox" aria-label={`Photo of ${clientName}`} aria-checked={isSelected} onPress={onPress} style={styles.tile}>
+    <Touchable
+      role="checkbox"
+      aria-label={`Photo of ${clientName}`}
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={styles.tile}
+    >
       <PhotoImage photoId={photo.id} variant="thumbnail" style={styles.image} />
       <View style={[styles.marker, markerColors]}>
         {isSelected && (

@@ -55,7 +55,11 @@ interface PublishedCardProps {
   hasChanges: boolean;
 }
 
-export function PublishedCard({ ownerId, publication: { url, isOnline }, hasChanges }: PublishedCardProps): ReactElement {
+export function PublishedCard({
+  ownerId,
+  publication: { url, isOnline },
+  hasChanges,
+}: PublishedCardProps): ReactElement {
   const navigation = useAppNavigation();
   const { launcher } = useServices();
   const openWebsite = useAction(() => launcher.openWebPage(url));

@@ -21,5 +21,10 @@ export function QrCodeSheet({ url, onClose }: { url: string; onClose: () => void
 
 const styles = StyleSheet.create({
   // Scanners need a light margin around the code, also in the dark theme.
-  quietZone: { alignSelf: 'center', padding: spacing.xxl, borderRadius: radius.card, backgroundColor: lightColors.card },
+  quietZone: {
+    alignSelf: 'center',
+    padding: spacing.xxl,
+    borderRadius: radius.card,
+    backgroundColor: lightColors.card,
+  },
 });

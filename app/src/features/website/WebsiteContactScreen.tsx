@@ -35,8 +35,16 @@ function ContactForm({ draft }: { draft: WebsiteDraft }): ReactElement {
       <FormTextField control={control} name="email" label="Email" kind="email" />
       <FormTextField control={control} name="instagramHandle" label="Instagram" kind="email" placeholder="@yourname" />
       <ListCard>
-        <FormField control={control} name="showsCallButton" render={(field) => <SwitchField {...field} label="Take calls on this number" />} />
-        <FormField control={control} name="showsTextButton" render={(field) => <SwitchField {...field} label="Take texts on this number" />} />
+        <FormField
+          control={control}
+          name="showsCallButton"
+          render={(field) => <SwitchField {...field} label="Take calls on this number" />}
+        />
+        <FormField
+          control={control}
+          name="showsTextButton"
+          render={(field) => <SwitchField {...field} label="Take texts on this number" />}
+        />
         <FormField
           control={control}
           name="showsPostalAddress"

@@ -20,7 +20,10 @@ export function WebsitePhotoSwitch({ photoId, clientName }: { photoId: string; c
   const togglePhoto = useAction(async (shouldShow: boolean) => {
     if (shouldShow && !(await confirm(createConsentConfirmation([clientName])))) return;
     await book.write((tx) => setPhotoShown(tx, photoId, shouldShow));
-    showToast('Your website changes when you publish.', { label: 'Open', onPress: () => navigation.navigate('Website') });
+    showToast('Your website changes when you publish.', {
+      label: 'Open',
+      onPress: () => navigation.navigate('Website'),
+    });
   });
   return (
     <View style={{ paddingHorizontal: spacing.xxl }}>

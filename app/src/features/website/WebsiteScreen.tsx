@@ -46,7 +46,9 @@ export function WebsiteScreen({ navigation }: ScreenProps<'Website'>): ReactElem
         <ListRow
           icon="tag-outline"
           title="Services and prices"
-          subtitle={services.length > 0 ? formatCount(services.length, 'service') : 'Add some, so visitors can pick a time'}
+          subtitle={
+            services.length > 0 ? formatCount(services.length, 'service') : 'Add some, so visitors can pick a time'
+          }
           onPress={() => navigation.navigate('WebsiteServices')}
         />
         <ListRow

@@ -57,9 +57,7 @@ export function useWebsiteActions(ownerId: string, { slug, content }: WebsiteSna
   /** Also syncs the calendar, from which free times are computed. Resolves to `false` if the owner cancels. */
   async function uploadImages(): Promise<boolean> {
     if (!(await confirmMobileData())) return false;
-    await sync
-      .uploadPhotos(imageIds, setUploadFraction)
-      .finally(() => setUploadFraction(null));
+    await sync.uploadPhotos(imageIds, setUploadFraction).finally(() => setUploadFraction(null));
     return true;
   }
 
