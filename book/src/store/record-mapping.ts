@@ -1,6 +1,5 @@
 /** Converts between a table row and its `SyncRecord`. */
-import { getLatestStamp, type RecordStamps, type SyncRecord } from '@regulars/core/sync/record.ts';
-import { getStampTime } from '@regulars/core/sync/stamp.ts';
+import { getUpdatedAt, type RecordStamps, type SyncRecord } from '@regulars/core/sync/record.ts';
 import { isEqual } from 'es-toolkit';
 import type { Collection, Field, Row } from './collection.ts';
 
@@ -37,7 +36,7 @@ export function findInvalidField(collection: Collection, record: SyncRecord): st
 export function toRow(collection: Collection, record: SyncRecord): Row {
   const { id, stamp } = record;
   const fieldStamps = { ...record.fieldStamps };
-  const updatedAt = new Date(getStampTime(getLatestStamp(record))).toISOString();
+  const updatedAt = getUpdatedAt(record);
   const row: Row = { ...collection.blankRow, id, stamp, fieldStamps, updatedAt };
 
   for (const [key, value] of Object.entries(record.fields)) {

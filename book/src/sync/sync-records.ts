@@ -42,6 +42,10 @@ export function syncRecords(target: SyncTarget, options: SyncOptions = {}): Prom
 }
 
 /** Merges the cloud copy into the book and uploads nothing. It needs no tier. */
-export function restoreFromCloud(target: SyncTarget, options: SyncOptions = {}): Promise<void> {
-  return runWithRecovery(target, options, (run) => pullChanges(run, pullBackupRoute));
+export function restoreFromCloud(target: SyncTarget, options: SyncOptions = {}): Promise<{ hasCloudCopy: boolean }> {
+  return runWithRecovery(target, options, async (run) => {
+    await pullChanges(run, pullBackupRoute);
+    const { commitTokens } = await requireRunState(run.book, run);
+    return { hasCloudCopy: commitTokens.length > 0 };
+  });
 }

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { STAMP_PATTERN, type Stamp } from './stamp.ts';
+import { getStampTime, STAMP_PATTERN, type Stamp } from './stamp.ts';
 
 export const stampSchema = z.string().regex(STAMP_PATTERN);
 export const recordIdSchema = z.string().regex(/^[\w-]{1,64}$/);
@@ -27,6 +27,10 @@ export function getFieldStamp(record: RecordStamps, field: string): Stamp {
 
 export function getLatestStamp(record: RecordStamps): Stamp {
   return Object.values(record.fieldStamps).reduce((latest, stamp) => (stamp > latest ? stamp : latest), record.stamp);
+}
+
+export function getUpdatedAt(record: RecordStamps): string {
+  return new Date(getStampTime(getLatestStamp(record))).toISOString();
 }
 
 export function isTombstone(record: SyncRecord): boolean {

@@ -1,8 +1,8 @@
 import { randomBytes } from 'node:crypto';
 import type { Interval } from '@regulars/core/appointments/intervals.ts';
-import type { SyncRecord } from '@regulars/core/sync/record.ts';
+import { recordIdSchema, type SyncRecord } from '@regulars/core/sync/record.ts';
 import { MINUTE_MS } from '@regulars/core/time/local-time.ts';
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gt, inArray, sql, type SQL } from 'drizzle-orm';
 import type { Database, Transaction } from '../database/connection.ts';
 import { getLatestCommit, type Commit } from './commits.ts';
 import { cloudCommits, cloudRecords } from './tables.ts';
@@ -20,6 +20,41 @@ export interface RecordWrite extends StoredRecord {
   runId?: string;
 }
 
+function matchCollection(ownerId: string, collection: string): SQL | undefined {
+  return and(eq(cloudRecords.ownerId, ownerId), eq(cloudRecords.collection, collection));
+}
+
+/** Returns up to `limit` records, tombstones included, in id order. Start with an `afterId` of "". */
+export async function listRecords(
+  db: Database,
+  ownerId: string,
+  collection: string,
+  afterId: string,
+  limit: number,
+): Promise<SyncRecord[]> {
+  const rows = await db
+    .select({ json: cloudRecords.json })
+    .from(cloudRecords)
+    .where(and(matchCollection(ownerId, collection), gt(cloudRecords.id, afterId)))
+    .orderBy(cloudRecords.id)
+    .limit(limit);
+  return rows.map(({ json }) => JSON.parse(json) as SyncRecord);
+}
+
+/** Scans the owner's `collection`. An index on `parentId` would slow every push, and the app never calls this. */
+export async function listChildRecords(
+  db: Database,
+  ownerId: string,
+  collection: string,
+  parentIds: string[],
+): Promise<SyncRecord[]> {
+  const rows = await db
+    .select({ json: cloudRecords.json })
+    .from(cloudRecords)
+    .where(and(matchCollection(ownerId, collection), inArray(cloudRecords.parentId, parentIds)));
+  return rows.map(({ json }) => JSON.parse(json) as SyncRecord);
+}
+
 /** Includes tombstones. Unknown ids are absent from the result. */
 export async function loadRecords(
   db: Database,
@@ -32,13 +67,7 @@ export async function loadRecords(
   const match = db
     .select({ id: cloudRecords.id, json: cloudRecords.json, textHistory: cloudRecords.textHistory })
     .from(cloudRecords)
-    .where(
-      and(
-        eq(cloudRecords.ownerId, ownerId),
-        eq(cloudRecords.collection, collection),
-        eq(cloudRecords.id, sql`requested_id`),
-      ),
-    )
+    .where(and(matchCollection(ownerId, collection), eq(cloudRecords.id, sql`requested_id`)))
     .limit(1)
     .as('match');
   const rows = await db
@@ -71,6 +100,11 @@ export function createWrite(collection: string, record: SyncRecord): RecordWrite
   return { collection, record, json: JSON.stringify(record) };
 }
 
+function getParentId({ fields }: SyncRecord): string | undefined {
+  const parentId = fields.clientId ?? fields.noteId;
+  return parentId ? recordIdSchema.safeParse(parentId).data : undefined;
+}
+
 function getInterval({ fields: { startAt, durationMin } }: SyncRecord): Interval | undefined {
   if (typeof startAt !== 'string' || typeof durationMin !== 'number') return undefined;
   const start = Date.parse(startAt);
@@ -92,21 +126,24 @@ export async function commitRecords(tx: Transaction, ownerId: string, writes: re
   if (writes.length === 0) return previousCommit;
 
   const intervals = writes.map(({ record }) => getInterval(record));
+  const columns = sql`collection, id, run_id, parent_id, start_ms, end_ms, text_history, json`;
   await tx.execute(sql`
-    insert into ${cloudRecords} (owner_id, sequence, collection, id, run_id, start_ms, end_ms, text_history, json)
-    select ${ownerId}, ${previousCommit.sequence} + position, collection, id, run_id, start_ms, end_ms, text_history, json
+    insert into ${cloudRecords} (owner_id, sequence, ${columns})
+    select ${ownerId}, ${previousCommit.sequence} + position, ${columns}
     from unnest(
       ${bindArray(writes.map(({ collection }) => collection))},
       ${bindArray(writes.map(({ record }) => record.id))},
       ${bindArray(writes.map(({ runId }) => runId))}::uuid[],
+      ${bindArray(writes.map(({ record }) => getParentId(record)))},
       ${bindArray(intervals.map((interval) => interval?.start))}::bigint[],
       ${bindArray(intervals.map((interval) => interval?.end))}::bigint[],
       ${bindArray(writes.map(({ textHistory }) => textHistory && JSON.stringify(textHistory)))},
       ${bindArray(writes.map(({ json }) => json))}
-    ) with ordinality as input (collection, id, run_id, start_ms, end_ms, text_history, json, position)
+    ) with ordinality as input (${columns}, position)
     on conflict (owner_id, collection, id) do update set
-      sequence = excluded.sequence, run_id = excluded.run_id, start_ms = excluded.start_ms, end_ms = excluded.end_ms,
-      text_history = excluded.text_history, json = excluded.json`);
+      sequence = excluded.sequence, run_id = excluded.run_id, parent_id = excluded.parent_id,
+      start_ms = excluded.start_ms, end_ms = excluded.end_ms, text_history = excluded.text_history,
+      json = excluded.json`);
 
   const commit = { sequence: previousCommit.sequence + writes.length, token: randomBytes(12).toString('base64url') };
   await tx.insert(cloudCommits).values({ ownerId, ...commit });

@@ -1,11 +1,14 @@
+import { listCloudCopyRoutes } from '@regulars/core/sync/cloud-copy-routes.ts';
 import { pullBackupRoute, pullChangesRoute, pushChangesRoute } from '@regulars/core/sync/sync-routes.ts';
 import type { FastifyInstance } from 'fastify';
 import { getOwner } from '../accounts/owners.ts';
 import type { ServerContext } from '../context.ts';
 import { registerRoute } from '../http/register-route.ts';
 import { validateChanges } from './change-validation.ts';
+import { toCloudItems } from './cloud-items.ts';
 import { readChangePage, serializeChangePage } from './pull.ts';
 import { pushChanges } from './push.ts';
+import { listRecords } from './record-storage.ts';
 import { assertSyncTier } from './sync-tier.ts';
 
 export function registerSyncRoutes(app: FastifyInstance, context: ServerContext): void {
@@ -24,6 +27,14 @@ export function registerSyncRoutes(app: FastifyInstance, context: ServerContext)
       const page = await readChangePage(context, ownerId, query);
       reply.type('application/json; charset=utf-8').header('cache-control', 'no-store').serializer(serializeChangePage);
       return page;
+    });
+  }
+
+  for (const { collection, route } of listCloudCopyRoutes) {
+    registerRoute(app, route, async ({ ownerId, query: { after = '', limit } }) => {
+      const records = await listRecords(db, ownerId, collection, after, limit + 1);
+      const items = await toCloudItems(db, ownerId, collection, records.slice(0, limit));
+      return { items, nextCursor: records.length > limit ? (items.at(-1)?.id ?? null) : null };
     });
   }
 }

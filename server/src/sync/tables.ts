@@ -16,6 +16,8 @@ export const cloudRecords = pgTable(
     sequence: bigint({ mode: 'number' }).notNull(),
     /** The sync run that pushed exactly this version, and so does not need to pull it. */
     runId: uuid(),
+    /** The record's `clientId` or `noteId` field. */
+    parentId: binaryText(),
     /** The interval of an appointment or a time block, in epoch milliseconds. */
     startMs: bigint({ mode: 'number' }),
     endMs: bigint({ mode: 'number' }),

@@ -1,4 +1,5 @@
 import type { ScreenDefinitions } from '../../navigation/routes.ts';
+import { CloudSyncScreen } from './CloudSyncScreen.tsx';
 
 declare module '../../navigation/routes.ts' {
   interface ScreenParams {
@@ -6,4 +7,4 @@ declare module '../../navigation/routes.ts' {
   }
 }
 
-export const syncScreens: ScreenDefinitions = {};
+export const syncScreens: ScreenDefinitions = { CloudSync: { component: CloudSyncScreen } };

@@ -24,7 +24,7 @@ export interface SyncService {
   /** Pushes and pulls all records, after any sync in progress. */
   syncNow: () => Promise<void>;
   /** Pulls all records. It needs no tier. */
-  restoreFromCloud: () => Promise<void>;
+  restoreFromCloud: () => Promise<{ hasCloudCopy: boolean }>;
   /** Syncs, then uploads the files of these photos that the server lacks, on any network. */
   uploadPhotos: (photoIds: readonly string[], onProgress?: TransferOptions['onProgress']) => Promise<void>;
   /** Downloads missing originals on any network and any plan. Resolves to the ids that are still missing. */
@@ -48,21 +48,23 @@ export function createSyncService(dependencies: SyncDependencies): SyncService {
   const mutex = new Mutex();
   let pageSize = MAX_PAGE_SIZE;
 
-  async function runExclusively(work: (target: SyncTarget, options: SyncOptions) => Promise<void>): Promise<void> {
+  async function runExclusively<Result>(
+    work: (target: SyncTarget, options: SyncOptions) => Promise<Result>,
+  ): Promise<Result> {
     await mutex.acquire();
     try {
-      updateStatus({ isSyncing: true });
-      await work(getSyncTarget(dependencies), {
+      const result = await work(getSyncTarget(dependencies), {
         pageSize,
         onProgress: (recordProgress) => updateStatus({ recordProgress }),
       });
       pageSize = MAX_PAGE_SIZE;
       completedPullCount.setValue(completedPullCount.getValue() + 1);
+      return result;
     } catch (error) {
       if (hasErrorCode(error, 'timeout')) pageSize = REDUCED_PAGE_SIZE;
       throw error;
     } finally {
-      updateStatus({ isSyncing: false, recordProgress: null });
+      updateStatus({ recordProgress: null });
       mutex.release();
     }
   }

@@ -4,7 +4,6 @@ import { hasErrorCode } from '@regulars/core/api/api-error.ts';
 export type SyncProblem = 'paused' | 'unreachable' | 'failed';
 
 export interface SyncStatus {
-  isSyncing: boolean;
   /** Why the latest sync failed, or null if it succeeded. */
   problem: SyncProblem | null;
   recordProgress: SyncProgress | null;
@@ -16,7 +15,6 @@ export interface SyncStatus {
 export type StatusUpdater = (changes: Partial<SyncStatus>) => void;
 
 export const INITIAL_STATUS: SyncStatus = {
-  isSyncing: false,
   problem: null,
   recordProgress: null,
   photoProgress: null,
