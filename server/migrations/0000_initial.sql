@@ -75,6 +75,7 @@ CREATE TABLE "cloud_records" (
 	"id" text collate "C" NOT NULL,
 	"sequence" bigint NOT NULL,
 	"run_id" uuid,
+	"parent_id" text collate "C",
 	"start_ms" bigint,
 	"end_ms" bigint,
 	"text_history" text,

@@ -6,6 +6,7 @@ import { useBookQuery } from '../../state/use-book-query.ts';
 import { Screen } from '../../ui/screen/Screen.tsx';
 import { Section } from '../../ui/Section.tsx';
 import { MessagesLeftCard } from '../plans/MessagesLeftCard.tsx';
+import { SyncProgressCard } from '../sync/SyncProgressCard.tsx';
 import { BookingRequestsCard } from '../booking-requests/BookingRequestsCard.tsx';
 import { BirthdaysSection } from './BirthdaysSection.tsx';
 import { BookFigures } from './BookFigures.tsx';
@@ -17,6 +18,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
   const summary = useBookQuery(getHomeSummary, today, firstWeekday);
   return (
     <Screen overline={formatter.formatDate(today, 'long')} title={profile.businessName || 'Regulars'}>
+      <SyncProgressCard />
       {summary && (
         <>
           {summary.clientCount === 0 && <WelcomeCard />}

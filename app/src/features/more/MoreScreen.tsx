@@ -5,6 +5,7 @@ import { ListRow } from '../../ui/ListRow.tsx';
 import { Screen } from '../../ui/screen/Screen.tsx';
 import { Section } from '../../ui/Section.tsx';
 import { AccountSection } from '../account/AccountSection.tsx';
+import { SyncStatusRow } from '../sync/SyncStatusRow.tsx';
 
 export function MoreScreen({ navigation }: ScreenProps<'More'>): ReactElement {
   return (
@@ -25,6 +26,7 @@ export function MoreScreen({ navigation }: ScreenProps<'More'>): ReactElement {
       </Section>
       <Section title="Your book">
         <ListCard>
+          <SyncStatusRow />
           <ListRow
             icon="tray-arrow-down"
             title="Import"
