@@ -8,7 +8,7 @@ import { serviceCollection } from '@regulars/book/services/tables.ts';
 import type { BookTransaction, Patch } from '@regulars/book/store/transaction.ts';
 import { createBirthday } from '@regulars/core/clients/birthday.ts';
 import { deriveId } from '@regulars/core/ids/derive-id.ts';
-import { addMinutes, getDatePart, toInstant, toLocalDate } from '@regulars/core/time/local-time.ts';
+import { addMinutes, getDatePart, MINUTES_PER_DAY, toInstant, toLocalDate } from '@regulars/core/time/local-time.ts';
 import { chunk } from 'es-toolkit';
 import { createRandom, type Random } from './random.ts';
 import { SAMPLE_SERVICES } from './sample-menu.ts';
@@ -23,7 +23,6 @@ const SAMPLE_SIZES = {
 
 export type SampleSize = keyof typeof SAMPLE_SIZES;
 
-const MINUTES_PER_DAY = 1440;
 const ALERTS = ['Allergic to PPD. Patch test first.', 'Sensitive scalp: no heat at the root.', 'Latex allergy.'];
 const NOTES = [
   'Likes a quiet appointment.',

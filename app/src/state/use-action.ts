@@ -5,6 +5,8 @@ import { useFeedback } from '../ui/feedback/feedback.ts';
 import { useBook } from './BookProvider.tsx';
 import { useServices } from './use-services.ts';
 
+export const DOUBLE_TAP_INTERVAL_MS = 300;
+
 const UNEXPECTED_ERROR_MESSAGE = 'That didn’t work. Check that your phone has free space, then try again.';
 
 export interface Action<Args extends unknown[]> {

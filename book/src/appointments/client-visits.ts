@@ -57,25 +57,38 @@ export async function findNextBookedStart(
   return nextVisit?.localStart ?? null;
 }
 
-export interface ClientVisitSearch {
-  clientId: string;
-  /** `upcoming` is booked for today or later, `cancelled` is cancelled for those dates, and `past` is the rest. */
-  group: 'upcoming' | 'past' | 'cancelled';
-  today: LocalDate;
+/** `upcoming` is booked for today or later, `cancelled` is cancelled for those dates, and `past` is the rest. */
+const VISIT_GROUPS = ['upcoming', 'cancelled', 'past'] as const;
+export type VisitGroup = (typeof VISIT_GROUPS)[number];
+
+interface VisitPage {
+  group: VisitGroup;
+  /** Nearest to today first. */
+  visits: Appointment[];
+  hasMore: boolean;
 }
 
-function buildGroupCondition({ group, today }: ClientVisitSearch): SQL | undefined {
+function buildGroupCondition(group: VisitGroup, today: LocalDate): SQL | undefined {
   const isAhead = sql`(${appointments.localStart} >= ${today} and ${appointments.status} in ('booked', 'cancelled'))`;
   if (group === 'past') return not(isAhead);
   return and(isAhead, eq(appointments.status, group === 'upcoming' ? 'booked' : 'cancelled'));
 }
 
-/** Returns the visits nearest to today first. */
-export function listClientVisits({ db }: BookReader, search: ClientVisitSearch, limit: number): Promise<Appointment[]> {
-  return db
-    .select()
-    .from(appointments)
-    .where(and(eq(appointments.clientId, search.clientId), buildGroupCondition(search)))
-    .orderBy(search.group === 'past' ? desc(appointments.startAt) : appointments.startAt)
-    .limit(limit);
+export function listClientVisits(
+  { db }: BookReader,
+  clientId: string,
+  today: LocalDate,
+  limits: Record<VisitGroup, number>,
+): Promise<VisitPage[]> {
+  return Promise.all(
+    VISIT_GROUPS.map(async (group) => {
+      const visits = await db
+        .select()
+        .from(appointments)
+        .where(and(eq(appointments.clientId, clientId), buildGroupCondition(group, today)))
+        .orderBy(group === 'past' ? desc(appointments.startAt) : appointments.startAt)
+        .limit(limits[group] + 1);
+      return { group, visits: visits.slice(0, limits[group]), hasMore: visits.length > limits[group] };
+    }),
+  );
 }

@@ -1,5 +1,5 @@
 import { isOccupyingStatus } from '@regulars/core/appointments/appointment.ts';
-import { getBusyIntervals, hasOverlap, type ScheduledItem } from '@regulars/core/appointments/intervals.ts';
+import { getBusyIntervals, overlapsAny, type ScheduledItem } from '@regulars/core/appointments/intervals.ts';
 import { addDays, toLocalDate, type LocalDate } from '@regulars/core/time/local-time.ts';
 import { sql, type SQL } from 'drizzle-orm';
 import { getProfile } from '../profile/profile.ts';
@@ -58,9 +58,6 @@ export async function findOverlaps(
   );
   const entries = await listScheduleEntries(reader, dates);
   return entries.filter(
-    (entry) =>
-      isOccupyingEntry(entry) &&
-      !excludedIds.includes(entry.id) &&
-      getBusyIntervals(entry).some((busy) => intervals.some((interval) => hasOverlap(busy, interval))),
+    (entry) => isOccupyingEntry(entry) && !excludedIds.includes(entry.id) && overlapsAny(entry, intervals),
   );
 }

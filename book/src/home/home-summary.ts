@@ -1,5 +1,6 @@
-import { getWeekRange, type LocalDate } from '@regulars/core/time/local-time.ts';
+import { getDayRange, getWeekRange, type LocalDate } from '@regulars/core/time/local-time.ts';
 import { and, count, gte, inArray, lt } from 'drizzle-orm';
+import { countUnmarkedVisits, listVisits, type VisitListItem } from '../appointments/appointment-queries.ts';
 import { appointments } from '../appointments/tables.ts';
 import { countClients } from '../clients/client-queries.ts';
 import { getDueSummary, type DueSummary } from '../clients/due-queries.ts';
@@ -11,14 +12,18 @@ export interface HomeSummary {
   /** Booked and done visits. */
   weekVisitCount: number;
   due: DueSummary;
+  todayVisits: VisitListItem[];
+  unmarkedVisitCount: number;
 }
 
 export async function getHomeSummary(reader: BookReader, today: LocalDate, firstWeekday: number): Promise<HomeSummary> {
   const week = getWeekRange(today, firstWeekday);
-  const [clientCount, newClientCount, due, weekVisits] = await Promise.all([
+  const [clientCount, newClientCount, due, todayVisits, unmarkedVisitCount, weekVisits] = await Promise.all([
     countClients(reader, { filter: { kind: 'all' }, searchText: '', today }),
     countClients(reader, { filter: { kind: 'newThisMonth' }, searchText: '', today }),
     getDueSummary(reader, today),
+    listVisits(reader, getDayRange(today)),
+    countUnmarkedVisits(reader, today),
     reader.db
       .select({ count: count() })
       .from(appointments)
@@ -31,5 +36,5 @@ export async function getHomeSummary(reader: BookReader, today: LocalDate, first
       )
       .get(),
   ]);
-  return { clientCount, newClientCount, due, weekVisitCount: weekVisits?.count ?? 0 };
+  return { clientCount, newClientCount, due, todayVisits, unmarkedVisitCount, weekVisitCount: weekVisits?.count ?? 0 };
 }

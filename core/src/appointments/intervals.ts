@@ -43,3 +43,8 @@ export function getBusyIntervals({ startAt, durationMin, processingGaps = [] }: 
   const gaps = processingGaps.map((gap) => createInterval(startMs + gap.offsetMin * MINUTE_MS, gap.durationMin));
   return subtractIntervals([createInterval(startMs, durationMin)], gaps);
 }
+
+/** Whether the busy time of `item` overlaps any of `intervals`. */
+export function overlapsAny(item: ScheduledItem, intervals: readonly Interval[]): boolean {
+  return getBusyIntervals(item).some((busy) => intervals.some((interval) => hasOverlap(busy, interval)));
+}

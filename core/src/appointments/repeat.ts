@@ -36,11 +36,21 @@ export function listRepeatStarts(
     .map((date) => `${date}T${getTimePart(firstStart)}`);
 }
 
+/** A change of the start of one occurrence. */
+interface Move {
+  from: LocalDateTime;
+  to: LocalDateTime | LocalDate;
+}
+
+/** Returns the date of `start`, moved by as many days as `move`. */
+export function shiftDate(start: LocalDateTime, move: Move): LocalDate {
+  return addDays(getDatePart(start), countDaysBetween(getDatePart(move.from), getDatePart(move.to)));
+}
+
 /** Applies the move of one occurrence to `start`, which keeps its own time if only the date moved. */
-export function shiftStart(start: LocalDateTime, move: { from: LocalDateTime; to: LocalDateTime }): LocalDateTime {
-  const date = addDays(getDatePart(start), countDaysBetween(getDatePart(move.from), getDatePart(move.to)));
+export function shiftStart(start: LocalDateTime, move: Move): LocalDateTime {
   const hasTimeChanged = getTimePart(move.from) !== getTimePart(move.to);
-  return `${date}T${getTimePart(hasTimeChanged ? move.to : start)}`;
+  return `${shiftDate(start, move)}T${getTimePart(hasTimeChanged ? move.to : start)}`;
 }
 
 export function formatRepeat(repeatWeeks: number): string {

@@ -5,6 +5,7 @@ import {
   getDatePart,
   getTimePart,
   getWeekday,
+  MINUTES_PER_DAY,
   toLocalTime,
   toMinuteOfDay,
   type LocalDate,
@@ -12,7 +13,7 @@ import {
 } from '../time/local-time.ts';
 
 const STEP_MIN = 15;
-const LAST_START_MINUTE = 24 * 60 - STEP_MIN;
+const LAST_START_MINUTE = MINUTES_PER_DAY - STEP_MIN;
 const CLOSED_DAY_START = '09:00';
 
 /** The opening time on `date`, or the next quarter hour if `date` is today and that is later. */

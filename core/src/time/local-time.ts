@@ -17,6 +17,7 @@ export interface DateRange {
 
 export const MINUTE_MS = 60_000;
 export const DAY_MS = 86_400_000;
+export const MINUTES_PER_DAY = 1440;
 
 const midnightOffsetCache = new Map<string, number>();
 

@@ -14,7 +14,8 @@ import { Screen } from '../../ui/screen/Screen.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { spacing } from '../../ui/theme/tokens.ts';
 import { ClientAvatar } from '../clients/ClientAvatar.tsx';
-import { DeleteOccurrenceButton } from './DeleteOccurrenceButton.tsx';
+import { VisitPhotos } from '../photos/VisitPhotos.tsx';
+import { DeleteButton } from './DeleteButton.tsx';
 import { StatusBadge } from './StatusBadge.tsx';
 import { formatVisitClient, joinDetails, PAYMENT_LABELS, useVisitFormatter } from './visit-text.ts';
 import { VisitActions } from './VisitActions.tsx';
@@ -90,7 +91,7 @@ function AppointmentDetail({ details }: { details: VisitDetails }): ReactElement
         label="Edit"
         onPress={() => navigation.navigate('AppointmentForm', { appointmentId })}
       />
-      <DeleteOccurrenceButton
+      <DeleteButton
         noun="visit"
         laterCount={laterOccurrences.length}
         confirmationMessage="It leaves your calendar, your takings and the client’s history for good."
@@ -112,7 +113,8 @@ function AppointmentDetail({ details }: { details: VisitDetails }): ReactElement
         />
       )}
       {note ? <TextCard label="Note" text={note} /> : null}
-      {appointment.status === 'done' && <VisitOutcome details={details} />}
+      <VisitPhotos clientId={appointment.clientId} appointmentId={appointmentId} />
+      {appointment.status !== 'booked' && <VisitOutcome details={details} />}
     </Screen>
   );
 }

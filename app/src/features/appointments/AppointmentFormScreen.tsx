@@ -5,12 +5,13 @@ import { suggestStart } from '@regulars/core/appointments/suggested-starts.ts';
 import type { LocalDateTime } from '@regulars/core/time/local-time.ts';
 import { isEqual } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
-import type { ScreenProps } from '../../navigation/routes.ts';
+import { useAppNavigation, type ScreenProps } from '../../navigation/routes.ts';
 import { useBook } from '../../state/BookProvider.tsx';
 import { useProfile } from '../../state/ProfileProvider.tsx';
 import { useAction } from '../../state/use-action.ts';
 import { useBookQuery } from '../../state/use-book-query.ts';
 import { useLocalNow } from '../../state/use-local-now.ts';
+import { IconButton } from '../../ui/Button.tsx';
 import { FormField, FormTextField } from '../../ui/forms/FormField.tsx';
 import { Screen } from '../../ui/screen/Screen.tsx';
 import { AppointmentFormFooter } from './AppointmentFormFooter.tsx';
@@ -29,10 +30,12 @@ import { WithVisit } from './WithVisit.tsx';
 
 function AppointmentEditor({ draft, details }: { draft: AppointmentDraft; details?: VisitDetails }): ReactElement {
   const book = useBook();
+  const navigation = useAppNavigation();
   const { currency } = useProfile().profile;
   const { form, save } = useAppointmentForm(draft);
   const { control } = form;
   const [prefilledServices, setPrefilledServices] = useState<ServiceSelection>(draft);
+  const canBlockTime = !draft.clientId && !form.formState.isDirty;
 
   const prefillUsualServices = useAction(async (clientId: string) => {
     const { service, durationMin, price } = toServiceInput(prefilledServices, currency);
@@ -50,6 +53,15 @@ function AppointmentEditor({ draft, details }: { draft: AppointmentDraft; detail
   return (
     <Screen
       title={details ? 'Edit appointment' : 'New appointment'}
+      actions={
+        canBlockTime && (
+          <IconButton
+            icon="calendar-lock-outline"
+            label="Block this time instead"
+            onPress={() => navigation.replace('TimeBlockForm', { localStart: draft.localStart })}
+          />
+        )
+      }
       footer={<AppointmentFormFooter form={form} details={details} onSave={save.run} />}
     >
       <FormField

@@ -1,10 +1,10 @@
 import { findClient } from '@regulars/book/clients/client-queries.ts';
+import { formatClientName } from '@regulars/core/clients/client-name.ts';
 import { useState, type ReactElement } from 'react';
 import { useBookQuery } from '../../state/use-book-query.ts';
 import { FieldFrame, PickerButton, type FieldProps } from '../../ui/fields/FieldFrame.tsx';
 import { Notice } from '../../ui/Notice.tsx';
 import { ClientPickerSheet } from './ClientPickerSheet.tsx';
-import { formatClientName } from '@regulars/core/clients/client-name.ts';
 
 /** `value` is a client id, or "" for none. The client's alert shows under the field. */
 export function ClientField({ value, onChange, ...frame }: FieldProps<string>): ReactElement {

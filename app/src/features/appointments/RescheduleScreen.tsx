@@ -8,6 +8,7 @@ import { ListRow } from '../../ui/ListRow.tsx';
 import { Notice } from '../../ui/Notice.tsx';
 import { Screen } from '../../ui/screen/Screen.tsx';
 import { AppointmentFormFooter } from './AppointmentFormFooter.tsx';
+import { OpenTimes } from './OpenTimes.tsx';
 import { StartField } from './StartField.tsx';
 import { useAppointmentForm } from './use-appointment-form.ts';
 import { formatVisitClient, joinDetails, useVisitFormatter } from './visit-text.ts';
@@ -17,6 +18,11 @@ function RescheduleForm({ details }: { details: VisitDetails }): ReactElement {
   const { appointment, client } = details;
   const { formatStart } = useVisitFormatter();
   const { form, save } = useAppointmentForm(appointment);
+  const timing = {
+    durationMin: appointment.durationMin,
+    processingGaps: appointment.processingGaps,
+    excludedId: appointment.id,
+  };
   return (
     <Screen
       title="Reschedule"
@@ -31,7 +37,16 @@ function RescheduleForm({ details }: { details: VisitDetails }): ReactElement {
         />
       </ListCard>
       {client?.alert ? <Notice message={client.alert} /> : null}
-      <FormField control={form.control} name="localStart" render={(field) => <StartField {...field} />} />
+      <FormField
+        control={form.control}
+        name="localStart"
+        render={(field) => (
+          <>
+            <StartField {...field} />
+            <OpenTimes {...timing} wrap value={field.value} onChange={field.onChange} />
+          </>
+        )}
+      />
     </Screen>
   );
 }

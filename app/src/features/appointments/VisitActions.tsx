@@ -9,13 +9,12 @@ import { StyleSheet } from 'react-native';
 import { useAppNavigation } from '../../navigation/routes.ts';
 import { useBook } from '../../state/BookProvider.tsx';
 import { useProfile } from '../../state/ProfileProvider.tsx';
-import { useAction, useBookAction } from '../../state/use-action.ts';
+import { DOUBLE_TAP_INTERVAL_MS, useAction, useBookAction } from '../../state/use-action.ts';
 import { Button } from '../../ui/Button.tsx';
 import { useFeedback } from '../../ui/feedback/feedback.ts';
 import { Column, Row } from '../../ui/layout.tsx';
 import { ScopeSheet } from './ScopeSheet.tsx';
 
-const DOUBLE_TAP_INTERVAL_MS = 300;
 /** A missed or cancelled visit is offered again this many days later. */
 const MISSED_VISIT_INTERVAL_DAYS = 7;
 

@@ -1,8 +1,13 @@
+import type { MenuService } from '@regulars/core/appointments/service-selection.ts';
 import type { LocalDateTime } from '@regulars/core/time/local-time.ts';
 import type { ScreenDefinitions } from '../../navigation/routes.ts';
+import { ServiceFormScreen } from '../services/ServiceFormScreen.tsx';
+import { ServiceMenuScreen } from '../services/ServiceMenuScreen.tsx';
 import { AppointmentDetailScreen } from './AppointmentDetailScreen.tsx';
 import { AppointmentFormScreen } from './AppointmentFormScreen.tsx';
+import { FinishVisitScreen } from './FinishVisitScreen.tsx';
 import { RescheduleScreen } from './RescheduleScreen.tsx';
+import { UnmarkedVisitsScreen } from './UnmarkedVisitsScreen.tsx';
 
 declare module '../../navigation/routes.ts' {
   interface ScreenParams {
@@ -12,7 +17,7 @@ declare module '../../navigation/routes.ts' {
     FinishVisit: { appointmentId: string };
     UnmarkedVisits: undefined;
     ServiceMenu: undefined;
-    WorkingHours: undefined;
+    ServiceForm: { service: MenuService } | undefined;
   }
 }
 
@@ -20,4 +25,8 @@ export const appointmentScreens: ScreenDefinitions = {
   AppointmentForm: { component: AppointmentFormScreen, hidesTabBar: true },
   AppointmentDetail: { component: AppointmentDetailScreen },
   Reschedule: { component: RescheduleScreen, hidesTabBar: true },
+  FinishVisit: { component: FinishVisitScreen, hidesTabBar: true },
+  UnmarkedVisits: { component: UnmarkedVisitsScreen, hidesTabBar: true },
+  ServiceMenu: { component: ServiceMenuScreen, hidesTabBar: true },
+  ServiceForm: { component: ServiceFormScreen, hidesTabBar: true },
 };

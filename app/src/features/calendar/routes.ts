@@ -1,10 +1,20 @@
-import type { LocalDate } from '@regulars/core/time/local-time.ts';
+import type { LocalDate, LocalDateTime } from '@regulars/core/time/local-time.ts';
 import type { ScreenDefinitions } from '../../navigation/routes.ts';
+import { CalendarScreen } from './CalendarScreen.tsx';
+import type { CalendarView } from './grid-metrics.ts';
+import { TimeBlockFormScreen } from './TimeBlockFormScreen.tsx';
+import { WorkingHoursScreen } from './WorkingHoursScreen.tsx';
 
 declare module '../../navigation/routes.ts' {
   interface ScreenParams {
-    Calendar: { date?: LocalDate; view?: 'day' | 'week' } | undefined;
+    Calendar: { date?: LocalDate; view?: CalendarView } | undefined;
+    TimeBlockForm: { blockId: string } | { localStart: LocalDateTime };
+    WorkingHours: undefined;
   }
 }
 
-export const calendarScreens: ScreenDefinitions = {};
+export const calendarScreens: ScreenDefinitions = {
+  Calendar: { component: CalendarScreen },
+  TimeBlockForm: { component: TimeBlockFormScreen, hidesTabBar: true },
+  WorkingHours: { component: WorkingHoursScreen, hidesTabBar: true },
+};

@@ -7,6 +7,7 @@ import { Notice } from '../../ui/Notice.tsx';
 import { Screen } from '../../ui/screen/Screen.tsx';
 import { Tabs } from '../../ui/Tabs.tsx';
 import { Text } from '../../ui/Text.tsx';
+import { ClientVisits } from '../appointments/ClientVisits.tsx';
 import { ClientMessages, ClientOptOuts } from '../messages/ClientMessages.tsx';
 import { GalleryList } from '../photos/GalleryList.tsx';
 import { ClientActions } from './ClientActions.tsx';
@@ -46,6 +47,7 @@ function ClientDetail({ client }: { client: Client }): ReactElement {
         )}
         <ClientOptOuts clientId={client.id} />
         <Tabs labels={TAB_LABELS} selectedLabel={selectedTab} onSelect={setSelectedTab} />
+        {selectedTab === 'Visits' && <ClientVisits client={client} />}
         {selectedTab === 'Notes' && <ClientNotes client={client} />}
         {selectedTab === 'Messages' && <ClientMessages clientId={client.id} />}
       </GalleryList>

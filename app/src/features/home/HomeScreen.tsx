@@ -5,6 +5,8 @@ import { useProfile } from '../../state/ProfileProvider.tsx';
 import { useBookQuery } from '../../state/use-book-query.ts';
 import { Screen } from '../../ui/screen/Screen.tsx';
 import { Section } from '../../ui/Section.tsx';
+import { TodaySection } from '../appointments/TodaySection.tsx';
+import { UnmarkedVisitsCard } from '../appointments/UnmarkedVisitsCard.tsx';
 import { MessagesLeftCard } from '../plans/MessagesLeftCard.tsx';
 import { SyncProgressCard } from '../sync/SyncProgressCard.tsx';
 import { BookingRequestsCard } from '../booking-requests/BookingRequestsCard.tsx';
@@ -24,6 +26,8 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
           {summary.clientCount === 0 && <WelcomeCard />}
           <DueCard due={summary.due} />
           <BookingRequestsCard />
+          <UnmarkedVisitsCard visitCount={summary.unmarkedVisitCount} />
+          <TodaySection visits={summary.todayVisits} />
           <Section title="Your book" action={{ label: 'Insights', onPress: () => navigation.navigate('Insights') }}>
             <BookFigures summary={summary} />
             <MessagesLeftCard />

@@ -3,10 +3,8 @@ import type { DueClient } from '@regulars/book/clients/due-queries.ts';
 import { SNOOZE_DAYS } from '@regulars/core/clients/due.ts';
 import { delay } from 'es-toolkit';
 import { useBook } from '../../state/BookProvider.tsx';
-import { useAction, useBookAction, type Action } from '../../state/use-action.ts';
+import { DOUBLE_TAP_INTERVAL_MS, useAction, useBookAction, type Action } from '../../state/use-action.ts';
 import { useFeedback } from '../../ui/feedback/feedback.ts';
-
-const DOUBLE_TAP_INTERVAL_MS = 300;
 
 export function useSnooze(): Action<[DueClient]> {
   const book = useBook();

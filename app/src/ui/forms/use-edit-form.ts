@@ -21,6 +21,8 @@ interface EditFormOptions<Input extends FieldValues, Output, Result> {
 interface EditForm<Input extends FieldValues, Output> {
   form: UseFormReturn<Input, unknown, Output>;
   save: Action<[]>;
+  /** Goes back without asking about changes, for example after the record is deleted. */
+  closeWithoutSaving: () => void;
 }
 
 /** The behavior of a form screen: validation, saving once, and asking before changes are discarded. */
@@ -55,5 +57,10 @@ export function useEditForm<Input extends FieldValues, Output extends FieldValue
   const save = useAction(() =>
     form.handleSubmit(saveValues, () => showToast('Not saved yet. Check the marked fields.'))(),
   );
-  return { form, save };
+
+  function closeWithoutSaving(): void {
+    disableLeaveGuard();
+    navigation.goBack();
+  }
+  return { form, save, closeWithoutSaving };
 }

@@ -7,23 +7,24 @@ import { IconButton } from '../../ui/Button.tsx';
 import { useFeedback } from '../../ui/feedback/feedback.ts';
 import { ScopeSheet } from './ScopeSheet.tsx';
 
-interface DeleteOccurrenceButtonProps {
-  /** The name of one occurrence, such as "visit". */
+interface DeleteButtonProps {
+  /** What is deleted, such as "visit". */
   noun: string;
-  laterCount: number;
+  /** The number of later occurrences in its series. */
+  laterCount?: number;
   confirmationMessage: string;
   command: (tx: BookTransaction, scope: SeriesScope) => Promise<void>;
   onDeleted: () => void;
 }
 
 /** Asks for the scope if the series has later occurrences, and otherwise for confirmation. */
-export function DeleteOccurrenceButton({
+export function DeleteButton({
   noun,
-  laterCount,
+  laterCount = 0,
   confirmationMessage,
   command,
   onDeleted,
-}: DeleteOccurrenceButtonProps): ReactElement {
+}: DeleteButtonProps): ReactElement {
   const book = useBook();
   const { confirm } = useFeedback();
   const [isScopeSheetOpen, setIsScopeSheetOpen] = useState(false);

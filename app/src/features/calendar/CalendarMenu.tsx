@@ -1,0 +1,25 @@
+import { useState, type ReactElement } from 'react';
+import { useAppNavigation } from '../../navigation/routes.ts';
+import { IconButton } from '../../ui/Button.tsx';
+import { ActionSheet, type SheetAction } from '../../ui/Sheet.tsx';
+
+export function CalendarMenu({ onBlockTime }: { onBlockTime: () => void }): ReactElement {
+  const navigation = useAppNavigation();
+  const [isOpen, setIsOpen] = useState(false);
+  const actions: SheetAction[] = [
+    {
+      label: 'Block time',
+      description: 'Lunch, a day off or a vacation',
+      icon: 'calendar-lock-outline',
+      onPress: onBlockTime,
+    },
+    { label: 'Working hours', icon: 'clock-outline', onPress: () => navigation.navigate('WorkingHours') },
+    { label: 'Service menu', icon: 'content-cut', onPress: () => navigation.navigate('ServiceMenu') },
+  ];
+  return (
+    <>
+      <IconButton icon="dots-vertical" label="More actions" onPress={() => setIsOpen(true)} />
+      {isOpen && <ActionSheet title="Calendar" actions={actions} onClose={() => setIsOpen(false)} />}
+    </>
+  );
+}

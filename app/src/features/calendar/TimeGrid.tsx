@@ -1,0 +1,51 @@
+import type { CalendarDay } from '@regulars/book/appointments/calendar-days.ts';
+import { getFirstBusyMinute, getVisibleSpan } from '@regulars/core/appointments/day-layout.ts';
+import { getTimePart, toLocalDateTime, toMinuteOfDay } from '@regulars/core/time/local-time.ts';
+import { useEffectEvent, useLayoutEffect, useRef, type ComponentRef, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useProfile } from '../../state/ProfileProvider.tsx';
+import { useServices } from '../../state/use-services.ts';
+import { FAB_CLEARANCE } from '../../ui/screen/Screen.tsx';
+import { spacing } from '../../ui/theme/tokens.ts';
+import { DayColumn } from './DayColumn.tsx';
+import { COLUMN_INSETS, toHeight, type CalendarView } from './grid-metrics.ts';
+import { GridBackground } from './GridBackground.tsx';
+
+/** Today's day view opens with this much of the past above the current time. */
+const ELAPSED_CONTEXT_MIN = 120;
+
+export function TimeGrid({ days, view }: { days: CalendarDay[]; view: CalendarView }): ReactElement {
+  const { clock } = useServices();
+  const { profile, today } = useProfile();
+  const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const segments = days.flatMap((day) => day.segments);
+  const grid = { ...getVisibleSpan(profile.workingHours, segments), view };
+  const firstDate = days[0]?.date;
+  const firstBusyMinute = getFirstBusyMinute(profile.workingHours, segments);
+
+  function scrollToStart(): void {
+    const nowMinute = toMinuteOfDay(getTimePart(toLocalDateTime(clock.now(), profile.timezone)));
+    const isToday = view === 'day' && firstDate === today;
+    const topMinute = Math.max(firstBusyMinute, isToday ? nowMinute - ELAPSED_CONTEXT_MIN : 0);
+    scrollRef.current?.scrollTo({ y: toHeight(topMinute - grid.startMinute, view), animated: false });
+  }
+  const handleDatesChange = useEffectEvent(scrollToStart);
+  useLayoutEffect(() => handleDatesChange(), [firstDate, firstBusyMinute]);
+
+  return (
+    <ScrollView ref={scrollRef} onContentSizeChange={scrollToStart} contentContainerStyle={styles.content}>
+      <View style={styles.columns}>
+        <GridBackground days={days} grid={grid} />
+        {/* Keyed by index, so that moving to another date reuses the views of the slots. */}
+        {days.map((day, index) => (
+          <DayColumn key={index} day={day} grid={grid} />
+        ))}
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: spacing.md, paddingBottom: FAB_CLEARANCE },
+  columns: { ...COLUMN_INSETS, flexDirection: 'row' },
+});
