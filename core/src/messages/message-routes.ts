@@ -52,7 +52,7 @@ const sentMessageSchema = z.object({
   channel: z.enum(CHANNELS),
   kind: z.enum(MESSAGE_KINDS),
   subject: z.string().nullable(),
-  /** As written, except that a confirmation or reminder has its {date}, {time} and {service} filled. */
+  /** With every merge field filled, except a {first_name} that can differ per recipient. So is `subject`. */
   body: z.string(),
   status: z.enum(MESSAGE_STATUSES),
   perRecipient: z.array(recipientResultSchema),

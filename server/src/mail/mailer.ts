@@ -13,6 +13,7 @@ export function createMailer(settings: Settings): Mailer {
   const transport = nodemailer.createTransport({
     url: settings.SMTP_URL,
     pool: true,
+    maxConnections: settings.SMTP_POOL_SIZE,
     maxMessages: Infinity,
     connectionTimeout: 10_000,
     greetingTimeout: 10_000,

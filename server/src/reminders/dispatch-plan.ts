@@ -1,0 +1,70 @@
+import type { Channel } from '@regulars/core/messages/message.ts';
+import { getQuietHoursEnd, isInQuietHours } from '@regulars/core/messages/quiet-hours.ts';
+import { listDestinations, type VisitMessage } from '@regulars/core/reminders/visit-message.ts';
+import { MINUTE_MS, toInstant, toLocalDateTime } from '@regulars/core/time/local-time.ts';
+import { and, eq, isNotNull, type SQL } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+import type { ServerContext } from '../context.ts';
+import type { Database } from '../database/connection.ts';
+import { listOptedOutAddresses } from '../opt-outs/opt-out-store.ts';
+import { reminders, type Reminder } from './tables.ts';
+
+/** A visit that is booked less than a day ahead would otherwise get both messages at once. */
+const MIN_DELAY_AFTER_CONFIRMATION_MS = 180 * MINUTE_MS;
+
+/** How and when a waiting message will be sent. */
+export interface DispatchPlan extends Pick<Reminder, 'kind' | 'appointmentId'> {
+  message: VisitMessage;
+  channel: Channel;
+  to: string;
+  sendAt: Date;
+}
+
+const confirmations = alias(reminders, 'confirmations');
+
+function deferPastQuietHours(time: Date, timezone: string): Date {
+  const localTime = toLocalDateTime(time, timezone);
+  return isInQuietHours(localTime) ? new Date(toInstant(getQuietHoursEnd(localTime), timezone)) : time;
+}
+
+/**
+ * Plans the owner's waiting rows that match `condition`. A row has no plan if the client has opted out
+ * of every address, or if the visit begins before the message could be sent.
+ */
+export async function planDispatches(
+  { clock, textCarrier }: ServerContext,
+  db: Database,
+  ownerId: string,
+  condition?: SQL,
+): Promise<DispatchPlan[]> {
+  const nowMs = clock.now().getTime();
+  const optedOutAddresses = await listOptedOutAddresses(db, ownerId);
+  const rows = await db
+    .select({ reminder: reminders, confirmedAt: confirmations.dispatchedAt, confirmationDueAt: confirmations.dueAt })
+    .from(reminders)
+    .leftJoin(
+      confirmations,
+      and(
+        eq(confirmations.ownerId, ownerId),
+        eq(confirmations.appointmentId, reminders.appointmentId),
+        eq(confirmations.kind, 'confirmation'),
+        eq(reminders.kind, 'reminder'),
+      ),
+    )
+    .where(and(eq(reminders.ownerId, ownerId), isNotNull(reminders.dueAt), condition));
+
+  return rows.flatMap(({ reminder: { kind, appointmentId, message, dueAt }, confirmedAt, confirmationDueAt }) => {
+    if (!message || !dueAt) return [];
+    const destinations = listDestinations(message).filter(({ to }) => !optedOutAddresses.has(to));
+    // Without a carrier, a text is planned only as a last resort, so that the owner is told of its refusal.
+    const destination = destinations.find(({ channel }) => channel === 'email' || textCarrier) ?? destinations[0];
+    if (!destination) return [];
+
+    const confirmationMs = confirmationDueAt ? Math.max(confirmationDueAt.getTime(), nowMs) : confirmedAt?.getTime();
+    const earliestTime = new Date(
+      Math.max(nowMs, dueAt.getTime(), (confirmationMs ?? 0) + MIN_DELAY_AFTER_CONFIRMATION_MS),
+    );
+    const sendAt = destination.channel === 'text' ? deferPastQuietHours(earliestTime, message.timezone) : earliestTime;
+    return sendAt < new Date(message.startAt) ? [{ ...destination, kind, appointmentId, message, sendAt }] : [];
+  });
+}
