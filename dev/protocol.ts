@@ -25,6 +25,15 @@ export interface ReceivedMail {
   attachments: { filename: string | undefined; contentType: string; text: string }[];
 }
 
+/** A text that the Twilio stand-in delivered to a client. */
+export interface CarrierText {
+  sid: string;
+  from: string;
+  to: string;
+  body: string;
+  statusCallback?: string | undefined;
+}
+
 export type SetupTask = { type: 'reinstall' } | { type: 'loadSampleBook'; size: SampleSize };
 
 /** Sent from the dev page to a phone frame. */

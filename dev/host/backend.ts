@@ -7,6 +7,7 @@ import { parseSettings } from '@regulars/server/settings.ts';
 import getPort from 'get-port';
 import { startRevenueCatServer, type RevenueCatServer } from './revenuecat-server.ts';
 import { startSmtpListener, type SmtpListener } from './smtp-listener.ts';
+import { startTwilioStandIn, type TwilioStandIn } from './twilio-stand-in.ts';
 
 export interface BackendOptions {
   databaseUrl: string;
@@ -21,6 +22,7 @@ export interface Backend {
   environment: Record<string, string | undefined>;
   server: RunningServer;
   smtp: SmtpListener;
+  twilio: TwilioStandIn;
   revenueCat: RevenueCatServer;
   close(): Promise<void>;
 }
@@ -44,6 +46,9 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
   });
   resources.defer(() => revenueCat.close());
 
+  const twilio = await startTwilioStandIn(url);
+  resources.defer(() => twilio.close());
+
   const environment = {
     DATABASE_URL: options.databaseUrl,
     HOST: '127.0.0.1',
@@ -54,11 +59,12 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
     FILES_DIRECTORY: filesDirectory.path,
     LOG_LEVEL: 'error',
     ...revenueCat.environment,
+    ...twilio.environment,
     ...options.environment,
   };
   const server = await startServer(parseSettings(environment), { clock: options.clock });
   resources.defer(() => server.close());
 
   const runningResources = resources.move();
-  return { url, environment, server, smtp, revenueCat, close: () => runningResources.disposeAsync() };
+  return { url, environment, server, smtp, twilio, revenueCat, close: () => runningResources.disposeAsync() };
 }

@@ -14,6 +14,13 @@ export function registerDevRoutes(app: FastifyInstance, backend: Backend | null)
 
   app.get('/dev/mail', () => backend?.smtp.mails.slice(-MAX_LISTED_ITEMS).reverse() ?? []);
 
+  app.get('/dev/texts', () => backend?.twilio.texts.slice(-MAX_LISTED_ITEMS).reverse() ?? []);
+
+  app.post<{ Body: { from: string; to: string; body: string } }>('/dev/texts/replies', async (request) => {
+    await backend?.twilio.replyAsClient(request.body);
+    return {};
+  });
+
   app.get<{ Querystring: { rowCount: string } }>('/dev/sample-clients.xlsx', (request) => {
     const today = (backend?.server.context.clock.now() ?? new Date()).toISOString().slice(0, 10);
     return createSampleWorkbook(Math.min(Number(request.query.rowCount), MAX_SAMPLE_ROW_COUNT), today);

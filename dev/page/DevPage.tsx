@@ -5,6 +5,7 @@ import { MailPanel } from './MailPanel.tsx';
 import { NotificationsPanel } from './NotificationsPanel.tsx';
 import { PhoneFrame } from './PhoneFrame.tsx';
 import { PurchasesPanel } from './PurchasesPanel.tsx';
+import { TextsPanel } from './TextsPanel.tsx';
 
 export function DevPage({ config }: { config: DevConfig }): ReactElement {
   const [hasSecondPhone, setHasSecondPhone] = useState(false);
@@ -34,6 +35,7 @@ export function DevPage({ config }: { config: DevConfig }): ReactElement {
             </button>
           </header>
           <MailPanel />
+          {config.serverUrl !== null && <TextsPanel />}
           <NotificationsPanel />
           {config.serverUrl !== null && <PurchasesPanel />}
         </div>

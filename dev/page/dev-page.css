@@ -117,3 +117,16 @@
   white-space: pre-wrap;
   overflow-wrap: anywhere;
 }
+.dev-page .reply {
+  display: flex;
+  gap: 8px;
+  width: 100%;
+}
+.dev-page .reply input {
+  flex: 1;
+  min-width: 0;
+  padding: 8px 14px;
+  border: 1px solid #cfc6b8;
+  border-radius: 999px;
+  font: inherit;
+}

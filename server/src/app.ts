@@ -9,11 +9,16 @@ import { registerBillingRoutes } from './billing/routes.ts';
 import type { ServerContext } from './context.ts';
 import { registerErrorHandlers } from './http/error-handlers.ts';
 import { registerSystemRoutes } from './http/system-routes.ts';
+import { registerMessageRoutes } from './messages/routes.ts';
+import { registerOptOutRoutes } from './opt-outs/routes.ts';
 import { registerPhotoRoutes } from './photos/routes.ts';
+import { registerReminderRoutes } from './reminders/routes.ts';
+import { registerReplyRoutes } from './replies/routes.ts';
 import { registerSyncRoutes } from './sync/routes.ts';
 import { registerProfileRoutes } from './profile/routes.ts';
 import { registerQuotaRoutes } from './quota/routes.ts';
 import { registerBookingRequestRoutes } from './booking/routes.ts';
+import { registerTwilioWebhooks } from './texts/webhooks.ts';
 import { registerWebsiteRoutes } from './website/routes.ts';
 
 export async function buildApp(context: ServerContext): Promise<FastifyInstance> {
@@ -42,6 +47,11 @@ export async function buildApp(context: ServerContext): Promise<FastifyInstance>
   registerPhotoRoutes(app, context);
   registerProfileRoutes(app, context);
   registerQuotaRoutes(app, context);
+  registerMessageRoutes(app, context);
+  registerOptOutRoutes(app, context);
+  registerReplyRoutes(app, context);
+  registerReminderRoutes(app, context);
+  app.register(registerTwilioWebhooks, context);
   registerWebsiteRoutes(app, context);
   registerBookingRequestRoutes(app, context);
   return app;

@@ -5,6 +5,7 @@ import type { Database } from './database/connection.ts';
 import type { FileStore } from './files/file-store.ts';
 import type { Mailer } from './mail/mailer.ts';
 import type { Settings } from './settings.ts';
+import type { TextCarrier } from './texts/text-carrier.ts';
 
 /** The dependencies of routes and jobs. */
 export interface ServerContext {
@@ -14,5 +15,7 @@ export interface ServerContext {
   db: Database;
   jobs: PgBoss;
   mailer: Mailer;
+  /** Null without the Twilio settings. */
+  textCarrier: TextCarrier | null;
   files: FileStore;
 }

@@ -12,8 +12,11 @@ import { openFileStore } from './files/open-file-store.ts';
 import { createLogger } from './logger.ts';
 import { createMailer } from './mail/mailer.ts';
 import { startOwnerMailWorker } from './mail/owner-mail.ts';
+import { startDeliveryWorkers } from './messages/delivery-worker.ts';
 import { startPhotoDeletionWorker } from './photos/photo-deletion.ts';
+import { startReminderScheduler } from './reminders/scheduler.ts';
 import type { Settings } from './settings.ts';
+import { createTextCarrier } from './texts/text-carrier.ts';
 
 export interface ServerOptions {
   clock?: Clock;
@@ -53,6 +56,7 @@ export async function startServer(settings: Settings, options: ServerOptions = {
     db: createDatabase(pool),
     jobs,
     mailer,
+    textCarrier: createTextCarrier(settings),
     files,
   };
   await startOwnerMailWorker(context);
@@ -60,6 +64,8 @@ export async function startServer(settings: Settings, options: ServerOptions = {
   await startExpiryCleanup(context);
   await startRenewalCheck(context);
   await startPhotoDeletionWorker(context);
+  await startDeliveryWorkers(context);
+  resources.defer(startReminderScheduler(context));
 
   const app = await buildApp(context);
   resources.defer(() => app.close());
