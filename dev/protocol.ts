@@ -4,6 +4,7 @@ import type { SampleSize } from './sample/sample-book.ts';
 
 export const PHONE_PATH = '/phone';
 export const DEV_CONFIG_PATH = '/dev/config';
+export const LOCAL_DELIVERIES_PATH = '/dev/local-deliveries';
 
 export interface DevConfig {
   /** Null if PostgreSQL is unavailable. The app then runs on local stand-ins. */

@@ -1,6 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import { createSampleWorkbook } from '../sample/sample-workbook.ts';
 import type { Backend } from './backend.ts';
+import { localDeliveries, registerLocalDeliveryRoutes } from './local-delivery-routes.ts';
 import { registerStoreRoutes } from './revenuecat-server.ts';
 
 const MAX_LISTED_ITEMS = 50;
@@ -11,10 +12,11 @@ export function registerDevRoutes(app: FastifyInstance, backend: Backend | null)
   app.get('/favicon.ico', (_request, reply) => reply.status(204).send());
 
   if (backend) registerStoreRoutes(app, backend.revenueCat);
+  else registerLocalDeliveryRoutes(app);
 
-  app.get('/dev/mail', () => backend?.smtp.mails.slice(-MAX_LISTED_ITEMS).reverse() ?? []);
+  app.get('/dev/mail', () => (backend?.smtp.mails ?? localDeliveries.mails).slice(-MAX_LISTED_ITEMS).reverse());
 
-  app.get('/dev/texts', () => backend?.twilio.texts.slice(-MAX_LISTED_ITEMS).reverse() ?? []);
+  app.get('/dev/texts', () => (backend?.twilio.texts ?? localDeliveries.texts).slice(-MAX_LISTED_ITEMS).reverse());
 
   app.post<{ Body: { from: string; to: string; body: string } }>('/dev/texts/replies', async (request) => {
     await backend?.twilio.replyAsClient(request.body);

@@ -2,6 +2,7 @@ import { runInTransaction, type SqlDriver } from '@regulars/book/store/sql-drive
 import { Mutex } from 'es-toolkit';
 
 const SCHEMA = `
+  pragma foreign_keys = on;
   create table if not exists accounts (
     id text primary key,
     email text not null unique,
@@ -9,6 +10,17 @@ const SCHEMA = `
     created_at text not null,
     purchases text not null default '[]',
     entitlements text
+  );
+  create table if not exists sender_profiles (
+    owner_id text primary key references accounts on delete cascade,
+    profile text not null
+  );
+  create table if not exists messages (
+    revision integer primary key autoincrement,
+    owner_id text not null references accounts on delete cascade,
+    id text not null,
+    message text not null,
+    unique (owner_id, id)
   );`;
 
 /** The SQLite database that stands in for the server's. It is separate from the book. */

@@ -1,4 +1,3 @@
-import { createMessageSender } from '@regulars/app/backend/message-sender.ts';
 import { createSessionStore } from '@regulars/app/backend/session-store.ts';
 import type { Services } from '@regulars/app/services.ts';
 import { systemClock } from '@regulars/core/time/clock.ts';
@@ -18,7 +17,7 @@ import { sharer } from './sharer.ts';
 
 export function createBrowserServices({ serverUrl }: DevConfig): Services {
   const session = createSessionStore(keychain);
-  const { api, billing } = createBackendServices(serverUrl, session);
+  const { api, billing, messageSender } = createBackendServices(serverUrl, session);
   return {
     clock: systemClock,
     createId: () => crypto.randomUUID(),
@@ -37,6 +36,6 @@ export function createBrowserServices({ serverUrl }: DevConfig): Services {
     api,
     billing,
     legalUrls: { terms: 'https://regulars.example/terms', privacy: 'https://regulars.example/privacy' },
-    messageSender: createMessageSender(api),
+    messageSender,
   };
 }

@@ -13,6 +13,7 @@ export function createTestLocalBackend(overrides = {}) {
     clock: createTestClock(),
     createId: randomUUID,
     storeSheets: { showPurchaseSheet: async () => 'purchased', showSubscriptionSettings: async () => true },
+    deliverMessages: async () => {},
     ...overrides,
   };
   return { ...createLocalBackend(context), session: context.session, clock: context.clock };

@@ -9,8 +9,10 @@ export const INVITATION_COOLDOWN_DAYS = 14;
 export interface InviteAllSelection {
   /** In the order of the due list. */
   clientIds: string[];
-  /** Due clients left out because they were invited within the cooldown, or have an invitation pending. */
+  /** Due clients left out because they were invited within the cooldown. */
   recentlyInvitedCount: number;
+  /** Due clients left out because their invitation is in the outbox or still being sent. */
+  pendingInvitationCount: number;
   /** Due clients left out because a past visit is still `booked`, so they may have come. */
   unmarkedVisitCount: number;
 }
@@ -21,14 +23,14 @@ export async function getInviteAllSelection(
   timezone: string,
 ): Promise<InviteAllSelection> {
   const cooldownStart = toInstant(addDays(today, 1 - INVITATION_COOLDOWN_DAYS), timezone);
-  const exclusion = sql<'invited' | 'unmarked' | null>`case
+  const exclusion = sql<'invited' | 'pending' | 'unmarked' | null>`case
     when exists (select 1 from invitations where client_id = clients.id and invited_at >= ${cooldownStart})
       then 'invited'
     when clients.id in (
       select client_id from messages cross join message_recipients on message_id = messages.id
       where created_at >= ${cooldownStart} and kind = 'returnInvite' and pending_count > 0
         and message_recipients.status = 'sending')
-      then 'invited'
+      then 'pending'
     when ${clients.lastBookedOn} is not null then 'unmarked'
   end`;
   const rows = await db
@@ -40,6 +42,7 @@ export async function getInviteAllSelection(
   return {
     clientIds: rows.filter((row) => row.exclusion === null).map(({ id }) => id),
     recentlyInvitedCount: rows.filter((row) => row.exclusion === 'invited').length,
+    pendingInvitationCount: rows.filter((row) => row.exclusion === 'pending').length,
     unmarkedVisitCount: rows.filter((row) => row.exclusion === 'unmarked').length,
   };
 }

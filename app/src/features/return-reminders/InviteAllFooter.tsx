@@ -12,10 +12,11 @@ export function InviteAllFooter(): ReactElement | null {
   const selection = useBookQuery(getInviteAllSelection, today, profile.timezone);
   if (!selection) return null;
 
-  const { clientIds, recentlyInvitedCount, unmarkedVisitCount } = selection;
+  const { clientIds, recentlyInvitedCount, pendingInvitationCount, unmarkedVisitCount } = selection;
   const exclusions = [
     recentlyInvitedCount > 0 &&
       `${recentlyInvitedCount.toLocaleString('en')} invited in the last ${INVITATION_COOLDOWN_DAYS} days`,
+    pendingInvitationCount > 0 && `${pendingInvitationCount.toLocaleString('en')} waiting in Messages`,
     unmarkedVisitCount > 0 && `${unmarkedVisitCount.toLocaleString('en')} with an unmarked visit`,
   ].filter(Boolean);
 

@@ -6,13 +6,12 @@ import type { ReactElement } from 'react';
 import { useAppNavigation, type ScreenProps } from '../../../navigation/routes.ts';
 import { useBookQuery } from '../../../state/use-book-query.ts';
 import { IconButton } from '../../../ui/Button.tsx';
-import { Chip } from '../../../ui/Chip.tsx';
 import { FormField, FormTextField } from '../../../ui/forms/FormField.tsx';
-import { Row } from '../../../ui/layout.tsx';
 import { Notice } from '../../../ui/Notice.tsx';
 import { Screen } from '../../../ui/screen/Screen.tsx';
+import { SegmentedControl } from '../../../ui/SegmentedControl.tsx';
 import { MergeFieldInput } from '../MergeFieldInput.tsx';
-import { CHANNEL_ICONS, CHANNEL_LABELS } from '../message-labels.ts';
+import { CHANNEL_LABELS } from '../message-labels.ts';
 import { useLateHourWarning } from '../use-late-hour-warning.ts';
 import { useMessageRefresh } from '../use-message-refresh.ts';
 import { QuotaNotice, SkippedNotice } from './AudienceNotices.tsx';
@@ -51,18 +50,13 @@ function Composer({ title, ...options }: DraftOptions & { title: string }): Reac
           action={{ label: 'Open Business profile', onPress: () => navigation.navigate('BusinessProfile') }}
         />
       )}
-      <Row role="radiogroup" aria-label="Send as" gap="sm">
-        {CHANNELS.map((option) => (
-          <Chip
-            key={option}
-            role="radio"
-            label={CHANNEL_LABELS[option]}
-            icon={CHANNEL_ICONS[option]}
-            isSelected={option === channel}
-            onPress={() => draft.selectChannel(option)}
-          />
-        ))}
-      </Row>
+      <SegmentedControl
+        label="Send as"
+        options={CHANNELS}
+        optionLabels={CHANNEL_LABELS}
+        value={channel}
+        onChange={draft.selectChannel}
+      />
       <RecipientsField recipients={recipients} onChange={draft.selectClients} />
       <SkippedNotice audience={draft.audience} />
       {kind === 'returnInvite' && <QuotaNotice draft={draft} />}

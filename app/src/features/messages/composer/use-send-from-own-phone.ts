@@ -1,6 +1,7 @@
 import { recordOwnInvitation } from '@regulars/book/invitations/invitation-commands.ts';
 import { fillMergeFields } from '@regulars/core/messages/merge-fields.ts';
 import type { Recipient } from '@regulars/core/templates/audience.ts';
+import { composePlainBody } from '@regulars/core/templates/plain-body.ts';
 import { Platform } from 'react-native';
 import { useBook } from '../../../state/BookProvider.tsx';
 import { useAction, type Action } from '../../../state/use-action.ts';
@@ -18,8 +19,7 @@ export function useSendFromOwnPhone(draft: DraftState, closeComposer: () => void
   /** Resolves to `false` if the system reports that the owner discarded the message. */
   async function openSystemComposer({ firstName }: Recipient, address: string): Promise<boolean> {
     const values = { ...mergeContext.values, first_name: firstName };
-    const links = mergeContext.links.map(({ label, url }) => `${label}: ${url}`);
-    const body = [fillMergeFields(form.getValues('body'), values), ...links].join('\n\n');
+    const body = composePlainBody({ body: form.getValues('body'), values, links: mergeContext.links });
     if (channel === 'text') return launcher.composeText(address, body);
     await launcher.composeEmail(address, fillMergeFields(form.getValues('subject'), values), body);
     return true;
