@@ -1,6 +1,5 @@
-import type { BillingService } from '@regulars/app/backend/billing-service.ts';
+import type { BillingListener, BillingService } from '@regulars/app/backend/billing-service.ts';
 import { requireOwnerId } from '@regulars/app/backend/session-store.ts';
-import type { Entitlements } from '@regulars/core/plans/entitlements.ts';
 import { findPack } from '@regulars/core/plans/products.ts';
 import type { LocalContext } from './local-backend.ts';
 import { readBillingState, writeEntitlements, writePurchases, type BillingState } from './local-entitlements.ts';
@@ -8,7 +7,7 @@ import { SAMPLE_OFFERS } from './offers.ts';
 import { completePurchase, createPendingPurchase, isActiveSubscription, setPurchaseStatus } from './store-rules.ts';
 
 export function createLocalBilling({ database, session, clock, createId, storeSheets }: LocalContext): BillingService {
-  const listeners = new Set<(entitlements: Entitlements) => void>();
+  const listeners = new Set<BillingListener>();
 
   function readState(): Promise<BillingState> {
     return database.runTransaction((driver) => readBillingState(driver, requireOwnerId(session), clock.now()));
@@ -21,8 +20,8 @@ export function createLocalBilling({ database, session, clock, createId, storeSh
       await writePurchases(driver, ownerId, state.purchases);
       await writeEntitlements(driver, ownerId, state.entitlements);
     });
-    const { entitlements } = await readState();
-    for (const listener of listeners) listener(entitlements);
+    const updatedState = await readState();
+    for (const listener of listeners) listener(updatedState);
   }
 
   return {

@@ -125,7 +125,7 @@ describe.each([
     const listener = jest.fn();
     billing.subscribe(listener);
     await billing.purchase('texts_300');
-    expect(listener).toHaveBeenLastCalledWith(expect.objectContaining({ textBalance: 300 }));
+    expect(listener.mock.lastCall).toMatchObject([{ entitlements: { textBalance: 300 } }]);
   });
 
   test('does not notify after unsubscribing', async () => {

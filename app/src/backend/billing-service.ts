@@ -8,6 +8,8 @@ export type StoreOutcome = 'purchased' | 'pending' | 'cancelled';
 /** `unverified`: the store took the payment, but the server could not confirm it yet. */
 export type PurchaseOutcome = StoreOutcome | 'unverified';
 
+export type BillingListener = (update: { entitlements: Entitlements; subscription: Subscription | null }) => void;
+
 /** The App Store or Google Play. A failure that the owner can act on is a `UserError`. */
 export interface AppStore {
   getOffers(): Promise<Offer[]>;
@@ -28,5 +30,5 @@ export interface BillingService {
   getSubscription(): Promise<Subscription | null>;
   openSubscriptionSettings(): Promise<void>;
   /** Reports changes for the owner who is signed in now. Returns the function that unsubscribes. */
-  subscribe(listener: (entitlements: Entitlements) => void): () => void;
+  subscribe(listener: BillingListener): () => void;
 }

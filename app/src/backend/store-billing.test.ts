@@ -34,6 +34,6 @@ test('a purchase that the store reports after a restart is credited without a we
   backend.revenueCat.applyCommand(createPurchaseCommand(owner, 'texts_100'));
   const store = { watchPurchases: (_ownerId, listener) => listener() };
 
-  const entitlements = await new Promise((resolve) => createStoreBilling({ ...owner, store }).subscribe(resolve));
+  const { entitlements } = await new Promise((resolve) => createStoreBilling({ ...owner, store }).subscribe(resolve));
   expect(entitlements.textBalance).toBe(100);
 });

@@ -61,7 +61,7 @@ export function createStoreBilling({ api, session, store }: StoreBillingOptions)
       if (!ownerId) return noop;
       const unsubscribe = lastVerification.subscribe(() => {
         const verification = lastVerification.getValue();
-        if (verification?.ownerId === ownerId) listener(verification.entitlements);
+        if (verification?.ownerId === ownerId) listener(verification);
       });
       // If this request fails, RevenueCat's webhook still delivers the change to the server.
       const stopWatching = store.watchPurchases(ownerId, () => void verifyPurchases(ownerId).catch(noop));

@@ -2,9 +2,12 @@ import { eq, sql } from 'drizzle-orm';
 import type { Book } from '../book.ts';
 import { COLLECTIONS } from '../collections.ts';
 import { deleteUnusedFiles } from '../files/file-cleanup.ts';
+import { detachUnfinishedMessages } from '../messages/message-archive.ts';
+import { copyOptOutsToClients } from '../messages/opt-outs.ts';
 import { profileCollection } from '../profile/tables.ts';
 import type { BookReader } from '../store/database.ts';
 import type { BookTransaction } from '../store/transaction.ts';
+import { resetSyncState } from '../sync/sync-state.ts';
 import { accountLinkState } from './account-link.ts';
 
 /** Whether the book has any record besides the profile, which every book has. */
@@ -20,6 +23,9 @@ export async function hasRecords({ db }: BookReader): Promise<boolean> {
 export async function unlinkBook(tx: BookTransaction, ownerId: string): Promise<void> {
   if ((await accountLinkState.read(tx))?.ownerId !== ownerId) return;
   await accountLinkState.write(tx, null);
+  await copyOptOutsToClients(tx);
+  await detachUnfinishedMessages(tx);
+  await resetSyncState(tx);
 }
 
 /** Table names come from the catalog, so a table that is added later cannot be missed. */
@@ -35,4 +41,7 @@ async function deleteAllRows(tx: BookTransaction): Promise<void> {
 export async function clearBook(book: Book): Promise<void> {
   await book.write(deleteAllRows);
   await deleteUnusedFiles(book);
+  // Deleted rows would otherwise remain in free pages and in the write-ahead log.
+  await book.db.values(sql`vacuum`);
+  await book.db.values(sql`pragma wal_checkpoint(truncate)`);
 }

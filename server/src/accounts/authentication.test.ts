@@ -18,15 +18,18 @@ const PUBLIC_PATHS = [
 /** These act on the owner of the token and take no owner id. */
 const SESSION_PATHS = ['/auth/confirm', '/auth/confirm/code', '/auth/logout'];
 
-const routes = [];
+const routesByApp = new Map();
+let routes;
 let backend;
 let owner;
 
 /** Records every route as Fastify registers it, including those hidden from OpenAPI. CORS answers `OPTIONS` itself. */
 function collectRoutes({ fastify }) {
+  const appRoutes = [];
+  routesByApp.set(fastify, appRoutes);
   fastify.addHook('onRoute', ({ method, url, config }) => {
     for (const methodName of [method].flat()) {
-      if (methodName !== 'OPTIONS') routes.push({ method: methodName, path: url, isPublic: config?.isPublic === true });
+      if (methodName !== 'OPTIONS') appRoutes.push({ method: methodName, path: url, isPublic: config?.isPublic === true });
     }
   });
 }
@@ -35,6 +38,7 @@ beforeAll(async () => {
   subscribe('fastify.initialization', collectRoutes);
   backend = await startTestBackend();
   unsubscribe('fastify.initialization', collectRoutes);
+  routes = routesByApp.get(backend.server.app);
   owner = await createTestOwner(backend, { tier: 'website' });
 });
 afterAll(() => backend.close());

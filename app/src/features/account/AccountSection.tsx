@@ -36,6 +36,7 @@ function SignedOutCard(): ReactElement {
 }
 
 function SignedInCard({ session: { ownerId, email } }: { session: Session }): ReactElement {
+  const navigation = useAppNavigation();
   const { api } = useServices();
   const [isConfirming, setIsConfirming] = useState(false);
   const closeSheet = (): void => setIsConfirming(false);
@@ -58,6 +59,7 @@ function SignedInCard({ session: { ownerId, email } }: { session: Session }): Re
           />
         )}
         <SignOutRow ownerId={ownerId} />
+<ListRow icon="account-remove-outline" iconTone="neutral" title="Delete account" onPress={() => navigation.navigate('DeleteAccount')} />
       </ListCard>
       {isConfirming && <ConfirmEmailSheet onConfirmed={closeSheet} onClose={closeSheet} />}
     </>

@@ -12,7 +12,7 @@ import { FormTextField } from '../../ui/forms/FormField.tsx';
 import { Notice } from '../../ui/Notice.tsx';
 import { Screen } from '../../ui/screen/Screen.tsx';
 import { Tabs } from '../../ui/Tabs.tsx';
-import { Text } from '../../ui/Text.tsx';
+import { AccountBenefits } from './AccountBenefits.tsx';
 import { OtherAccountSheet } from './OtherAccountSheet.tsx';
 import { PasswordField } from './PasswordField.tsx';
 import { useAccountForm } from './use-account-form.ts';
@@ -48,7 +48,7 @@ function SignInForm({ initialTab, initialEmail }: { initialTab: TabLabel; initia
         ? await signUp(body)
         : await signIn({ ...(await api.request(signInRoute, { body })), email: body.email });
       if (!isSignedIn) return;
-      showToast(isSignUp ? 'Welcome! We emailed you a code to confirm your address.' : 'You’re signed in.');
+      showToast(isSignUp ? 'Welcome! We emailed you a confirmation code.' : 'You’re signed in.');
       if (navigation.isFocused()) navigation.goBack();
     },
   });
@@ -87,9 +87,7 @@ function SignInForm({ initialTab, initialEmail }: { initialTab: TabLabel; initia
           onPress={() => navigation.navigate('ResetPassword', { email: form.getValues('email') })}
         />
       )}
-      <Text variant="caption" color="softText" isCentered>
-        A free account lets you message clients, and add cloud sync or a website. Your book works without one.
-      </Text>
+      {isSignUp && <AccountBenefits />}
       {otherAccountPrompt && <OtherAccountSheet {...otherAccountPrompt} />}
     </Screen>
   );

@@ -9,7 +9,7 @@ import { useServices } from '../../state/use-services.ts';
 import { useFeedback } from '../../ui/feedback/feedback.ts';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { ActionSheet, type SheetAction } from '../../ui/Sheet.tsx';
-import { CLEAR_BOOK_CONFIRMATION } from './clear-book-confirmation.ts';
+import { createClearBookConfirmation } from './clear-book-confirmation.ts';
 
 export function SignOutRow({ ownerId }: { ownerId: string }): ReactElement {
   const book = useBook();
@@ -27,7 +27,7 @@ export function SignOutRow({ ownerId }: { ownerId: string }): ReactElement {
 
   const signOut = useAction(endSession);
   const signOutAndClear = useAction(async () => {
-    if (!(await confirm(CLEAR_BOOK_CONFIRMATION))) return;
+    if (!(await confirm(await createClearBookConfirmation(book)))) return;
     await endSession();
     await clearBook(book);
     showToast('The book was removed from this phone.');

@@ -1,9 +1,20 @@
+import type { BookReader } from '@regulars/book/store/database.ts';
+import { getSyncSummary, type SyncSummary } from '@regulars/book/sync/sync-summary.ts';
 import type { Confirmation } from '../../ui/feedback/feedback.ts';
 
-export const CLEAR_BOOK_CONFIRMATION: Confirmation = {
-  title: 'Remove the book from this phone?',
-  message:
-    'Clients, visits, photos and notes are erased from this phone. Anything that isn’t in your cloud copy or in an export is gone for good.',
-  confirmLabel: 'Remove the book',
-  isDestructive: true,
-};
+function describeBackup({ lastSyncedAt, pendingChanges, pendingPhotoCount }: SyncSummary): string {
+  if (lastSyncedAt === null) return 'This book has no cloud backup. Unless you exported it, it’s gone for good.';
+  if (pendingChanges + pendingPhotoCount > 0) {
+    return 'Some changes or photos aren’t in the cloud yet. Unless you exported them, they’re gone for good.';
+  }
+  return 'Your cloud backup is up to date, and stays with its account.';
+}
+
+export async function createClearBookConfirmation(reader: BookReader): Promise<Confirmation> {
+  return {
+    title: 'Remove the book from this phone?',
+    message: `Clients, visits, photos and notes are erased here. ${describeBackup(await getSyncSummary(reader))}`,
+    confirmLabel: 'Remove the book',
+    isDestructive: true,
+  };
+}

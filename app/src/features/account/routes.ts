@@ -1,4 +1,5 @@
 import type { ScreenDefinitions } from '../../navigation/routes.ts';
+import { DeleteAccountScreen } from './DeleteAccountScreen.tsx';
 import { ResetPasswordScreen } from './ResetPasswordScreen.tsx';
 import { SignInScreen } from './SignInScreen.tsx';
 
@@ -7,10 +8,12 @@ declare module '../../navigation/routes.ts' {
     /** Goes back once the owner is signed in. */
     SignIn: { mode?: 'signIn' | 'signUp' } | undefined;
     ResetPassword: { email: string };
+    DeleteAccount: undefined;
   }
 }
 
 export const accountScreens: ScreenDefinitions = {
   SignIn: { component: SignInScreen, hidesTabBar: true },
   ResetPassword: { component: ResetPasswordScreen, hidesTabBar: true },
+  DeleteAccount: { component: DeleteAccountScreen, hidesTabBar: true },
 };

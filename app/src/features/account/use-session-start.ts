@@ -8,7 +8,7 @@ import { useAppNavigation } from '../../navigation/routes.ts';
 import { useBook } from '../../state/BookProvider.tsx';
 import { useServices } from '../../state/use-services.ts';
 import { useFeedback } from '../../ui/feedback/feedback.ts';
-import { CLEAR_BOOK_CONFIRMATION } from './clear-book-confirmation.ts';
+import { createClearBookConfirmation } from './clear-book-confirmation.ts';
 import type { OtherAccountChoice, OtherAccountPrompt } from './OtherAccountSheet.tsx';
 
 interface SessionStart {
@@ -34,7 +34,7 @@ export function useSessionStart(): SessionStart {
     );
     setOtherAccountPrompt(null);
     if (choice === 'export') navigation.navigate('Export');
-    return choice === 'clear' && confirm(CLEAR_BOOK_CONFIRMATION);
+    return choice === 'clear' && confirm(await createClearBookConfirmation(book));
   }
 
   async function confirmLinking(email: string): Promise<boolean> {

@@ -31,7 +31,8 @@ function StoreNotice({ error, onRetry }: { error: Error | null; onRetry: () => v
   return <Notice message={message} action={{ label: 'Try again', onPress: onRetry }} />;
 }
 
-export function PlansScreen({ route }: ScreenProps<'Plans'>): ReactElement {
+export function PlansScreen({ navigation, route }: ScreenProps<'Plans'>): ReactElement {
+  const { notice, showsPacksFirst = false } = route.params ?? {};
   const { billing } = useServices();
   const ownerId = useSession()?.ownerId;
   const { entitlements, isKnown, isLoading } = useEntitlements();
@@ -39,7 +40,7 @@ export function PlansScreen({ route }: ScreenProps<'Plans'>): ReactElement {
   const { buy, restore, manageSubscription, activeProductId, hasPurchased } = usePurchases(tier);
   const offers = useQuery({ queryKey: ['offers', ownerId], queryFn: () => billing.getOffers() });
   const { data: subscription } = useQuery({
-    queryKey: ['subscription', ownerId, tier],
+    queryKey: ['subscription', ownerId],
     queryFn: ownerId ? () => billing.getSubscription() : skipToken,
   });
 
@@ -50,9 +51,25 @@ export function PlansScreen({ route }: ScreenProps<'Plans'>): ReactElement {
     };
   }
 
+  const packSection = (
+      <Section title="Text packs">
+        <Text variant="caption" color="softText">
+          {includesTier(tier, 'cloudText')
+            ? 'Your plan already has unlimited texts. Packs are saved for later.'
+            : 'Pay once, with no subscription. They never expire.'}
+        </Text>
+        <ListCard>
+          {PACKS.map((pack) => (
+            <PackRow key={pack.productId} {...getOfferProps(pack.productId)} pack={pack} onBuy={buy} />
+          ))}
+        </ListCard>
+      </Section>
+
+  );
+
   return (
-    <Screen title="Plans & Packs">
-      {route.params?.notice && !hasPurchased ? <Notice message={route.params.notice} /> : null}
+    <Screen title="Plans & Packs" footer={notice && hasPurchased ? <Button label="Continue" onPress={() => navigation.goBack()} /> : null}>
+      {notice && !hasPurchased ? <Notice message={notice} /> : null}
       <StoreNotice error={offers.error} onRetry={() => void offers.refetch()} />
       {ownerId !== undefined && !isKnown && !isLoading && (
         <Notice message="We can’t check your plan right now, so the free limits apply. Nothing you bought is lost." />
@@ -69,6 +86,7 @@ export function PlansScreen({ route }: ScreenProps<'Plans'>): ReactElement {
         <CurrentPlanCard entitlements={entitlements} subscription={subscription} />
       )}
 
+      {showsPacksFirst && packSection}
       <Section title="Monthly plans">
         {PLANS.map((plan) => (
           <PlanCard
@@ -80,18 +98,7 @@ export function PlansScreen({ route }: ScreenProps<'Plans'>): ReactElement {
           />
         ))}
       </Section>
-      <Section title="Text packs">
-        <Text variant="caption" color="softText">
-          {includesTier(tier, 'cloudText')
-            ? 'Your plan already has unlimited texts. Packs are saved for later.'
-            : 'Pay once, with no subscription. They never expire.'}
-        </Text>
-        <ListCard>
-          {PACKS.map((pack) => (
-            <PackRow key={pack.productId} {...getOfferProps(pack.productId)} pack={pack} onBuy={buy} />
-          ))}
-        </ListCard>
-      </Section>
+      {!showsPacksFirst && packSection}
 
       <Column gap="sm">
         {tier !== 'none' && <Button label="Manage subscription" variant="outline" onPress={manageSubscription.run} />}

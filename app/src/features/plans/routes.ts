@@ -4,7 +4,7 @@ import { PlansScreen } from './PlansScreen.tsx';
 declare module '../../navigation/routes.ts' {
   interface ScreenParams {
     /** `notice` explains why the owner was sent here. */
-    Plans: { notice?: string } | undefined;
+    Plans: { notice?: string; showsPacksFirst?: boolean } | undefined;
   }
 }
 

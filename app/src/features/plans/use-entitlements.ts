@@ -78,7 +78,8 @@ export function useBillingUpdates(): void {
 
   useEffect(() => {
     if (!ownerId) return;
-    return billing.subscribe((entitlements) => {
+    return billing.subscribe(({ entitlements, subscription }) => {
+      queryClient.setQueryData(['subscription', ownerId], subscription);
       storeEntitlements(book, ownerId, entitlements).then(
         (cache) => queryClient.setQueryData(['entitlements', ownerId], cache),
         (error: unknown) => crashReporter.reportError(error, 'background'),

@@ -46,7 +46,7 @@ export function usePurchases(currentTier: Tier): Purchases {
     if (outcome === 'cancelled') return;
     if (outcome === 'purchased') setHasPurchased(true);
     showToast(describeOutcome(outcome, product, currentTier));
-    void queryClient.invalidateQueries({ queryKey: ['subscription', ownerId] });
+    if (outcome === 'unverified') void queryClient.invalidateQueries({ queryKey: ['subscription', ownerId] });
   });
 
   const restore = useAction(async () => {
