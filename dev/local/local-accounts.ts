@@ -9,10 +9,12 @@ import {
 } from '@regulars/core/accounts/account-routes.ts';
 import { ApiError } from '@regulars/core/api/api-error.ts';
 import { deriveId } from '@regulars/core/ids/derive-id.ts';
+import { pullBackupRoute } from '@regulars/core/sync/sync-routes.ts';
 import { defineLocalRoute, type LocalRoute } from './local-api.ts';
 import type { LocalContext } from './local-backend.ts';
 
 const LOCAL_TOKEN = 'local';
+const EMPTY_BACKUP = { changes: {}, cursor: '', commitToken: null, hasMore: false, progress: 1 };
 
 /** Keeps the typed password out of browser storage. It is no substitute for the server's argon2id. */
 function digestPassword(password: string): string {
@@ -51,6 +53,10 @@ export function createAccountRoutes({ clock, createId }: LocalContext): LocalRou
       email: (await selectValue(driver, 'select email from accounts where id = ?', [params.ownerId])) ?? '',
       isEmailConfirmed: true,
     })),
+    // Deletion first downloads the cloud copy, which is always empty here.
+    defineLocalRoute(pullBackupRoute, () =>
+      Promise.resolve({ ...EMPTY_BACKUP, serverTime: clock.now().toISOString() }),
+    ),
     defineLocalRoute(deleteAccountRoute, async (driver, { params, body }) => {
       const deletedId = await selectValue(
         driver,

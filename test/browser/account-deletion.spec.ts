@@ -28,7 +28,9 @@ test('deletion first downloads a photo that is only in the cloud', async ({ phon
   await addClient(phone, 'Ana Ruiz');
   await addGalleryPhotos(phone);
   const email = await signUp(phone);
-  const upload = phone.page.waitForResponse((response) => response.request().method() === 'PUT' && response.url().includes('original'));
+  const upload = phone.page.waitForResponse(
+    (response) => response.request().method() === 'PUT' && response.url().includes('original'),
+  );
   await buyProduct(phone, 'Cloud + Email');
   await upload;
 
@@ -40,7 +42,10 @@ test('deletion first downloads a photo that is only in the cloud', async ({ phon
   expect(await readFirstPhoto(secondPhone)).toEqual(await readFirstPhoto(phone));
 });
 
-test('a phone that finds its account deleted uploads the whole book to its next account', async ({ phone, secondPhone }) => {
+test('a phone that finds its account deleted uploads the whole book to its next account', async ({
+  phone,
+  secondPhone,
+}) => {
   await addClient(phone, 'Ana Ruiz');
   const oldEmail = await signUp(phone);
   await buyProduct(phone, 'Cloud + Email');

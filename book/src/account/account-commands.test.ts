@@ -1,4 +1,6 @@
-import { openTestBook } from '../../../test/support/book.ts';
+import { openNodeBook } from '../../../dev/node/node-book.ts';
+import { createTestDirectory } from '../../../test/support/book.ts';
+import { createTestClock } from '../../../test/support/clock.ts';
 import { addClient, deleteClient } from '../clients/client-commands.ts';
 import { clientCollection, clients } from '../clients/tables.ts';
 import { replaceOptOuts } from '../messages/opt-outs.ts';
@@ -13,8 +15,7 @@ const LINK = { ownerId: 'owner-a', email: 'a@example.com' };
 let book;
 let clientId;
 beforeEach(async () => {
-  // Without a driver the database is a file, which one test reads.
-  book = await openTestBook({ driver: undefined });
+  book = await openNodeBook(createTestDirectory(), { clock: createTestClock() });
   clientId = await book.write(async (tx) => {
     await accountLinkState.write(tx, LINK);
     return addClient(tx, { firstName: 'Anastasia', email: 'ana@example.com' });

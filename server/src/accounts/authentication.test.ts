@@ -29,7 +29,8 @@ function collectRoutes({ fastify }) {
   routesByApp.set(fastify, appRoutes);
   fastify.addHook('onRoute', ({ method, url, config }) => {
     for (const methodName of [method].flat()) {
-      if (methodName !== 'OPTIONS') appRoutes.push({ method: methodName, path: url, isPublic: config?.isPublic === true });
+      if (methodName !== 'OPTIONS')
+        appRoutes.push({ method: methodName, path: url, isPublic: config?.isPublic === true });
     }
   });
 }

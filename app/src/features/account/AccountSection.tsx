@@ -59,7 +59,12 @@ function SignedInCard({ session: { ownerId, email } }: { session: Session }): Re
           />
         )}
         <SignOutRow ownerId={ownerId} />
-<ListRow icon="account-remove-outline" iconTone="neutral" title="Delete account" onPress={() => navigation.navigate('DeleteAccount')} />
+        <ListRow
+          icon="account-remove-outline"
+          iconTone="neutral"
+          title="Delete account"
+          onPress={() => navigation.navigate('DeleteAccount')}
+        />
       </ListCard>
       {isConfirming && <ConfirmEmailSheet onConfirmed={closeSheet} onClose={closeSheet} />}
     </>

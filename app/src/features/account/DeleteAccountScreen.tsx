@@ -33,7 +33,9 @@ export function DeleteAccountScreen(): ReactElement {
         </>
       }
     >
-      <Text>This erases your cloud backup, website, booking requests, waiting reminders and unused texts, for good.</Text>
+      <Text>
+        This erases your cloud backup, website, booking requests, waiting reminders and unused texts, for good.
+      </Text>
       <Text color="softText">
         Your book stays on this phone. We first copy over any photos and client opt-outs that are only in the cloud.
       </Text>

@@ -52,23 +52,25 @@ export function PlansScreen({ navigation, route }: ScreenProps<'Plans'>): ReactE
   }
 
   const packSection = (
-      <Section title="Text packs">
-        <Text variant="caption" color="softText">
-          {includesTier(tier, 'cloudText')
-            ? 'Your plan already has unlimited texts. Packs are saved for later.'
-            : 'Pay once, with no subscription. They never expire.'}
-        </Text>
-        <ListCard>
-          {PACKS.map((pack) => (
-            <PackRow key={pack.productId} {...getOfferProps(pack.productId)} pack={pack} onBuy={buy} />
-          ))}
-        </ListCard>
-      </Section>
-
+    <Section title="Text packs">
+      <Text variant="caption" color="softText">
+        {includesTier(tier, 'cloudText')
+          ? 'Your plan already has unlimited texts. Packs are saved for later.'
+          : 'Pay once, with no subscription. They never expire.'}
+      </Text>
+      <ListCard>
+        {PACKS.map((pack) => (
+          <PackRow key={pack.productId} {...getOfferProps(pack.productId)} pack={pack} onBuy={buy} />
+        ))}
+      </ListCard>
+    </Section>
   );
 
   return (
-    <Screen title="Plans & Packs" footer={notice && hasPurchased ? <Button label="Continue" onPress={() => navigation.goBack()} /> : null}>
+    <Screen
+      title="Plans & Packs"
+      footer={notice && hasPurchased ? <Button label="Continue" onPress={() => navigation.goBack()} /> : null}
+    >
       {notice && !hasPurchased ? <Notice message={notice} /> : null}
       <StoreNotice error={offers.error} onRetry={() => void offers.refetch()} />
       {ownerId !== undefined && !isKnown && !isLoading && (

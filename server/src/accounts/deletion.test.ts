@@ -1,0 +1,112 @@
+import { checkAccountRoute, deleteAccountRoute } from '@regulars/core/accounts/account-routes.ts';
+import { sendMessageRoute } from '@regulars/core/messages/message-routes.ts';
+import { sql } from 'drizzle-orm';
+import { retry } from 'es-toolkit';
+import { createApiClient, createTestOwner, startTestBackend, TEST_PASSWORD } from '../../../test/support/backend.ts';
+import { purchaseProduct } from '../../../test/support/store.ts';
+import { getOwnerDirectory } from '../files/file-store.ts';
+import { websiteSlugs } from '../website/tables.ts';
+
+let backend;
+beforeAll(async () => {
+  backend = await startTestBackend();
+});
+afterAll(() => backend.close());
+
+function deleteAccount({ api, params }, password = TEST_PASSWORD) {
+  return api.request(deleteAccountRoute, { params, body: { password } });
+}
+
+function checkAccount({ ownerId }) {
+  return createApiClient(backend).request(checkAccountRoute, { body: { ownerId } });
+}
+
+/** Searches every table in the catalog, including those of the job queue. */
+async function listTablesContaining(text) {
+  const { rows: tables } = await backend.db.execute(
+    sql`select schemaname, tablename from pg_tables where schemaname in ('public', 'pgboss') order by tablename`,
+  );
+  const tableNames = [];
+  for (const { schemaname, tablename } of tables) {
+    const table = sql`${sql.identifier(schemaname)}.${sql.identifier(tablename)}`;
+    const { rowCount } = await backend.db.execute(
+      sql`select from ${table} as item where strpos(item::text, ${text}) > 0`,
+    );
+    if (rowCount > 0) tableNames.push(tablename);
+  }
+  return tableNames;
+}
+
+async function createOwnerWithData(slug) {
+  const { files, jobs } = backend.server.context;
+  const owner = await createTestOwner(backend);
+  const { ownerId, email, api, params } = owner;
+  const clientEmail = `client@${slug}.example`;
+  const filePath = `${getOwnerDirectory(ownerId)}/photos/photo/original`;
+
+  const transactionId = await purchaseProduct(backend, owner, 'texts_100');
+  const recipients = [{ clientId: 'client', to: clientEmail }];
+  await api.request(sendMessageRoute, {
+    params,
+    body: { channel: 'email', subject: 'Hello', body: 'Hello', recipients },
+  });
+  await backend.db.insert(websiteSlugs).values({ slug, ownerId });
+  await files.writeFile(filePath, new Uint8Array([1]));
+  await jobs.send('owner-mail', { ownerId, to: email, subject: 'Reply', text: clientEmail }, { startAfter: 3600 });
+  return { ...owner, slug, clientEmail, filePath, transactionId };
+}
+
+test('every table cascades from owners, except those that must outlive an account', async () => {
+  const { rows } = await backend.db.execute(sql`
+    with recursive cascaded (table_id) as (
+      select 'owners'::regclass::oid
+      union
+      select conrelid from pg_constraint join cascaded on confrelid = table_id where confdeltype = 'c'
+    )
+    select relname from pg_class
+    where relnamespace = 'public'::regnamespace and relkind = 'r' and oid not in (select table_id from cascaded)
+    order by relname`);
+  expect(rows.map(({ relname }) => relname)).toEqual(['pack_transactions', 'rate_limit_windows', 'website_slugs']);
+});
+
+test('a wrong password deletes nothing', async () => {
+  const owner = await createTestOwner(backend);
+  await expect(deleteAccount(owner, 'wrong password')).rejects.toMatchObject({ code: 'invalid_credentials' });
+  expect(await checkAccount(owner)).toEqual({ exists: true });
+});
+
+describe('after a deletion', () => {
+  let deletedOwner;
+  let otherOwner;
+  beforeAll(async () => {
+    deletedOwner = await createOwnerWithData('deleted-studio');
+    otherOwner = await createOwnerWithData('other-studio');
+    await deleteAccount(deletedOwner);
+  });
+
+  test('the account is reported as deleted', async () => {
+    expect(await checkAccount(deletedOwner)).toEqual({ exists: false });
+  });
+
+  test.each([
+    ['email', []],
+    ['clientEmail', []],
+    ['transactionId', ['pack_transactions']],
+    ['slug', ['website_slugs']],
+  ])('%s remains only in the tables %j', async (field, expectedTables) => {
+    expect(await listTablesContaining(deletedOwner[field])).toEqual(expectedTables);
+  });
+
+  test('the queued mail of another owner remains', async () => {
+    expect(await listTablesContaining(otherOwner.clientEmail)).toContain('job');
+  });
+
+  test('only the files of the deleted account are erased', async () => {
+    const { files } = backend.server.context;
+    await retry(async () => expect(await files.readFile(deletedOwner.filePath)).toBeUndefined(), {
+      retries: 200,
+      delay: 100,
+    });
+    expect(await files.readFile(otherOwner.filePath)).toBeDefined();
+  });
+});
