@@ -1,4 +1,4 @@
-export type ArchivePhase = 'exportRecords' | 'exportPhotos' | 'verify' | 'restorePhotos' | 'restoreRecords';
+export type ArchivePhase = 'downloadPhotos' | 'exportRecords' | 'exportPhotos' | 'verify' | 'restorePhotos' | 'restoreRecords';
 
 export interface ArchiveProgress {
   phase: ArchivePhase;

@@ -1,14 +1,12 @@
-import { formatClientName } from '@regulars/core/clients/client-name.ts';
+import type { ClientName } from '@regulars/core/clients/client-name.ts';
 import { addMonths, toLocalDate, type LocalDate } from '@regulars/core/time/local-time.ts';
-import { asc, eq, min } from 'drizzle-orm';
+import { asc, count, eq, min } from 'drizzle-orm';
 import { appointmentCollection } from '../appointments/tables.ts';
-import type { Book } from '../book.ts';
 import { clientCollection, clients } from '../clients/tables.ts';
 import { noteCollection } from '../notes/tables.ts';
-import { getPhotoPath, PHOTO_DIRECTORY } from '../photos/photo-paths.ts';
 import { photoCollection, photos } from '../photos/tables.ts';
 import { getProfile } from '../profile/profile.ts';
-import type { BookReader } from '../store/database.ts';
+import { isInList, type BookReader } from '../store/database.ts';
 import { lastExportState } from './archive-state.ts';
 import { countLiveRecords } from './record-counts.ts';
 
@@ -18,10 +16,10 @@ interface ExportSummary {
   lastExportOn: LocalDate | null;
 }
 
-export interface MissingOriginal {
-  photoId: string;
+export interface ClientPhotoCount {
   /** Null for the logo. */
-  clientName: string | null;
+  client: ClientName | null;
+  photoCount: number;
 }
 
 async function findLastExportDate(reader: BookReader): Promise<LocalDate | null> {
@@ -54,16 +52,13 @@ export async function findOverdueExport(
   return startDate && addMonths(startDate, 1) <= today ? { lastExportOn } : null;
 }
 
-/** Returns the photos whose original is not on this phone, in client name order. */
-export async function listMissingOriginals({ db, files }: Book): Promise<MissingOriginal[]> {
-  const rows = await db
-    .select({ photoId: photos.id, client: { firstName: clients.firstName, lastName: clients.lastName } })
+/** Returns one row per client, in name order. */
+export function countPhotosByClient({ db }: BookReader, photoIds: readonly string[]): Promise<ClientPhotoCount[]> {
+  return db
+    .select({ client: { firstName: clients.firstName, lastName: clients.lastName }, photoCount: count() })
     .from(photos)
     .leftJoin(clients, eq(clients.id, photos.clientId))
-    .where(eq(photos.deleted, false))
+    .where(isInList(photos.id, photoIds))
+    .groupBy(photos.clientId)
     .orderBy(asc(clients.foldedName));
-  const paths = new Set((await files.listFiles(PHOTO_DIRECTORY)).map((name) => `${PHOTO_DIRECTORY}/${name}`));
-  return rows
-    .filter(({ photoId }) => !paths.has(getPhotoPath(photoId, 'original')))
-    .map(({ photoId, client }) => ({ photoId, clientName: client && formatClientName(client) }));
 }

@@ -6,6 +6,7 @@ import { Progress } from '../../ui/Progress.tsx';
 import { Text } from '../../ui/Text.tsx';
 
 const PHASE_LABELS: Record<ArchivePhase, string> = {
+  downloadPhotos: 'Getting your photos…',
   exportRecords: 'Copying your clients and visits…',
   exportPhotos: 'Copying your photos…',
   verify: 'Checking the archive…',

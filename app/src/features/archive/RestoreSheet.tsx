@@ -50,7 +50,7 @@ export function RestoreSheet({ archive, preview, resolve }: RestorePrompt): Reac
             <ListRow
               icon="call-merge"
               title="Merge"
-              subtitle="Combine it with your book. The newer change wins."
+              subtitle="Combine it with your book. The newer edit wins, and deletions carry over."
               onPress={() => resolve('merge')}
             />
             <ListRow

@@ -1,6 +1,7 @@
-import type { MissingOriginal } from '@regulars/book/archive/export-queries.ts';
+import type { ClientPhotoCount } from '@regulars/book/archive/export-queries.ts';
+import { formatClientName } from '@regulars/core/clients/client-name.ts';
 import { formatCount } from '@regulars/core/text/format-count.ts';
-import { groupBy, sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit';
 
 export const MAX_LISTED_NAME_COUNT = 10;
 
@@ -35,7 +36,6 @@ export function formatNames(names: readonly string[], totalCount = names.length)
 }
 
 /** "Ana Ruiz (2), your logo (1)". */
-export function formatMissingOriginals(originals: readonly MissingOriginal[]): string {
-  const groups = groupBy(originals, ({ clientName }) => clientName ?? 'your logo');
-  return formatNames(Object.entries(groups).map(([name, group]) => `${name} (${group.length})`));
+export function formatPhotoCounts(rows: readonly ClientPhotoCount[]): string {
+  return formatNames(rows.map(({ client, photoCount }) => `${client ? formatClientName(client) : 'your logo'} (${photoCount})`));
 }

@@ -27,8 +27,7 @@ export function useArchiveTask(): ArchiveTask {
   const renderedAtMsRef = useRef(0);
   usePreventRemove(progress !== null, () => showToast('Wait for this to finish, or tap Stop.'));
 
-  async function reportProgress(nextProgress: ArchiveProgress): Promise<void> {
-    if (isCancelledRef.current) throw new UserError('Stopped. Your book is unchanged.');
+  async function renderProgress(nextProgress: ArchiveProgress): Promise<void> {
     // Android suspends timers in the background, which would stall the task.
     if (AppState.currentState === 'background') return;
     if (performance.now() - renderedAtMsRef.current < RENDER_INTERVAL_MS) return;
@@ -36,6 +35,12 @@ export function useArchiveTask(): ArchiveTask {
     // File reads on the phone are synchronous, so nothing renders unless the task yields to the event loop.
     await delay(0);
     renderedAtMsRef.current = performance.now();
+  }
+
+  /** Throws synchronously, so it also stops work that does not await its listener. */
+  function reportProgress(nextProgress: ArchiveProgress): Promise<void> {
+    if (isCancelledRef.current) throw new UserError('Stopped. Your book is unchanged.');
+    return renderProgress(nextProgress);
   }
 
   return {

@@ -6,8 +6,10 @@ import { useState } from 'react';
 import type { PickedDocument } from '../../services.ts';
 import { useBook } from '../../state/BookProvider.tsx';
 import { useAction, type Action } from '../../state/use-action.ts';
+import type { IconName } from '../../ui/Icon.tsx';
 import type { Tone } from '../../ui/theme/tokens.ts';
 import type { ArchiveTask } from './use-archive-task.ts';
+import { useFetchOriginals } from './use-fetch-originals.ts';
 
 const SUCCESS_MESSAGES = { merge: 'The archive is merged into your book.', replace: 'Your book is restored.' };
 
@@ -21,24 +23,27 @@ export interface RestorePrompt {
 export interface Restore extends Action<[openDocument: () => Promise<PickedDocument | null>]> {
   /** Set while the owner chooses between merge and replace. */
   prompt: RestorePrompt | null;
-  outcome: { tone: Tone; message: string } | null;
+  outcome: { tone: Tone; icon?: IconName; message: string } | null;
 }
 
-export function useRestore({ runTask }: ArchiveTask): Restore {
+export function useRestore(task: ArchiveTask): Restore {
   const book = useBook();
+  const fetchOriginals = useFetchOriginals(task);
   const [prompt, setPrompt] = useState<Restore['prompt']>(null);
   const [outcome, setOutcome] = useState<Restore['outcome']>(null);
 
   async function restoreDocument({ reader }: PickedDocument): Promise<void> {
-    const { archive, preview } = await runTask('verify', async (onProgress) => {
+    const { archive, preview } = await task.runTask('verify', async (onProgress) => {
       const archive = await openArchive(reader, onProgress);
       return { archive, preview: await previewReplace(book, archive) };
     });
     const mode = await new Promise<RestoreMode | null>((resolve) => setPrompt({ archive, preview, resolve }));
     setPrompt(null);
     if (!mode) return;
-    await runTask('restorePhotos', (onProgress) => restoreArchive(book, archive, mode, onProgress));
-    setOutcome({ tone: 'accent', message: SUCCESS_MESSAGES[mode] });
+    // Sync deletes removed photos from the cloud, so the safety copy needs their originals.
+    if (mode === 'replace' && !(await fetchOriginals('replace', preview.removedIds.photos ?? []))) return;
+    await task.runTask('restorePhotos', (onProgress) => restoreArchive(book, archive, mode, onProgress));
+    setOutcome({ tone: 'accent', icon: 'check-circle-outline', message: SUCCESS_MESSAGES[mode] });
   }
 
   const action = useAction(async (openDocument: () => Promise<PickedDocument | null>) => {

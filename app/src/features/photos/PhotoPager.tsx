@@ -15,6 +15,8 @@ function Pages({ photoIds, selectedId, onSelect, size }: PhotoPagerProps & { siz
     <FlatList
       horizontal
       pagingEnabled
+      role="group"
+      aria-label="Photos"
       tabIndex={0}
       showsHorizontalScrollIndicator={false}
       data={photoIds}
@@ -23,8 +25,8 @@ function Pages({ photoIds, selectedId, onSelect, size }: PhotoPagerProps & { siz
       initialNumToRender={1}
       windowSize={3}
       getItemLayout={(_photoIds, index) => ({ index, length: width, offset: width * index })}
-      onScroll={({ nativeEvent }) => {
-        const visibleId = photoIds[Math.round(nativeEvent.contentOffset.x / width)];
+      onScroll={({ nativeEvent: { contentOffset, layoutMeasurement } }) => {
+        const visibleId = photoIds[Math.round(contentOffset.x / layoutMeasurement.width)];
         if (visibleId && visibleId !== selectedId) onSelect(visibleId);
       }}
       renderItem={({ item }) => (

@@ -5,14 +5,17 @@ import { formatShareCaption } from '@regulars/core/photos/share-caption.ts';
 import { useAction, type Action } from '../../state/use-action.ts';
 import { useServices } from '../../state/use-services.ts';
 import { useFeedback } from '../../ui/feedback/feedback.ts';
+import { useSync } from '../sync/SyncProvider.tsx';
 
 export function useSharePhoto(photo: Photo): Action<[]> {
   const { files, sharer } = useServices();
+  const { downloadOriginals } = useSync();
   const { showToast } = useFeedback();
 
   return useAction(async () => {
     const path = getPhotoPath(photo.id, 'original');
-    if (!(await files.hasFile(path)))
+    const missingIds = (await files.hasFile(path)) ? [] : await downloadOriginals([photo.id]);
+    if (missingIds.length > 0)
       throw new UserError('The full-size photo isn’t on this phone yet. Try again once it has synced.');
     const text = formatShareCaption(photo);
     // Instagram and Facebook ignore shared text.
