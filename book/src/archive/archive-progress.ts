@@ -1,4 +1,5 @@
-export type ArchivePhase = 'downloadPhotos' | 'exportRecords' | 'exportPhotos' | 'verify' | 'restorePhotos' | 'restoreRecords';
+export type ArchivePhase =
+  'downloadPhotos' | 'exportRecords' | 'exportPhotos' | 'verify' | 'restorePhotos' | 'restoreRecords';
 
 export interface ArchiveProgress {
   phase: ArchivePhase;

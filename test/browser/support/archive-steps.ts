@@ -12,7 +12,11 @@ export async function exportBook(phone) {
   const downloadEvent = phone.page.waitForEvent('download');
   await phone.tap('Download');
   const download = await downloadEvent;
-  return { name: download.suggestedFilename(), mimeType: 'application/zip', buffer: await readFile(await download.path()) };
+  return {
+    name: download.suggestedFilename(),
+    mimeType: 'application/zip',
+    buffer: await readFile(await download.path()),
+  };
 }
 
 /** Ends on the choice between Merge and Replace, or on the reason why the file is refused. */

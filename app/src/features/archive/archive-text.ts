@@ -37,5 +37,7 @@ export function formatNames(names: readonly string[], totalCount = names.length)
 
 /** "Ana Ruiz (2), your logo (1)". */
 export function formatPhotoCounts(rows: readonly ClientPhotoCount[]): string {
-  return formatNames(rows.map(({ client, photoCount }) => `${client ? formatClientName(client) : 'your logo'} (${photoCount})`));
+  return formatNames(
+    rows.map(({ client, photoCount }) => `${client ? formatClientName(client) : 'your logo'} (${photoCount})`),
+  );
 }

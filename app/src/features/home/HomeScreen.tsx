@@ -7,6 +7,7 @@ import { Screen } from '../../ui/screen/Screen.tsx';
 import { Section } from '../../ui/Section.tsx';
 import { TodaySection } from '../appointments/TodaySection.tsx';
 import { UnmarkedVisitsCard } from '../appointments/UnmarkedVisitsCard.tsx';
+import { ExportPrompt } from '../archive/ExportPrompt.tsx';
 import { MessagesLeftCard } from '../plans/MessagesLeftCard.tsx';
 import { SyncProgressCard } from '../sync/SyncProgressCard.tsx';
 import { BookingRequestsCard } from '../booking-requests/BookingRequestsCard.tsx';
@@ -28,6 +29,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
           <BookingRequestsCard />
           <UnmarkedVisitsCard visitCount={summary.unmarkedVisitCount} />
           <TodaySection visits={summary.todayVisits} />
+          <ExportPrompt />
           <Section title="Your book" action={{ label: 'Insights', onPress: () => navigation.navigate('Insights') }}>
             <BookFigures summary={summary} />
             <MessagesLeftCard />

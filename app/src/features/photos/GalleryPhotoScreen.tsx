@@ -54,7 +54,9 @@ function GalleryPhoto({ photo, onSelect }: { photo: Photo; onSelect: (photoId: s
       title={client ? formatClientName(client) : 'Photo'}
       subtitle={[date, position].filter(Boolean).join(' · ')}
       actions={<DeletePhotoButton photoId={photo.id} />}
-      footer={<Button label="Share" icon="share-variant-outline" isPending={sharePhoto.isPending} onPress={sharePhoto.run} />}
+      footer={
+        <Button label="Share" icon="share-variant-outline" isPending={sharePhoto.isPending} onPress={sharePhoto.run} />
+      }
     >
       <PhotoPager photoIds={photoIds} selectedId={photo.id} onSelect={onSelect} />
       <PhotoCaption photo={photo} />
