@@ -201,7 +201,12 @@ CREATE TABLE `profile` (
 	`timezone` text DEFAULT 'UTC' NOT NULL,
 	`region` text DEFAULT 'US' NOT NULL,
 	`currency` text DEFAULT 'USD' NOT NULL,
-	`working_hours` text DEFAULT '[{"weekday":2,"start":"09:00","end":"18:00"},{"weekday":3,"start":"09:00","end":"18:00"},{"weekday":4,"start":"09:00","end":"18:00"},{"weekday":5,"start":"09:00","end":"18:00"},{"weekday":6,"start":"09:00","end":"18:00"}]' NOT NULL
+	`working_hours` text DEFAULT '[{"weekday":2,"start":"09:00","end":"18:00"},{"weekday":3,"start":"09:00","end":"18:00"},{"weekday":4,"start":"09:00","end":"18:00"},{"weekday":5,"start":"09:00","end":"18:00"},{"weekday":6,"start":"09:00","end":"18:00"}]' NOT NULL,
+	`sends_confirmations` integer DEFAULT false NOT NULL,
+	`sends_reminders` integer DEFAULT false NOT NULL,
+	`visit_message_channel` text DEFAULT 'email' NOT NULL,
+	`confirmation_body` text,
+	`reminder_body` text
 );
 --> statement-breakpoint
 CREATE TABLE `services` (

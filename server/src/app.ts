@@ -27,6 +27,11 @@ export async function buildApp(context: ServerContext): Promise<FastifyInstance>
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   registerErrorHandlers(app);
+  // A keep-alive connection that is busy when shutdown begins would otherwise delay it until its timeout.
+  app.addHook('onResponse', (_request, _reply, done) => {
+    if (!app.server.listening) app.server.closeIdleConnections();
+    done();
+  });
 
   await app.register(helmet);
   // Requests carry a bearer token and never a cookie, so any origin may call.

@@ -1,6 +1,7 @@
+import { CHANNELS } from '@regulars/core/messages/message.ts';
 import { DEFAULT_WORKING_HOURS, workingHoursSchema, type WorkingHours } from '@regulars/core/profile/working-hours.ts';
 import { isValidTimezone } from '@regulars/core/time/local-time.ts';
-import { sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { z } from 'zod';
 import { defineCollection, recordColumns, type FieldsOf } from '../store/collection.ts';
 
@@ -17,6 +18,12 @@ export const profile = sqliteTable('profile', {
   region: text().notNull().default('US'),
   currency: text().notNull().default('USD'),
   workingHours: text({ mode: 'json' }).$type<WorkingHours>().notNull().default(DEFAULT_WORKING_HOURS),
+  sendsConfirmations: integer({ mode: 'boolean' }).notNull().default(false),
+  sendsReminders: integer({ mode: 'boolean' }).notNull().default(false),
+  visitMessageChannel: text({ enum: CHANNELS }).notNull().default('email'),
+  /** Null selects the built-in wording, as it does for `reminderBody`. */
+  confirmationBody: text(),
+  reminderBody: text(),
 });
 
 export const PROFILE_ID = 'profile';

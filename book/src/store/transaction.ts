@@ -40,6 +40,8 @@ export class BookTransaction {
   readonly changedCollections = new Set<string>();
   /** Clients that were written, or that gained, lost or changed a record with a `clientId`. */
   readonly affectedClientIds = new Set<string>();
+  /** The records that `insert` created, as opposed to those that arrived from the server or an archive. */
+  readonly insertions: { collection: Collection; ids: string[] }[] = [];
   hasLoggedChanges = false;
 
   constructor(context: TransactionContext) {
@@ -77,6 +79,7 @@ export class BookTransaction {
     );
     const changes = records.filter(({ id }) => !existing.has(id)).map((current) => ({ previous: undefined, current }));
     await this.saveChanges(collection, changes);
+    this.insertions.push({ collection, ids: changes.map(({ current }) => current.id) });
     return records.map(({ id }) => id);
   }
 
