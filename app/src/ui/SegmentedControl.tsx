@@ -53,6 +53,7 @@ const styles = StyleSheet.create({
   segment: {
     flexGrow: 1,
     flexShrink: 1,
+    minWidth: 64,
     minHeight: MIN_TARGET_SIZE,
     justifyContent: 'center',
     paddingHorizontal: spacing.md,

@@ -3,6 +3,8 @@ import { listRepeatStarts, shiftStart } from '@regulars/core/appointments/repeat
 import { UserError } from '@regulars/core/errors/user-error.ts';
 import { toInstant, type LocalDate } from '@regulars/core/time/local-time.ts';
 import { pick } from 'es-toolkit';
+import { listVisitPhotos } from '../photos/photo-queries.ts';
+import { photoCollection } from '../photos/tables.ts';
 import type { BookTransaction } from '../store/transaction.ts';
 import { findAppointment, listLaterOccurrences, listUnmarkedVisits } from './appointment-queries.ts';
 import { appointmentCollection, type Appointment, type AppointmentFields } from './tables.ts';
@@ -53,6 +55,14 @@ export async function addAppointment(tx: BookTransaction, { repeatUntil, ...valu
   return appointmentId;
 }
 
+async function reassignPhotos(tx: BookTransaction, { id: appointmentId, clientId }: Appointment): Promise<void> {
+  const photos = await listVisitPhotos(tx, appointmentId);
+  await tx.updateMany(
+    photoCollection,
+    photos.map(({ id }) => ({ id, clientId })),
+  );
+}
+
 /** A change of `repeatWeeks` replaces the later booked occurrences, whatever `scope` is. */
 export async function updateAppointment(
   tx: BookTransaction,
@@ -65,6 +75,7 @@ export async function updateAppointment(
   await tx.update(appointmentCollection, appointmentId, patch);
   const current = await getAppointment(tx, appointmentId);
 
+  if (current.clientId !== previous.clientId) await reassignPhotos(tx, current);
   if (current.repeatWeeks !== previous.repeatWeeks) {
     await tx.delete(
       appointmentCollection,
@@ -78,7 +89,7 @@ export async function updateAppointment(
       laterOccurrences.map(({ id, localStart }) => ({
         ...pick(patch, SERIES_FIELDS),
         id,
-        startAt: toInstant(shiftStart(localStart, move), tx.timezone),
+        ...(patch.startAt && { startAt: toInstant(shiftStart(localStart, move), tx.timezone) }),
       })),
     );
   }

@@ -1,5 +1,5 @@
 import type { DateRange, LocalDate } from '@regulars/core/time/local-time.ts';
-import { and, count, desc, eq, gt, gte, lt, sql, type SQL } from 'drizzle-orm';
+import { and, count, desc, eq, gt, gte, inArray, lt, sql, type SQL } from 'drizzle-orm';
 import { clients } from '../clients/tables.ts';
 import type { BookReader } from '../store/database.ts';
 import { appointments, type Appointment } from './tables.ts';
@@ -43,9 +43,22 @@ export function selectVisits(
   return limit === undefined ? query : query.limit(limit);
 }
 
+function startsInRange({ start, end }: DateRange): SQL | undefined {
+  return and(gte(appointments.localStart, start), lt(appointments.localStart, end));
+}
+
 /** Returns the visits of any status that start in `range`, earliest first. */
 export function listVisits(reader: BookReader, range: DateRange): Promise<VisitListItem[]> {
-  return selectVisits(reader, and(gte(appointments.localStart, range.start), lt(appointments.localStart, range.end)));
+  return selectVisits(reader, startsInRange(range));
+}
+
+/** Returns the dates in `range` on which a booked or done visit starts. */
+export async function listBookedDates({ db }: BookReader, range: DateRange): Promise<LocalDate[]> {
+  const rows = await db
+    .selectDistinct({ date: sql<LocalDate>`substr(${appointments.localStart}, 1, 10)` })
+    .from(appointments)
+    .where(and(startsInRange(range), inArray(appointments.status, ['booked', 'done'])));
+  return rows.map(({ date }) => date);
 }
 
 /** Returns `null` if the appointment does not exist or is deleted. */

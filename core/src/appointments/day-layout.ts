@@ -101,3 +101,12 @@ export function getFirstBusyMinute(workingHours: WorkingHours, segments: readonl
   ];
   return startMinutes.length > 0 ? Math.min(...startMinutes) : MIN_VISIBLE_SPAN.startMinute;
 }
+
+/** The first minute of `slot` that no segment covers, or its start if all are covered. `segments` is sorted by start. */
+export function findFreeMinute(slot: MinuteSpan, segments: readonly MinuteSpan[]): number {
+  let minute = slot.startMinute;
+  for (const { startMinute, endMinute } of segments) {
+    if (startMinute <= minute && minute < endMinute) minute = endMinute;
+  }
+  return minute < slot.endMinute ? minute : slot.startMinute;
+}

@@ -68,11 +68,12 @@ function TextCard({ label, text }: { label: string; text: string }): ReactElemen
 function VisitOutcome({ details: { appointment, nextBookedStart } }: { details: VisitDetails }): ReactElement {
   const { formatStart, formatPrice } = useVisitFormatter();
   const { tip, paymentMethod } = appointment;
+  const isDone = appointment.status === 'done';
   const tipText = formatPrice(tip);
   return (
     <ListCard>
-      {paymentMethod && <DetailRow label="Payment" value={PAYMENT_LABELS[paymentMethod]} />}
-      {tipText && <DetailRow label="Tip" value={tipText} />}
+      {isDone && paymentMethod && <DetailRow label="Payment" value={PAYMENT_LABELS[paymentMethod]} />}
+      {isDone && tipText && <DetailRow label="Tip" value={tipText} />}
       <DetailRow label="Next visit" value={nextBookedStart ? formatStart(nextBookedStart) : 'Nothing booked'} />
     </ListCard>
   );
@@ -86,11 +87,13 @@ function AppointmentDetail({ details }: { details: VisitDetails }): ReactElement
 
   const headerActions = (
     <>
-      <IconButton
-        icon="pencil-outline"
-        label="Edit"
-        onPress={() => navigation.navigate('AppointmentForm', { appointmentId })}
-      />
+      {client && (
+        <IconButton
+          icon="pencil-outline"
+          label="Edit"
+          onPress={() => navigation.navigate('AppointmentForm', { appointmentId })}
+        />
+      )}
       <DeleteButton
         noun="visit"
         laterCount={laterOccurrences.length}

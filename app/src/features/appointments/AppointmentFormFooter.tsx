@@ -1,10 +1,9 @@
 import type { VisitDetails } from '@regulars/book/appointments/visit-details.ts';
 import type { AppointmentFormInput } from '@regulars/core/appointments/appointment-form.ts';
-import { MAX_DURATION_MIN, MIN_DURATION_MIN, SERIES_SCOPES } from '@regulars/core/appointments/appointment.ts';
+import { SERIES_SCOPES } from '@regulars/core/appointments/appointment.ts';
 import { listRepeatStarts, shiftStart } from '@regulars/core/appointments/repeat.ts';
 import { formatCount } from '@regulars/core/text/format-count.ts';
 import { isSkippedTime, toInstant, toLocalDateTime, type LocalDateTime } from '@regulars/core/time/local-time.ts';
-import { clamp } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useProfile } from '../../state/ProfileProvider.tsx';
@@ -13,7 +12,7 @@ import { FormField } from '../../ui/forms/FormField.tsx';
 import { Notice } from '../../ui/Notice.tsx';
 import { SegmentedControl } from '../../ui/SegmentedControl.tsx';
 import { OverlapNotice } from './OverlapNotice.tsx';
-import type { AppointmentForm } from './use-appointment-form.ts';
+import { useVisitTiming, type AppointmentForm } from './use-appointment-form.ts';
 
 const SCOPE_LABELS = { single: 'This visit', following: 'This and later' };
 
@@ -51,23 +50,16 @@ interface AppointmentFormFooterProps {
 }
 
 /** Shows the consequences of saving next to Save, where they cannot be scrolled out of view. */
-export function AppointmentFormFooter({
-  form: { control },
-  details,
-  onSave,
-}: AppointmentFormFooterProps): ReactElement {
+export function AppointmentFormFooter({ form, details, onSave }: AppointmentFormFooterProps): ReactElement {
   const { timezone } = useProfile().profile;
-  const [localStart, durationText, processingGaps, repeatWeeks, repeatUntil, scope] = useWatch({
+  const { control } = form;
+  const timing = useVisitTiming(form);
+  const [localStart, repeatWeeks, repeatUntil, scope] = useWatch({
     control,
-    name: ['localStart', 'durationMin', 'processingGaps', 'repeatWeeks', 'repeatUntil', 'scope'],
+    name: ['localStart', 'repeatWeeks', 'repeatUntil', 'scope'],
   });
   const laterStarts = listLaterStarts({ localStart, repeatWeeks, repeatUntil, scope }, details);
-  const durationMin = clamp(Number(durationText) || 0, MIN_DURATION_MIN, MAX_DURATION_MIN);
-  const items = [localStart, ...laterStarts].map((start) => ({
-    startAt: toInstant(start, timezone),
-    durationMin,
-    processingGaps,
-  }));
+  const items = [localStart, ...laterStarts].map((start) => ({ ...timing, startAt: toInstant(start, timezone) }));
 
   const laterIds = details?.laterOccurrences.map(({ id }) => id) ?? [];
   const isRepeatChanged = repeatWeeks !== details?.appointment.repeatWeeks;

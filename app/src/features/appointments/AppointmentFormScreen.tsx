@@ -17,8 +17,8 @@ import { Screen } from '../../ui/screen/Screen.tsx';
 import { AppointmentFormFooter } from './AppointmentFormFooter.tsx';
 import { ClientField } from './ClientField.tsx';
 import { RepeatFields } from './RepeatFields.tsx';
+import { ScheduleFields } from './ScheduleFields.tsx';
 import { ServiceFields } from './ServiceFields.tsx';
-import { StartField } from './StartField.tsx';
 import {
   NO_SERVICES,
   setServiceFields,
@@ -78,8 +78,8 @@ function AppointmentEditor({ draft, details }: { draft: AppointmentDraft; detail
           />
         )}
       />
-      <FormField control={control} name="localStart" render={(field) => <StartField {...field} />} />
       <ServiceFields form={form} />
+      <ScheduleFields form={form} appointmentId={draft.id} />
       <RepeatFields form={form} />
       <FormTextField control={control} name="note" label="Note" kind="multiline" />
     </Screen>

@@ -1,7 +1,7 @@
 import { searchClients } from '@regulars/book/clients/client-queries.ts';
 import { useState, type ReactElement } from 'react';
 import { useProfile } from '../../state/ProfileProvider.tsx';
-import { usePagedBookQuery } from '../../state/use-book-query.ts';
+import { useBookQuery, usePagedBookQuery } from '../../state/use-book-query.ts';
 import { SearchField } from '../../ui/fields/SearchField.tsx';
 import { CircledIcon } from '../../ui/Icon.tsx';
 import { Column } from '../../ui/layout.tsx';
@@ -13,12 +13,14 @@ import { MIN_TARGET_SIZE, spacing } from '../../ui/theme/tokens.ts';
 import { ClientRow } from '../clients/ClientRow.tsx';
 import { QuickClientForm } from './QuickClientForm.tsx';
 
+const MAX_ARCHIVED_MATCH_COUNT = 10;
+
 interface ClientPickerSheetProps {
   onSelect: (clientId: string) => void;
   onClose: () => void;
 }
 
-/** Finds an active client or adds a new one. It closes when one is chosen. */
+/** Finds a client or adds a new one. It closes when one is chosen. */
 export function ClientPickerSheet({ onSelect, onClose }: ClientPickerSheetProps): ReactElement {
   /** Null until the owner chooses to add a client. Then it is the search text at that moment. */
   const [newClientText, setNewClientText] = useState<string | null>(null);
@@ -68,8 +70,30 @@ function ClientSearch({ onSelect, onAdd }: ClientSearchProps): ReactElement {
         keyExtractor={({ id }) => id}
         onEndReached={loadMore}
         renderItem={({ item }) => <ClientRow client={item} onPress={onSelect} />}
-        ListEmptyComponent={searchText ? <Text color="softText">Nobody in your book matches that.</Text> : null}
+        ListEmptyComponent={searchText ? <ArchivedMatches searchText={searchText} onSelect={onSelect} /> : null}
       />
     </>
+  );
+}
+
+/** Shown when no active client matches, so that a returning client is not added twice. */
+function ArchivedMatches({
+  searchText,
+  onSelect,
+}: Pick<ClientPickerSheetProps, 'onSelect'> & { searchText: string }): ReactElement | null {
+  const { today } = useProfile();
+  const matches = useBookQuery(
+    searchClients,
+    { filter: { kind: 'archived' }, searchText, today },
+    MAX_ARCHIVED_MATCH_COUNT,
+  );
+  if (!matches) return null;
+  return (
+    <Column>
+      <Text color="softText">{matches.length > 0 ? 'Archived' : 'Nobody in your book matches that.'}</Text>
+      {matches.map((client) => (
+        <ClientRow key={client.id} client={client} onPress={onSelect} />
+      ))}
+    </Column>
   );
 }

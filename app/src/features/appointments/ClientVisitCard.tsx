@@ -32,7 +32,7 @@ export const ClientVisitCard = memo(function ClientVisitCard({ visit }: { visit:
   return (
     <Card style={styles.card}>
       <Row gap="sm">
-        <Touchable onPress={() => navigation.push('AppointmentDetail', { appointmentId })} style={styles.summary}>
+        <Touchable onPress={() => navigation.navigate('AppointmentDetail', { appointmentId })} style={styles.summary}>
           <Column fill>
             <Text variant="strong" numberOfLines={2}>
               {title}

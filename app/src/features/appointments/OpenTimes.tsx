@@ -5,39 +5,47 @@ import { useProfile } from '../../state/ProfileProvider.tsx';
 import { useBookQuery } from '../../state/use-book-query.ts';
 import { Chip, ChipScroller } from '../../ui/Chip.tsx';
 import { FieldFrame } from '../../ui/fields/FieldFrame.tsx';
-import { Row } from '../../ui/layout.tsx';
+import { OptionGrid } from '../../ui/fields/OptionGrid.tsx';
+
+const LABEL = 'Open times';
 
 interface OpenTimesProps extends Omit<OpenTimeSearch, 'date'> {
   value: LocalDateTime;
   onChange: (localStart: LocalDateTime) => void;
-  /** Shows all times at once, instead of one line that scrolls. */
-  wrap?: boolean;
+  /** Shows all times in a grid, instead of one line that scrolls. */
+  isExpanded?: boolean;
 }
 
-/** Offers the times on the date of `value` at which the visit fits. */
-export function OpenTimes({ value, onChange, wrap, ...search }: OpenTimesProps): ReactElement {
-  const { formatter } = useProfile();
+/** Offers the times on the date of `value` at which the visit fits. Renders nothing for a past date. */
+export function OpenTimes({ value, onChange, isExpanded, ...search }: OpenTimesProps): ReactElement | null {
+  const { formatter, today } = useProfile();
   const starts = useBookQuery(listOpenTimes, { ...search, date: getDatePart(value) });
-  const chips = starts?.map((start) => (
-    <Chip
-      key={start}
-      role="radio"
-      label={formatter.formatTime(start)}
-      isSelected={start === value}
-      onPress={() => onChange(start)}
-    />
-  ));
+  if (!starts || value < today) return null;
+
+  const formatOption = (start: LocalDateTime): string => formatter.formatTime(start);
   return (
-    <FieldFrame
-      label="Open times"
-      hint={starts?.length === 0 ? 'No room left in your working hours that day.' : undefined}
-    >
-      {wrap ? (
-        <Row gap="sm" wrap>
-          {chips}
-        </Row>
+    <FieldFrame label={LABEL} hint={starts.length === 0 ? 'None in your working hours that day.' : undefined}>
+      {isExpanded ? (
+        <OptionGrid
+          label={LABEL}
+          columnCount={4}
+          options={starts}
+          formatOption={formatOption}
+          value={value}
+          onChange={onChange}
+        />
       ) : (
-        <ChipScroller>{chips}</ChipScroller>
+        <ChipScroller>
+          {starts.map((start) => (
+            <Chip
+              key={start}
+              role="radio"
+              label={formatOption(start)}
+              isSelected={start === value}
+              onPress={() => onChange(start)}
+            />
+          ))}
+        </ChipScroller>
       )}
     </FieldFrame>
   );

@@ -3,13 +3,11 @@ import { formatDuration } from '@regulars/core/locale/formatter.ts';
 import type { ReactElement } from 'react';
 import type { ScreenProps } from '../../navigation/routes.ts';
 import { ListCard } from '../../ui/Card.tsx';
-import { FormField } from '../../ui/forms/FormField.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { Notice } from '../../ui/Notice.tsx';
 import { Screen } from '../../ui/screen/Screen.tsx';
 import { AppointmentFormFooter } from './AppointmentFormFooter.tsx';
-import { OpenTimes } from './OpenTimes.tsx';
-import { StartField } from './StartField.tsx';
+import { ScheduleFields } from './ScheduleFields.tsx';
 import { useAppointmentForm } from './use-appointment-form.ts';
 import { formatVisitClient, joinDetails, useVisitFormatter } from './visit-text.ts';
 import { WithVisit } from './WithVisit.tsx';
@@ -18,11 +16,6 @@ function RescheduleForm({ details }: { details: VisitDetails }): ReactElement {
   const { appointment, client } = details;
   const { formatStart } = useVisitFormatter();
   const { form, save } = useAppointmentForm(appointment);
-  const timing = {
-    durationMin: appointment.durationMin,
-    processingGaps: appointment.processingGaps,
-    excludedId: appointment.id,
-  };
   return (
     <Screen
       title="Reschedule"
@@ -37,16 +30,7 @@ function RescheduleForm({ details }: { details: VisitDetails }): ReactElement {
         />
       </ListCard>
       {client?.alert ? <Notice message={client.alert} /> : null}
-      <FormField
-        control={form.control}
-        name="localStart"
-        render={(field) => (
-          <>
-            <StartField {...field} />
-            <OpenTimes {...timing} wrap value={field.value} onChange={field.onChange} />
-          </>
-        )}
-      />
+      <ScheduleFields isExpanded form={form} appointmentId={appointment.id} />
     </Screen>
   );
 }

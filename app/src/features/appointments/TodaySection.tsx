@@ -19,10 +19,12 @@ const TIME_COLUMN_STYLE = { minWidth: 48 };
 function TodayVisitRow({ visit }: { visit: VisitListItem }): ReactElement {
   const navigation = useAppNavigation();
   const [time, ...dayPeriod] = useProfile().formatter.formatTime(visit.localStart).split(/\s/);
+  const details = joinDetails(visit.service, formatDuration(visit.durationMin));
+  const hasAlert = visit.status === 'booked' && visit.alert !== '';
   return (
     <ListRow
       title={formatClientName(visit)}
-      subtitle={joinDetails(visit.service, formatDuration(visit.durationMin))}
+      subtitle={hasAlert ? `${details}\n${visit.alert}` : details}
       leading={
         <Column style={TIME_COLUMN_STYLE}>
           <Text variant="strong">{time}</Text>
@@ -36,7 +38,7 @@ function TodayVisitRow({ visit }: { visit: VisitListItem }): ReactElement {
       trailing={
         <>
           {visit.status !== 'booked' && <StatusBadge visit={visit} />}
-          {visit.status === 'booked' && visit.alert !== '' && <Badge tone="attention" label="Alert" />}
+          {hasAlert && <Badge tone="attention" label="Alert" />}
         </>
       }
       onPress={() => navigation.navigate('AppointmentDetail', { appointmentId: visit.id })}

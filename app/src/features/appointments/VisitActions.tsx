@@ -25,7 +25,10 @@ interface ActionsProps {
   onSetStatus: (status: AppointmentStatus, scope?: SeriesScope) => void;
 }
 
-function BookedActions({ details: { appointment, laterOccurrences }, onSetStatus }: ActionsProps): ReactElement {
+function BookedActions({
+  details: { appointment, client, laterOccurrences },
+  onSetStatus,
+}: ActionsProps): ReactElement {
   const navigation = useAppNavigation();
   const [isScopeSheetOpen, setIsScopeSheetOpen] = useState(false);
   const params = { appointmentId: appointment.id };
@@ -39,6 +42,7 @@ function BookedActions({ details: { appointment, laterOccurrences }, onSetStatus
           isCompact
           variant="outline"
           label="Reschedule"
+          isDisabled={!client}
           onPress={() => navigation.navigate('Reschedule', params)}
         />
         <Button fill isCompact variant="outline" label="No-show" onPress={() => onSetStatus('noShow')} />

@@ -5,11 +5,12 @@ import {
   type AppointmentFormInput,
   type AppointmentFormValues,
 } from '@regulars/core/appointments/appointment-form.ts';
-import { DEFAULT_DURATION_MIN } from '@regulars/core/appointments/appointment.ts';
+import { DEFAULT_DURATION_MIN, MAX_DURATION_MIN, MIN_DURATION_MIN } from '@regulars/core/appointments/appointment.ts';
 import type { ServiceSelection } from '@regulars/core/appointments/service-selection.ts';
 import { formatMoneyInput } from '@regulars/core/money/money.ts';
 import { toInstant } from '@regulars/core/time/local-time.ts';
-import type { UseFormReturn } from 'react-hook-form';
+import { clamp } from 'es-toolkit';
+import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useBook } from '../../state/BookProvider.tsx';
 import { useProfile } from '../../state/ProfileProvider.tsx';
 import type { Action } from '../../state/use-action.ts';
@@ -45,6 +46,12 @@ export function toServiceInput(selection: ServiceSelection, currency: string): S
 export function setServiceFields(form: AppointmentForm, input: Partial<ServiceInput>): void {
   for (const [name, value] of Object.entries(input))
     form.setValue(name as keyof ServiceInput, value, { shouldDirty: true, shouldValidate: true });
+}
+
+/** The duration as typed so far, clamped to the valid range, and the processing gaps. */
+export function useVisitTiming({ control }: AppointmentForm): Pick<ServiceSelection, 'durationMin' | 'processingGaps'> {
+  const [durationText, processingGaps] = useWatch({ control, name: ['durationMin', 'processingGaps'] });
+  return { durationMin: clamp(Number(durationText) || 0, MIN_DURATION_MIN, MAX_DURATION_MIN), processingGaps };
 }
 
 export function useAppointmentForm(draft: AppointmentDraft): { form: AppointmentForm; save: Action<[]> } {

@@ -1,7 +1,13 @@
-import { listCalendarDays, type CalendarDay } from '@regulars/book/appointments/calendar-days.ts';
-import { isOccupyingEntry } from '@regulars/book/appointments/schedule-queries.ts';
+import { listBookedDates } from '@regulars/book/appointments/appointment-queries.ts';
+import { listCalendarDays } from '@regulars/book/appointments/calendar-days.ts';
 import { suggestStart } from '@regulars/core/appointments/suggested-starts.ts';
-import { addDays, toLocalDateTime, type LocalDate, type LocalDateTime } from '@regulars/core/time/local-time.ts';
+import {
+  addDays,
+  getWeekRange,
+  toLocalDateTime,
+  type LocalDate,
+  type LocalDateTime,
+} from '@regulars/core/time/local-time.ts';
 import { useState, type ReactElement } from 'react';
 import type { ScreenProps } from '../../navigation/routes.ts';
 import { useProfile } from '../../state/ProfileProvider.tsx';
@@ -23,27 +29,16 @@ import { WeekStrip } from './WeekStrip.tsx';
 const VIEW_LABELS = { day: 'Day', week: 'Week' };
 const VIEW_DAY_COUNTS = { day: 1, week: 7 };
 
-/** Both views load a whole week, so moving between its days needs no query. Days are empty until loaded. */
-function useCalendarWeek(date: LocalDate): CalendarDay[] {
-  const dates = useWeekDates(date);
-  const loadedDays = useBookQuery(listCalendarDays, dates);
-  if (loadedDays && loadedDays[0]?.date === dates[0]) return loadedDays;
-  return dates.map((emptyDate) => ({ date: emptyDate, allDayBlocks: [], segments: [] }));
-}
-
-function hasVisits({ segments }: CalendarDay): boolean {
-  return segments.some(({ item }) => item.kind === 'visit' && isOccupyingEntry(item));
-}
-
 export function CalendarScreen({ navigation, route }: ScreenProps<'Calendar'>): ReactElement {
   const { clock } = useServices();
-  const { profile, formatter, today } = useProfile();
+  const { profile, formatter, today, firstWeekday } = useProfile();
   const [view, setView] = useState(route.params?.view ?? 'day');
   /** Null while the calendar shows today, so that it follows the date past midnight. */
   const [chosenDate, setChosenDate] = useState(route.params?.date ?? null);
   const date = chosenDate ?? today;
-  const weekDays = useCalendarWeek(date);
-  const visibleDays = view === 'week' ? weekDays : weekDays.filter((day) => day.date === date);
+  const weekDates = useWeekDates(date);
+  const days = useBookQuery(listCalendarDays, view === 'week' ? weekDates : [date]);
+  const bookedDates = useBookQuery(listBookedDates, getWeekRange(date, firstWeekday));
 
   const selectDate = (nextDate: LocalDate): void => setChosenDate(nextDate === today ? null : nextDate);
   const stepDate = (direction: number): void => selectDate(addDays(date, direction * VIEW_DAY_COUNTS[view]));
@@ -78,15 +73,15 @@ export function CalendarScreen({ navigation, route }: ScreenProps<'Calendar'>): 
       </DateNavigator>
       <SwipeArea onSwipe={stepDate}>
         <WeekStrip
-          dates={weekDays.map((day) => day.date)}
-          bookedDates={view === 'day' ? weekDays.filter(hasVisits).map((day) => day.date) : []}
+          dates={weekDates}
+          bookedDates={view === 'day' ? bookedDates : []}
           selectedDate={view === 'day' ? date : null}
           onSelect={openDay}
           style={view === 'day' ? { paddingHorizontal: spacing.xs } : COLUMN_INSETS}
         />
-        <AllDayRow days={visibleDays} />
+        {days && <AllDayRow days={days} />}
         <Divider />
-        <TimeGrid days={visibleDays} view={view} />
+        {days && <TimeGrid days={days} />}
       </SwipeArea>
     </Screen>
   );

@@ -1,7 +1,8 @@
 import type { CalendarDay } from '@regulars/book/appointments/calendar-days.ts';
-import { getTimePart, toLocalTime, toMinuteOfDay, type LocalDate } from '@regulars/core/time/local-time.ts';
+import { findFreeMinute } from '@regulars/core/appointments/day-layout.ts';
+import { getTimePart, toLocalTime, toMinuteOfDay } from '@regulars/core/time/local-time.ts';
 import { range } from 'es-toolkit';
-import { Fragment, memo, type ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '../../navigation/routes.ts';
 import { useProfile } from '../../state/ProfileProvider.tsx';
@@ -12,30 +13,30 @@ import { EntryBlock } from './EntryBlock.tsx';
 import { SLOTS, toHeight, type Grid } from './grid-metrics.ts';
 import { ProcessingGaps } from './ProcessingGaps.tsx';
 
-/** Takes primitive props, so that it does not render again when the visits arrive. */
-const EmptySlots = memo(function EmptySlots({
-  date,
-  view,
-  startMinute,
-  endMinute,
-}: Grid & { date: LocalDate }): ReactElement[] {
+interface DayColumnProps {
+  day: CalendarDay;
+  grid: Grid;
+}
+
+function EmptySlots({ day: { date, segments }, grid }: DayColumnProps): ReactElement[] {
   const navigation = useAppNavigation();
   const { formatter } = useProfile();
   const { accentTint } = useColors();
-  const { durationMin, height } = SLOTS[view];
+  const { durationMin, height } = SLOTS[grid.view];
   const dateText = formatter.formatDate(date, 'medium');
-  return range(startMinute, endMinute, durationMin)
-    .map(toLocalTime)
-    .map((time) => (
+  return range(grid.startMinute, grid.endMinute, durationMin).map((startMinute) => {
+    const time = toLocalTime(findFreeMinute({ startMinute, endMinute: startMinute + durationMin }, segments));
+    return (
       <Pressable
-        key={time}
+        key={startMinute}
         role="button"
         aria-label={`Book ${dateText}, ${formatter.formatTime(time)}`}
         onPress={() => navigation.navigate('AppointmentForm', { localStart: `${date}T${time}` })}
         style={({ pressed }) => [{ height }, pressed && { backgroundColor: accentTint }]}
       />
-    ));
-});
+    );
+  });
+}
 
 function NowLine({ grid }: { grid: Grid }): ReactElement | null {
   const { profile, formatter } = useProfile();
@@ -54,11 +55,11 @@ function NowLine({ grid }: { grid: Grid }): ReactElement | null {
   );
 }
 
-export function DayColumn({ day, grid }: { day: CalendarDay; grid: Grid }): ReactElement {
+export function DayColumn({ day, grid }: DayColumnProps): ReactElement {
   const { today } = useProfile();
   return (
     <View style={styles.column}>
-      <EmptySlots {...grid} date={day.date} />
+      <EmptySlots day={day} grid={grid} />
       {day.segments.map((segment) => (
         <Fragment key={segment.item.id}>
           <EntryBlock segment={segment} grid={grid} />

@@ -22,6 +22,7 @@ interface Appearance {
 const APPEARANCES = {
   block: { background: 'line', foreground: 'softText' },
   booked: { background: 'accentTint', foreground: 'accent' },
+  repeating: { background: 'accentTint', foreground: 'accent', icon: 'repeat' },
   alert: { background: 'attentionTint', foreground: 'attention', icon: 'alert-outline' },
   done: { background: 'accentTint', foreground: 'softText', icon: 'check' },
   noShow: { background: 'neutralTint', foreground: 'softText', isStruckOut: true },
@@ -30,11 +31,14 @@ const APPEARANCES = {
 
 /** In the week view, a block is too narrow for text if it shares its day with more columns than this. */
 const MAX_LABELED_COLUMN_COUNT = 2;
+const WEEK_ICON_SIZE = 12;
 const FONT_SCALE_LIMIT = 1.2;
 
 function getAppearance(entry: ScheduleEntry): Appearance {
   if (entry.kind === 'block') return APPEARANCES.block;
-  return APPEARANCES[entry.status === 'booked' && entry.alert ? 'alert' : entry.status];
+  if (entry.status !== 'booked') return APPEARANCES[entry.status];
+  if (entry.alert) return APPEARANCES.alert;
+  return entry.repeatWeeks ? APPEARANCES.repeating : APPEARANCES.booked;
 }
 
 interface LabelProps {
@@ -96,7 +100,9 @@ function WeekLabel({ entry, height }: LabelProps): ReactElement {
       >
         {(entry.kind === 'visit' && entry.firstName) || formatEntryTitle(entry)}
       </Text>
-      {icon && height >= 2 * typography.small.lineHeight && <Icon name={icon} size={14} color={foreground} />}
+      {icon && height > typography.small.lineHeight + WEEK_ICON_SIZE && (
+        <Icon name={icon} size={WEEK_ICON_SIZE} color={foreground} />
+      )}
     </>
   );
 }

@@ -1,7 +1,7 @@
 import type { CalendarDay } from '@regulars/book/appointments/calendar-days.ts';
 import { getFirstBusyMinute, getVisibleSpan } from '@regulars/core/appointments/day-layout.ts';
 import { getTimePart, toLocalDateTime, toMinuteOfDay } from '@regulars/core/time/local-time.ts';
-import { useEffectEvent, useLayoutEffect, useRef, type ComponentRef, type ReactElement } from 'react';
+import { memo, useEffectEvent, useLayoutEffect, useRef, type ComponentRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useProfile } from '../../state/ProfileProvider.tsx';
 import { useServices } from '../../state/use-services.ts';
@@ -14,11 +14,13 @@ import { GridBackground } from './GridBackground.tsx';
 /** Today's day view opens with this much of the past above the current time. */
 const ELAPSED_CONTEXT_MIN = 120;
 
-export function TimeGrid({ days, view }: { days: CalendarDay[]; view: CalendarView }): ReactElement {
+/** Depends on `days` alone, so a change of date or view renders it once, when the data arrives. */
+export const TimeGrid = memo(function TimeGrid({ days }: { days: CalendarDay[] }): ReactElement {
   const { clock } = useServices();
   const { profile, today } = useProfile();
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const segments = days.flatMap((day) => day.segments);
+  const view: CalendarView = days.length === 1 ? 'day' : 'week';
   const grid = { ...getVisibleSpan(profile.workingHours, segments), view };
   const firstDate = days[0]?.date;
   const firstBusyMinute = getFirstBusyMinute(profile.workingHours, segments);
@@ -43,7 +45,7 @@ export function TimeGrid({ days, view }: { days: CalendarDay[]; view: CalendarVi
       </View>
     </ScrollView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   content: { paddingTop: spacing.md, paddingBottom: FAB_CLEARANCE },

@@ -1,57 +1,15 @@
 import { toLocalTime, toMinuteOfDay, type LocalTime } from '@regulars/core/time/local-time.ts';
-import { chunk, range } from 'es-toolkit';
+import { range } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { useProfile } from '../../state/ProfileProvider.tsx';
 import { Button } from '../Button.tsx';
-import { Column, Row } from '../layout.tsx';
 import { Sheet } from '../Sheet.tsx';
-import { Text } from '../Text.tsx';
-import { useColors } from '../theme/ThemeProvider.tsx';
-import { MIN_TARGET_SIZE, radius } from '../theme/tokens.ts';
-import { Touchable } from '../Touchable.tsx';
 import { FieldFrame, PickerButton, type FieldProps } from './FieldFrame.tsx';
+import { OptionGrid } from './OptionGrid.tsx';
 
 const HOURS = range(24);
 const MINUTES = range(0, 60, 5);
 const COLUMN_COUNT = 6;
-
-interface NumberGridProps extends Pick<FieldProps<number>, 'label' | 'value' | 'onChange'> {
-  options: number[];
-  formatOption: (option: number) => string;
-}
-
-function NumberGrid({ label, value, onChange, options, formatOption }: NumberGridProps): ReactElement {
-  const colors = useColors();
-  return (
-    <FieldFrame label={label}>
-      <Column role="radiogroup" aria-label={label} gap="xs">
-        {chunk(options, COLUMN_COUNT).map((rowOptions) => (
-          <Row key={rowOptions[0]} gap="xs">
-            {rowOptions.map((option) => (
-              <Touchable
-                key={option}
-                role="radio"
-                aria-checked={option === value}
-                onPress={() => onChange(option)}
-                style={[styles.cell, { backgroundColor: option === value ? colors.accent : colors.neutralTint }]}
-              >
-                <Text
-                  variant="smallStrong"
-                  color={option === value ? 'onAccent' : 'text'}
-                  isCentered
-                  maxFontSizeMultiplier={1.3}
-                >
-                  {formatOption(option)}
-                </Text>
-              </Touchable>
-            ))}
-          </Row>
-        ))}
-      </Column>
-    </FieldFrame>
-  );
-}
 
 /** A time picker without a visible label, for use inside a `FieldFrame`. */
 export function TimeBox({ label, error, value, onChange }: FieldProps<LocalTime>): ReactElement {
@@ -72,20 +30,26 @@ export function TimeBox({ label, error, value, onChange }: FieldProps<LocalTime>
       />
       {isOpen && (
         <Sheet title={`${label}: ${valueText}`} onClose={() => setIsOpen(false)}>
-          <NumberGrid
-            label="Hour"
-            options={HOURS}
-            value={hour}
-            formatOption={(option) => formatter.formatHour(option)}
-            onChange={(option) => onChange(toLocalTime(option * 60 + minute))}
-          />
-          <NumberGrid
-            label="Minutes"
-            options={MINUTES}
-            value={minute}
-            formatOption={(option) => `:${String(option).padStart(2, '0')}`}
-            onChange={(option) => onChange(toLocalTime(hour * 60 + option))}
-          />
+          <FieldFrame label="Hour">
+            <OptionGrid
+              label="Hour"
+              columnCount={COLUMN_COUNT}
+              options={HOURS}
+              value={hour}
+              formatOption={(option) => formatter.formatHour(option)}
+              onChange={(option) => onChange(toLocalTime(option * 60 + minute))}
+            />
+          </FieldFrame>
+          <FieldFrame label="Minutes">
+            <OptionGrid
+              label="Minutes"
+              columnCount={COLUMN_COUNT}
+              options={MINUTES}
+              value={minute}
+              formatOption={(option) => `:${String(option).padStart(2, '0')}`}
+              onChange={(option) => onChange(toLocalTime(hour * 60 + option))}
+            />
+          </FieldFrame>
           <Button label="Done" onPress={() => setIsOpen(false)} />
         </Sheet>
       )}
@@ -100,7 +64,3 @@ export function TimeField(props: FieldProps<LocalTime>): ReactElement {
     </FieldFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  cell: { flex: 1, minHeight: MIN_TARGET_SIZE, justifyContent: 'center', borderRadius: radius.small },
-});
