@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../ui/EmptyState.tsx';
 import { Progress } from '../../ui/Progress.tsx';
 import { Screen } from '../../ui/screen/Screen.tsx';
@@ -7,10 +8,22 @@ import { ContactsStep } from './ContactsStep.tsx';
 import { PreviewStep } from './PreviewStep.tsx';
 import { SourceStep } from './SourceStep.tsx';
 import { SummaryStep } from './SummaryStep.tsx';
-import { useImportFlow } from './use-import-flow.ts';
+import { useImportFlow, type ImportFlow } from './use-import-flow.ts';
 
-export function ImportScreen(): ReactElement {
-  const { step, setStep, progress, chooseFile, chooseContacts, startImport, confirmUndo } = useImportFlow();
+const DOUBLE_TAP_MS = 350;
+
+/** Each step has its main button in the same position, so the second tap of a double tap would skip a step. */
+function DoubleTapBlocker(): ReactElement | null {
+  const [isActive, setIsActive] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsActive(false), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return isActive ? <View collapsable={false} style={StyleSheet.absoluteFill} /> : null;
+}
+
+function CurrentStep({ flow }: { flow: ImportFlow }): ReactElement {
+  const { step, setStep, progress, chooseFile, chooseContacts, startImport, confirmUndo } = flow;
 
   if (progress) {
     return (
@@ -56,4 +69,14 @@ export function ImportScreen(): ReactElement {
       );
     }
   }
+}
+
+export function ImportScreen(): ReactElement {
+  const flow = useImportFlow();
+  return (
+    <>
+      <CurrentStep flow={flow} />
+      <DoubleTapBlocker key={flow.step.name} />
+    </>
+  );
 }

@@ -28,10 +28,10 @@ function ClientDetails({ client }: { client: ImportedClient }): ReactElement {
       <DetailLine
         parts={[
           recordedLastVisitOn && `Last visit ${formatter.formatNearbyDate(recordedLastVisitOn, today)}`,
-          birthday && `Birthday ${formatter.formatBirthday(birthday)}`,
           tags.join(', '),
         ]}
       />
+      <DetailLine parts={[birthday && `Birthday ${formatter.formatBirthday(birthday)}`]} />
       <DetailLine
         parts={[optOutEmail && 'Opted out of email', optOutText && 'Opted out of texts', archived && 'Archived']}
       />

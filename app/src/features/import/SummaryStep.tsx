@@ -32,12 +32,21 @@ interface SummaryStepProps {
 type SummaryRow = RowMessage & Pick<SkippedRow, 'client'>;
 type SummaryItem = { heading: string } | SummaryRow;
 
+function mergeWarningsByRow(warnings: readonly RowMessage[]): RowMessage[] {
+  const rows = new Map<number, RowMessage>();
+  for (const warning of warnings) {
+    const earlier = rows.get(warning.rowNumber);
+    rows.set(warning.rowNumber, earlier ? { ...earlier, message: `${earlier.message} ${warning.message}` } : warning);
+  }
+  return [...rows.values()];
+}
+
 /** Duplicates come last: there can be thousands, and most need no attention. */
 function listSummaryItems({ skippedRows, warnings }: ImportResult): SummaryItem[] {
   const [duplicates, otherSkippedRows] = partition(skippedRows, ({ isDuplicate }) => isDuplicate);
   const sections = {
     Skipped: otherSkippedRows,
-    'Added, but worth a look': warnings,
+    'Added, but worth a look': mergeWarningsByRow(warnings),
     'Skipped as duplicates': duplicates,
   };
   return Object.entries(sections).flatMap(([heading, rows]) => (rows.length > 0 ? [{ heading }, ...rows] : []));

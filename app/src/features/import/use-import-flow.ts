@@ -27,7 +27,7 @@ type ImportStep =
   | { name: 'preview'; origin: ImportStep; plan: ImportPlan }
   | { name: 'summary'; origin: ImportStep; plan: ImportPlan; result: ImportResult };
 
-interface ImportFlow {
+export interface ImportFlow {
   step: ImportStep;
   setStep: (step: ImportStep) => void;
   progress: ProgressState | null;

@@ -1,5 +1,7 @@
 import type { ProgressListener } from '@regulars/book/import/import-commands.ts';
+import { delay } from 'es-toolkit';
 import { useState } from 'react';
+import { AppState } from 'react-native';
 
 export interface ProgressState {
   label: string;
@@ -12,12 +14,13 @@ export type ProgressTracker = <Result>(
   work: (onProgress: ProgressListener) => Promise<Result>,
 ) => Promise<Result>;
 
-const MIN_UPDATE_INTERVAL_MS = 120;
+const MIN_UPDATE_INTERVAL_MS = 200;
 const FRAME_MS = 17;
 
 /** Awaited promises run as microtasks, so only a timer lets React commit and the phone draw. */
-function waitForFrame(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, FRAME_MS));
+async function waitForFrame(): Promise<void> {
+  // Android suspends timers in the background, which would stall the work inside its transaction.
+  if (AppState.currentState !== 'background') await delay(FRAME_MS);
 }
 
 /** Tracks long work on the JavaScript thread, pausing it so that each update is drawn. */

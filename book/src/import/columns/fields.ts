@@ -10,6 +10,8 @@ const PERSON_FIELD_LABELS = {
   notes: 'Notes',
 };
 
+const PHONE_DETAIL_LABELS = { phoneLabel: 'Phone type', callingCode: 'Phone country code' };
+
 const CLIENT_FIELD_LABELS = {
   ...PERSON_FIELD_LABELS,
   lastVisit: 'Last visit',
@@ -30,7 +32,7 @@ const CLIENT_FIELD_LABELS = {
   birthDayOfMonth: 'Birth day of month',
   birthYear: 'Birth year',
   snoozedUntil: 'Snoozed until',
-  phoneLabel: 'Phone type',
+  ...PHONE_DETAIL_LABELS,
 };
 
 const APPOINTMENT_FIELD_LABELS = {
@@ -47,6 +49,7 @@ const APPOINTMENT_FIELD_LABELS = {
   formula: 'Formula',
   cancelled: 'Cancelled',
   noShow: 'No-show',
+  ...PHONE_DETAIL_LABELS,
 };
 
 export const FIELD_LABELS = { ...CLIENT_FIELD_LABELS, ...APPOINTMENT_FIELD_LABELS };

@@ -12,14 +12,15 @@ import type { ImportField, ImportKind } from './fields.ts';
 export type HeaderRule = [header: RegExp, field: ImportField | null, acceptsValue?: (text: string) => boolean];
 
 const FILLER_WORDS =
-  /\b(clients?|customers?|cust|patients?|guests?|contacts?|primary|main|your|the|of|is|value|optional|required|[dmy]{2} [dmy]{2}( y{2,4})?|yyyy mm dd|\d+)\b/g;
+  /\b(clients?|customers?|cust|patients?|guests?|contacts?|primary|main|your|the|of|is|value|optional|required|(with|incl|including) (area|country) code|[dmy]{2} [dmy]{2}( y{2,4})?|yyyy mm dd|\d+)\b/g;
 
 /** Reduces a header to lowercase words without fillers. "Client's E-mail 2" gives "email"; "Client" gives "client". */
 export function normalizeHeader(header: string): string {
   const words = foldText(header.replace(/([a-z])([A-Z\d])/g, '$1 $2'))
     .replace(/#/g, ' number ')
+    .replace(/^[$£€]$/, 'price')
     .replace(/[^a-z\d\u0370-\u1fff\u3040-\ud7ff]+/g, ' ')
-    .replace(/\be mail/g, 'email')
+    .replace(/\be ?mail( id\b)?/g, 'email')
     .replace(/\b(appt|appointment|booking|session)s?\b/g, 'visit');
   return words.replace(FILLER_WORDS, '').replace(/ +/g, ' ').trim() || words.trim();
 }
@@ -29,7 +30,15 @@ const isFlagOrDate = (text: string): boolean => isFlag(text) || isDateText(text)
 const isConsent = (text: string): boolean => parseConsent(text) !== undefined;
 const isStatus = (text: string): boolean => parseStatus(text) !== undefined;
 const isDayOfMonth = (text: string): boolean => /^\d{1,2}$/.test(text);
+const hasWords = (text: string): boolean => /[^\d\s.,:/-]{2}/.test(text) && !isFlagOrDate(text);
+const isCallingCode = (text: string): boolean => /^\+?\d{1,3}$/.test(text);
 const hasDigit = (text: string): boolean => /\d/.test(text);
+
+/** Headers that a later, broader rule would misread. */
+const EXCEPTION_RULES: HeaderRule[] = [
+  [/\b(notes?|memo|comments?|remarks?|notas?|notizen)$/, 'notes'],
+  [/^((phone|mobile) )?(country|calling|dial(ing)?) code$/, 'callingCode', isCallingCode],
+];
 
 /** Columns that hold names, phones, emails or dates of someone or something other than the client. */
 const LOOK_ALIKE_RULES: HeaderRule[] = [
@@ -44,7 +53,7 @@ const LOOK_ALIKE_RULES: HeaderRule[] = [
     null,
   ],
   [
-    /\b(fax|pager|telex|isdn|phonetic|yomi|maiden|campaign|reason|anniversary|next|gender|sex|pronouns|city|town|state|country|street)\b/,
+    /\b(fax|pager|telex|isdn|phonetic|yomi|maiden|campaign|reason|anniversary|next|gender|sex|pronouns|city|town|state|country|street|latitude|longitude)\b/,
     null,
   ],
   [
@@ -54,9 +63,9 @@ const LOOK_ALIKE_RULES: HeaderRule[] = [
 ];
 
 const PERSON_RULES: HeaderRule[] = [
-  [/^((first|given|fore|christian|f|1st) ?names?|first|name first|prenom|vorname|voornaam)$/, 'firstName'],
+  [/^((first|given|fore|christian|f|1st) ?names?|name first|prenom|vorname|voornaam)$/, 'firstName'],
   [
-    /^((last|family|sur|second|l) ?names?|last|name last|last initial|apellidos?|nom de famille|nachname|cognome|sobrenome|achternaam)$/,
+    /^((last|family|sur|second|l) ?names?|name last|last initial|apellidos?|nom de famille|nachname|cognome|sobrenome|achternaam)$/,
     'lastName',
   ],
   [
@@ -64,6 +73,8 @@ const PERSON_RULES: HeaderRule[] = [
     'fullName',
   ],
   [/^(client|customer|patient|guest|contact|member|person|who|cliente|kunde)s?$/, 'fullName', isNameText],
+  [/^first$/, 'firstName', isNameText],
+  [/^last$/, 'lastName', isNameText],
   [/^phone (label|type)$/, 'phoneLabel'],
   [
     /^(mobile|cell|cellular|mob|movil|celular|cellulare|portable|handy|mobil) ?(phone|tel|telephone|ph)?( (number|no|num))?$/,
@@ -82,7 +93,7 @@ const PERSON_RULES: HeaderRule[] = [
     isPhoneText,
   ],
   [/mail/, 'email', isEmailText],
-  [/\b(notes?|memo|comments?|remarks?|notas?|notizen)$/, 'notes'],
+  [/\bnotes?\b/, 'notes', hasWords],
 ];
 
 const OPT_OUT = String.raw`\b(unsub\w*|opt(ed)? ?outs?|do not|dont|no(?= )|stop|dnc)\b`;
@@ -107,7 +118,7 @@ const CONSENT_RULES: HeaderRule[] = [
   [matchAllOf(OPT_IN, EMAIL_CHANNEL, TEXT_CHANNEL), 'optInAll', isFlag],
   [matchAllOf(OPT_IN, EMAIL_CHANNEL), 'optInEmail', isFlag],
   [matchAllOf(OPT_IN, TEXT_CHANNEL), 'optInText', isFlag],
-  [/^(newsletter|(mailing|email) list)$/, 'optInEmail', isFlag],
+  [/^(emails?|newsletter|(mailing|email) list)$/, 'optInEmail', isFlag],
   [/^(sms|texts?)( status)?$/, 'optInText', isFlag],
   [/\bstatus$/, 'optInEmail', isConsent],
   [/marketing|promotions|^(subscribed|opt(ed)? ?in|ok to)$/, 'optInAll', isFlag],
@@ -132,6 +143,7 @@ const CLIENT_RULES: HeaderRule[] = [
     'lastVisit',
     isDateText,
   ],
+  [/^(last|visit date|date visit)$/, 'lastVisit', isDateText],
   [/^(member )?since( date)?$|^(date )?first (visit(ed)?|seen)( (date|on|at))?$/, 'clientSince'],
   [
     /^(date )?(added|created|creation|join(ed)?|registered|registration|sign(ed)? ?up|optin)( (date|on|at|time))?$/,
@@ -146,7 +158,7 @@ const CLIENT_RULES: HeaderRule[] = [
   [/^snoozed until$/, 'snoozedUntil'],
   [/^(tags?|labels?|groups?|categor(y|ies)|group membership|segments?)$/, 'tags'],
   [/allerg|\balerts?$|^sensitivities$/, 'alert'],
-  [/\b(formulas?|preferences?|notes?)\b/, 'notes'],
+  [/\b(formulas?|preferences?)\b/, 'notes'],
   [/^(archived|banned|blocked|inactive)$/, 'archived'],
 ];
 
@@ -154,11 +166,11 @@ const APPOINTMENT_RULES: HeaderRule[] = [
   [/^(visit |service )?(starts?|begins?)( (date|time|date time|at))?$/, 'date', isDateText],
   [/^((visit|service) )?date ?((and )?time)?$|^date (visit|service)$|^(fecha|datum)$/, 'date'],
   [/^(visit|when|day|time|visit time|scheduled( (date|time|for|at))?)$/, 'date', isDateText],
-  [/^(visit |scheduled )?(starts?( time| at)?|time( slot| in)?|slot|from|hora|heure|uhrzeit)$/, 'time'],
+  [/^(visit |scheduled )?(starts?( time| at)?|time( slot| in| visit)?|slot|from|hora|heure|uhrzeit)$/, 'time'],
   [/^(visit )?(ends?|finish|to|until|time out)( (time|date time|at))?$/, 'endTime'],
   [/\b(duration|length)\b|^(minutes|mins?|hours)$/, 'duration'],
   [/^(visit )?(services?|treatments?)( (s|names?|type|booked|provided|class))?$/, 'service'],
-  [/^(visit )?(type|item|item name|description|subject)$/, 'service'],
+  [/^(visit )?(type|item|item name|description|subject|what)$/, 'service'],
   [/^(visit )?(status|outcome|attendance)$/, 'status'],
   [/^label$/, 'status', isStatus],
   [/^(date )?cancell?ed( (date|at|on))?$/, 'cancelled'],
@@ -172,6 +184,6 @@ const APPOINTMENT_RULES: HeaderRule[] = [
 
 /** The first matching rule decides a column. If two columns claim one field, the earlier rule wins. */
 export const HEADER_RULES: Record<ImportKind, HeaderRule[]> = {
-  clients: [...LOOK_ALIKE_RULES, ...CONSENT_RULES, ...PERSON_RULES, ...CLIENT_RULES],
-  appointments: [...LOOK_ALIKE_RULES, ...PERSON_RULES, ...APPOINTMENT_RULES],
+  clients: [...EXCEPTION_RULES, ...LOOK_ALIKE_RULES, ...CONSENT_RULES, ...PERSON_RULES, ...CLIENT_RULES],
+  appointments: [...EXCEPTION_RULES, ...LOOK_ALIKE_RULES, ...PERSON_RULES, ...APPOINTMENT_RULES],
 };

@@ -80,7 +80,9 @@ function isDataRow(cells: readonly string[], headerValues: readonly string[]): b
   if (firstValue === headerValues[0]) return listValues(cells).join() !== headerValues.join();
   if (!FOOTER_PATTERN.test(firstValue)) return true;
   const otherValues = listValues(cells).slice(1);
-  return otherValues.some((text) => /[a-z]/i.test(text) && !isDateText(text));
+  if (otherValues.some(isEmailText)) return true;
+  // A bare "Total" can also be a name, but a row of totals holds only figures.
+  return !/[:\d]/.test(firstValue) && otherValues.some((text) => /[a-z]/i.test(text) && !isDateText(text));
 }
 
 export function listDataRows({ rows, contactHeaders }: Sheet, headerIndex: number): DataRow[] {

@@ -1,7 +1,7 @@
 import type { ClientName } from '@regulars/core/clients/client-name.ts';
 import { MAX_NAME_LENGTH } from '@regulars/core/forms/input-schemas.ts';
-import { partition } from 'es-toolkit';
-import { isMobileLabel, parseEmail, parsePhone, splitEmails, splitPhones } from '../values/addresses.ts';
+import { partition, sortBy } from 'es-toolkit';
+import { isEmailText, isMobileLabel, isPhoneText, parseEmail, parsePhone, splitEmails, splitPhones } from '../values/addresses.ts';
 import { resolveName } from '../values/names.ts';
 import type { Cell, RowReader } from './row-reader.ts';
 
@@ -10,37 +10,37 @@ export interface Person extends ClientName {
   email: string | null;
 }
 
-/** Returns mobile numbers first. A "Phone type" column describes the column to its right. */
-function listPhoneCells(row: RowReader): readonly Cell[] {
-  const labels = row.listCells('phoneLabel');
-  const phones = row.listCells('phone');
-  if (labels.length === 0) return row.listCells('mobile').concat(phones);
+/** An extension or a remark such as "(mom)", which E.164 cannot hold. */
+const PHONE_REMARK_PATTERN = /[a-z]{2}|[x#]/i;
 
-  const mobileIndexes = labels.filter(({ text }) => isMobileLabel(text)).map(({ column }) => column.index + 1);
-  return row.listCells('mobile').concat(...partition(phones, ({ column }) => mobileIndexes.includes(column.index)));
+/** Mobile numbers rank first and work numbers last. A "Phone type" column describes the column to its right. */
+function getPhoneRank({ column }: Cell, labelCells: readonly Cell[]): number {
+  const label = labelCells.find((cell) => cell.column.index === column.index - 1)?.text ?? column.header;
+  if (column.field === 'mobile' || isMobileLabel(label)) return 0;
+  return /work|business|office|fax/i.test(label) ? 2 : 1;
 }
 
-function readPhone(row: RowReader): string | null {
+function readPhone(row: RowReader, cells: readonly Cell[]): string | null {
+  const callingCode = row.listCells('callingCode')[0]?.text.replace('+', '');
+  const rankedCells = cells.length > 1 ? sortBy(cells, [(cell) => getPhoneRank(cell, row.listCells('phoneLabel'))]) : cells;
   const phones: string[] = [];
-  for (const { column, text: cellText } of listPhoneCells(row)) {
+
+  for (const { column, text: cellText } of rankedCells) {
     for (const text of splitPhones(cellText)) {
-      const phone = parsePhone(text, row.context.region);
-      if (!phone) {
-        row.reportCell({ column, text });
-      } else if (!phones.includes(phone)) {
-        // E.164 cannot hold an extension or a remark such as "(mom)".
-        if (phones.length > 0 || /[a-z]/i.test(text.replace(/e\+/i, '')))
-          row.addToNotes({ column, text }, phones.length > 0 ? 'Other phone' : 'Phone');
-        phones.push(phone);
-      }
+      const phone = parsePhone(callingCode && !text.startsWith('+') ? `+${callingCode} ${text}` : text, row.context.region);
+      if (!phone) row.reportCell({ column, text });
+      if (!phone || phones.includes(phone)) continue;
+      if (phones.length > 0) row.addToNotes({ column, text }, 'Other phone');
+      else if (PHONE_REMARK_PATTERN.test(text)) row.addToNotes({ column, text }, 'Phone');
+      phones.push(phone);
     }
   }
   return phones[0] ?? null;
 }
 
-function readEmail(row: RowReader): string | null {
+function readEmail(row: RowReader, cells: readonly Cell[]): string | null {
   let firstEmail: string | null = null;
-  for (const { column, text: cellText } of row.listCells('email')) {
+  for (const { column, text: cellText } of cells) {
     for (const text of splitEmails(cellText)) {
       const email = parseEmail(text);
       firstEmail ??= email ?? null;
@@ -57,7 +57,12 @@ export function readPerson(row: RowReader): Person {
     row.readLine('lastName', MAX_NAME_LENGTH),
     row.readLine('fullName', MAX_NAME_LENGTH),
   );
-  return { firstName, lastName, phone: readPhone(row), email: readEmail(row) };
+  // A column such as "Contact" holds a phone in one row and an email in the next.
+  const [emailCells, phoneCells] = partition(
+    row.listCells('email').concat(row.listCells('mobile'), row.listCells('phone')),
+    ({ column, text }) => isEmailText(text) || (column.field === 'email' && !isPhoneText(text)),
+  );
+  return { firstName, lastName, phone: readPhone(row, phoneCells), email: readEmail(row, emailCells) };
 }
 
 /** Returns whatever identifies `person` in a list of rows, or "". */

@@ -22,7 +22,9 @@ export function parseDelimitedText(fileText: string): string[][] {
   const normalizedText = fileText.replace(/\r+\n|\r/g, '\n');
   const text = normalizedText.replace(DELIMITER_HINT_PATTERN, '');
   const delimiter = DELIMITER_HINT_PATTERN.exec(normalizedText)?.[1] ?? guessDelimiter(text);
-  const { data, errors } = Papa.parse<string[]>(text, { delimiter, newline: '\n' });
+  // papaparse recognizes an opening quote only directly after the delimiter.
+  const unpaddedText = text.replace(/([,;|]) +(?="[^"])/g, (match, character) => (character === delimiter ? delimiter : match));
+  const { data, errors } = Papa.parse<string[]>(unpaddedText, { delimiter, newline: '\n' });
 
   // An unbalanced quote would merge all following rows into one cell.
   const quoteError = errors.find(({ type }) => type === 'Quotes');

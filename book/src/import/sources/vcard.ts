@@ -10,7 +10,7 @@ interface CardValue {
 }
 
 /** A vCard 2.1 property whose lines end in "=", which the library does not unfold. */
-const SOFT_WRAPPED_PROPERTY_PATTERN = /^[^:\r\n]*QUOTED-PRINTABLE[^:\r\n]*:(?:.*=\r\n)+/gim;
+const SOFT_WRAPPED_PROPERTY_PATTERN = /^[^:\r\n]*QUOTED-PRINTABLE[^:\r\n]*:(?:.*= *\r\n)+/gim;
 
 function decodeQuotedPrintable(text: string, charset: string): string {
   return text.replace(/(?:=[\dA-F]{2})+/gi, (escapes) => {
@@ -74,6 +74,6 @@ export function parseVCards(fileText: string): ContactCard[] {
   const text = fileText
     .trim()
     .replace(/\r*\n|\r/g, '\r\n')
-    .replace(SOFT_WRAPPED_PROPERTY_PATTERN, (property) => property.replaceAll('=\r\n', ''));
+    .replace(SOFT_WRAPPED_PROPERTY_PATTERN, (property) => property.replace(/= *\r\n/g, ''));
   return VCard.parse(text).map(toContactCard);
 }

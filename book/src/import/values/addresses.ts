@@ -31,7 +31,7 @@ export function splitEmails(text: string): string[] {
   return splitValues(text, EMAIL_SEPARATOR, isEmailText);
 }
 
-/** Also reads numbers that a spreadsheet stored as floating point, unless it rounded digits away. */
+/** Also reads "00" for "+", and a number stored as floating point unless digits were rounded away. */
 export function parsePhone(text: string, region: string): string | undefined {
   const scientific = SCIENTIFIC_NOTATION_PATTERN.exec(text);
   if (scientific) {
@@ -39,7 +39,8 @@ export function parsePhone(text: string, region: string): string | undefined {
     return fraction.length === Number(exponent) ? normalizePhone(integer + fraction, region) : undefined;
   }
   const isFormattedNumber = /^(\d{7,}[.,]00?|\d{1,3}(,\d{3}){2,}(\.00?)?)$/.test(text);
-  return normalizePhone(isFormattedNumber ? text.replace(/[.,]00?$|,/g, '') : text, region);
+  const phone = normalizePhone(isFormattedNumber ? text.replace(/[.,]00?$|,/g, '') : text, region);
+  return phone ?? (text.startsWith('00') ? normalizePhone(`+${text.slice(2)}`, region) : undefined);
 }
 
 /** Also reads "Ana <ana@example.com>" and mailto links. */

@@ -1,7 +1,6 @@
 import type { ClientName } from '@regulars/core/clients/client-name.ts';
 
-/** Matches only if a first and a last name follow. */
-const TITLE_PATTERN = /^(mr|mrs|ms|miss|mx|dr|prof|rev)\.? (?=\S+ \S)/i;
+const TITLE_PATTERN = /^(mr|mrs|ms|miss|mx|dr|prof|rev)\.? /i;
 const SUFFIX_PATTERN = /^(jr|sr|ii|iii|iv|md|phd|esq|dds|rn)\.?$/i;
 
 /** Reads "Rossi, Gia" as last name first. Otherwise the first word is the first name. */
@@ -12,7 +11,9 @@ function splitFullName(fullName: string): ClientName {
     const suffixes = afterComma.filter((part) => part !== givenName);
     return { firstName: givenName, lastName: [beforeComma, ...suffixes].join(' ').trim() };
   }
-  const [firstName = '', ...lastNames] = fullName.replace(TITLE_PATTERN, '').replace(/,$/, '').split(' ');
+  // "Mrs. Patel" keeps her title, since no first name follows it.
+  const untitledName = fullName.replace(TITLE_PATTERN, '');
+  const [firstName = '', ...lastNames] = (untitledName.includes(' ') ? untitledName : fullName).replace(/,$/, '').split(' ');
   return { firstName, lastName: lastNames.join(' ') };
 }
 

@@ -5,6 +5,7 @@ const TIME_PATTERN = new RegExp(String.raw`(?<!\d)${TIME_SOURCE}`, 'i');
 /** A negative offset looks like the end of a range, so it counts only after an ISO "T" or without a colon. */
 const UTC_OFFSET_PATTERN =
   /(?:T[\d:.]+(?=-)|(?:UTC|GMT)(?=-)|\s(?=-\d{4})|(?=\+))([+-])(\d{1,2}):?(\d{2})?$|(?:\dZ|UTC|GMT)$/;
+const BARE_TIME_PATTERN = /^(\d{1,2})(?:\.?(\d{2}))?(\s*(?:[-–]|to)\s*[\d:.]+\s*(?:[ap]m)?)?$/i;
 const HOURS_AND_MINUTES_PATTERN = /^(?:(\d+(?:[.,]\d+)?)\s*h[a-z.]*)?[\s,]*(?:(\d+)\s*(?:m[a-z.]*)?)?$/i;
 const NOON_MIN = 720;
 /** A time such as "2:30" is in the afternoon up to this hour. */
@@ -44,10 +45,10 @@ export function findTime(text: string): TimeOfDay | undefined {
   return isAssumedAfternoon ? { minuteOfDay: afternoonMinute, isAssumedAfternoon, remainder } : time;
 }
 
-/** Like `findTime`, for a cell that holds no date. Also reads "14.30", "1430" and "9". */
+/** Like `findTime`, for a column of times. Also reads "14.30", "1430", "9" and "2-3pm". */
 export function parseTime(text: string): TimeOfDay | undefined {
-  const [, hour, minute = '00'] = /^(\d{1,2})(?:\.?(\d{2}))?$/.exec(text) ?? [];
-  return findTime(hour ? `${hour}:${minute}` : text);
+  const [, hour, minute = '00', rangeEnd = ''] = BARE_TIME_PATTERN.exec(text) ?? [];
+  return findTime(hour ? `${hour}:${minute}${rangeEnd}` : text);
 }
 
 /** Returns the instant of a timestamp on `date`, or `undefined` unless `text` has a time and a UTC offset. */
