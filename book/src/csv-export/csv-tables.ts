@@ -77,15 +77,29 @@ const APPOINTMENT_ORDER = [asc(appointments.localStart), asc(appointments.id)];
 export const CSV_TABLES = {
   clients: {
     headers: Object.keys(CLIENT_COLUMNS),
-    listIds: ({ db }) => db.select({ id: clients.id }).from(clients).where(eq(clients.deleted, false)).orderBy(...CLIENT_ORDER),
+    listIds: ({ db }) =>
+      db
+        .select({ id: clients.id })
+        .from(clients)
+        .where(eq(clients.deleted, false))
+        .orderBy(...CLIENT_ORDER),
     async listRows({ db }, ids, context) {
-      const rows = await db.select().from(clients).where(isInList(clients.id, ids)).orderBy(...CLIENT_ORDER);
+      const rows = await db
+        .select()
+        .from(clients)
+        .where(isInList(clients.id, ids))
+        .orderBy(...CLIENT_ORDER);
       return formatRows(CLIENT_COLUMNS, rows, context);
     },
   },
   appointments: {
     headers: Object.keys(APPOINTMENT_COLUMNS),
-    listIds: ({ db }) => db.select({ id: appointments.id }).from(appointments).where(eq(appointments.deleted, false)).orderBy(...APPOINTMENT_ORDER),
+    listIds: ({ db }) =>
+      db
+        .select({ id: appointments.id })
+        .from(appointments)
+        .where(eq(appointments.deleted, false))
+        .orderBy(...APPOINTMENT_ORDER),
     async listRows({ db }, ids, context) {
       const { firstName, lastName, phone, email } = clients;
       const rows = await db

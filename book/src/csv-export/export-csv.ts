@@ -14,7 +14,10 @@ const PAGE_SIZE = 1000;
 const BYTE_ORDER_MARK = '\ufeff';
 
 function formatCsvLines(rows: string[][]): string {
-  return `${Papa.unparse(rows.map((cells) => cells.map(escapeCell)), { quotes: true })}\r\n`;
+  return `${Papa.unparse(
+    rows.map((cells) => cells.map(escapeCell)),
+    { quotes: true },
+  )}\r\n`;
 }
 
 /** Writes a table to a `FileStore` path. The file lasts until the next archive export, restore or app start. */

@@ -6,6 +6,7 @@ import { ListRow } from '../../ui/ListRow.tsx';
 import { Notice } from '../../ui/Notice.tsx';
 import { Screen } from '../../ui/screen/Screen.tsx';
 import { Section } from '../../ui/Section.tsx';
+import { CsvExportSection } from '../import/CsvExportSection.tsx';
 import { ArchiveCard } from './ArchiveCard.tsx';
 import { ProgressCard } from './ProgressCard.tsx';
 import { RestoreSheet } from './RestoreSheet.tsx';
@@ -44,6 +45,7 @@ export function ExportScreen(): ReactElement {
         </ListCard>
       </Section>
       <SafetyCopies onRestore={restore.run} />
+      <CsvExportSection />
       {restore.prompt && <RestoreSheet {...restore.prompt} />}
     </Screen>
   );

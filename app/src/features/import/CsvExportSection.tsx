@@ -26,15 +26,32 @@ function CsvExportRow({ tableName, icon, title, subtitle }: CsvExportRowProps): 
     if (rowCount === 0) showToast(`You have no ${tableName} to export yet.`);
     else await sharer.share({ file: { path, mimeType: 'text/csv' } });
   });
-  return <ListRow icon={icon} title={title} subtitle={shareCsv.isPending ? 'Getting it ready…' : subtitle} onPress={shareCsv.run} />;
+  return (
+    <ListRow
+      icon={icon}
+      title={title}
+      subtitle={shareCsv.isPending ? 'Getting it ready…' : subtitle}
+      onPress={shareCsv.run}
+    />
+  );
 }
 
 export function CsvExportSection(): ReactElement {
   return (
     <Section title="For a spreadsheet">
       <ListCard>
-        <CsvExportRow tableName="clients" icon="account-multiple-outline" title="Clients as CSV" subtitle="Details, tags and notes" />
-        <CsvExportRow tableName="appointments" icon="calendar-blank-outline" title="Appointments as CSV" subtitle="Services, prices and tips" />
+        <CsvExportRow
+          tableName="clients"
+          icon="account-multiple-outline"
+          title="Clients as CSV"
+          subtitle="Details, tags and notes"
+        />
+        <CsvExportRow
+          tableName="appointments"
+          icon="calendar-blank-outline"
+          title="Appointments as CSV"
+          subtitle="Services, prices and tips"
+        />
       </ListCard>
     </Section>
   );

@@ -38,7 +38,11 @@ function guessFromHeaders(columns: readonly ColumnSample[], kind: ImportKind): G
 }
 
 /** Returns the field of each column, or `null` for a column to leave out. */
-export function guessFields(columns: readonly ColumnSample[], kind: ImportKind, today: LocalDate): (ImportField | null)[] {
+export function guessFields(
+  columns: readonly ColumnSample[],
+  kind: ImportKind,
+  today: LocalDate,
+): (ImportField | null)[] {
   const headerGuesses = guessFromHeaders(columns, kind);
   const guesses = [...headerGuesses];
   const lastHeaderIndex = columns.findLastIndex(({ header }) => header);
@@ -47,9 +51,13 @@ export function guessFields(columns: readonly ColumnSample[], kind: ImportKind, 
     for (const [index, { header, samples }] of columns.entries()) {
       if (guesses[index] !== undefined || unlessMapped.some((other) => guesses.includes(other))) continue;
       const isPastHeaders = lastHeaderIndex >= 0 && index > lastHeaderIndex;
-      const previousNames = guesses[index - 1] === 'fullName' && headerGuesses[index - 1] === undefined ? columns[index - 1]?.samples : undefined;
+      const previousNames =
+        guesses[index - 1] === 'fullName' && headerGuesses[index - 1] === undefined
+          ? columns[index - 1]?.samples
+          : undefined;
       const followsFirstNames = isMostly(previousNames ?? [], (text) => !text.includes(' '));
-      if (isMostly(samples, (text) => acceptsValue(text, { header, isPastHeaders, followsFirstNames }))) guesses[index] = field;
+      if (isMostly(samples, (text) => acceptsValue(text, { header, isPastHeaders, followsFirstNames })))
+        guesses[index] = field;
     }
   }
   return guesses.map((field) => field ?? null);

@@ -1,7 +1,15 @@
 import type { ClientName } from '@regulars/core/clients/client-name.ts';
 import { MAX_NAME_LENGTH } from '@regulars/core/forms/input-schemas.ts';
 import { partition, sortBy } from 'es-toolkit';
-import { isEmailText, isMobileLabel, isPhoneText, parseEmail, parsePhone, splitEmails, splitPhones } from '../values/addresses.ts';
+import {
+  isEmailText,
+  isMobileLabel,
+  isPhoneText,
+  parseEmail,
+  parsePhone,
+  splitEmails,
+  splitPhones,
+} from '../values/addresses.ts';
 import { resolveName } from '../values/names.ts';
 import type { Cell, RowReader } from './row-reader.ts';
 
@@ -22,12 +30,16 @@ function getPhoneRank({ column }: Cell, labelCells: readonly Cell[]): number {
 
 function readPhone(row: RowReader, cells: readonly Cell[]): string | null {
   const callingCode = row.listCells('callingCode')[0]?.text.replace('+', '');
-  const rankedCells = cells.length > 1 ? sortBy(cells, [(cell) => getPhoneRank(cell, row.listCells('phoneLabel'))]) : cells;
+  const rankedCells =
+    cells.length > 1 ? sortBy(cells, [(cell) => getPhoneRank(cell, row.listCells('phoneLabel'))]) : cells;
   const phones: string[] = [];
 
   for (const { column, text: cellText } of rankedCells) {
     for (const text of splitPhones(cellText)) {
-      const phone = parsePhone(callingCode && !text.startsWith('+') ? `+${callingCode} ${text}` : text, row.context.region);
+      const phone = parsePhone(
+        callingCode && !text.startsWith('+') ? `+${callingCode} ${text}` : text,
+        row.context.region,
+      );
       if (!phone) row.reportCell({ column, text });
       if (!phone || phones.includes(phone)) continue;
       if (phones.length > 0) row.addToNotes({ column, text }, 'Other phone');

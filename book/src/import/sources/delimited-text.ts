@@ -23,7 +23,9 @@ export function parseDelimitedText(fileText: string): string[][] {
   const text = normalizedText.replace(DELIMITER_HINT_PATTERN, '');
   const delimiter = DELIMITER_HINT_PATTERN.exec(normalizedText)?.[1] ?? guessDelimiter(text);
   // papaparse recognizes an opening quote only directly after the delimiter.
-  const unpaddedText = text.replace(/([,;|]) +(?="[^"])/g, (match, character) => (character === delimiter ? delimiter : match));
+  const unpaddedText = text.replace(/([,;|]) +(?="[^"])/g, (match, character) =>
+    character === delimiter ? delimiter : match,
+  );
   const { data, errors } = Papa.parse<string[]>(unpaddedText, { delimiter, newline: '\n' });
 
   // An unbalanced quote would merge all following rows into one cell.

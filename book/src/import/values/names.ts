@@ -13,7 +13,9 @@ function splitFullName(fullName: string): ClientName {
   }
   // "Mrs. Patel" keeps her title, since no first name follows it.
   const untitledName = fullName.replace(TITLE_PATTERN, '');
-  const [firstName = '', ...lastNames] = (untitledName.includes(' ') ? untitledName : fullName).replace(/,$/, '').split(' ');
+  const [firstName = '', ...lastNames] = (untitledName.includes(' ') ? untitledName : fullName)
+    .replace(/,$/, '')
+    .split(' ');
   return { firstName, lastName: lastNames.join(' ') };
 }
 
