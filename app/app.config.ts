@@ -1,10 +1,30 @@
 import type { ExpoConfig } from 'expo/config';
+import { AndroidConfig, withAndroidManifest } from 'expo/config-plugins';
 
 const ACCENT_COLOR = '#1F5C4D';
 const APPLICATION_ID = process.env.APPLICATION_ID ?? 'app.regulars';
 
-if (process.env.EAS_BUILD && !process.env.EXPO_PUBLIC_SERVER_URL) {
-  throw new Error('EXPO_PUBLIC_SERVER_URL is not set. Set it to the PUBLIC_URL of the server.');
+const STORE_BUILD_VARIABLES = [
+  'EXPO_PUBLIC_TERMS_URL',
+  'EXPO_PUBLIC_PRIVACY_URL',
+  process.env.EAS_BUILD_PLATFORM === 'ios' ? 'EXPO_PUBLIC_REVENUECAT_IOS_KEY' : 'EXPO_PUBLIC_REVENUECAT_ANDROID_KEY',
+];
+
+if (process.env.EAS_BUILD) {
+  const requiredVariables = [
+    'EXPO_PUBLIC_SERVER_URL',
+    ...(process.env.EAS_BUILD_PROFILE === 'production' ? STORE_BUILD_VARIABLES : []),
+  ];
+  const missingVariables = requiredVariables.filter((name) => !process.env[name]);
+  if (missingVariables.length > 0) throw new Error(`Missing environment variables: ${missingVariables.join(', ')}`);
+}
+
+/** With Expo's default, `singleTask`, switching to a banking app cancels a Google Play purchase. */
+function withSingleTopLaunchMode(baseConfig: ExpoConfig): ExpoConfig {
+  return withAndroidManifest(baseConfig, (manifestConfig) => {
+    AndroidConfig.Manifest.getMainActivityOrThrow(manifestConfig.modResults).$['android:launchMode'] = 'singleTop';
+    return manifestConfig;
+  });
 }
 
 const config: ExpoConfig = {
@@ -36,7 +56,7 @@ const config: ExpoConfig = {
       monochromeImage: './assets/mark.png',
       backgroundColor: ACCENT_COLOR,
     },
-    permissions: ['android.permission.CAMERA'],
+    permissions: ['android.permission.CAMERA', 'com.android.vending.BILLING'],
     blockedPermissions: [
       'WRITE_CONTACTS',
       'SYSTEM_ALERT_WINDOW',
@@ -58,4 +78,4 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+export default withSingleTopLaunchMode(config);

@@ -1,7 +1,10 @@
 import { clients } from '@regulars/book/clients/tables.ts';
-import * as Sentry from '@sentry/react-native';
 import { openTestBook } from '../../../test/support/book.ts';
-import { createCrashReporter } from './crash-reporter.ts';
+
+// Loading Sentry starts an interval, which would keep jest from exiting if it were a real one.
+jest.useFakeTimers({ advanceTimers: true });
+const Sentry = jest.requireActual('@sentry/react-native');
+const { createCrashReporter } = jest.requireActual('./crash-reporter.ts');
 
 const CLIENT_DATA = /Ximena|Quintero|2025550143|ximena@example\.com|Elm/;
 

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { createOptionalSchema, createTextSchema, MAX_NAME_LENGTH } from '../forms/input-schemas.ts';
+import { pictureSchema } from '../photos/photo-form.ts';
 import { normalizeReviewLink, type ReviewSite } from './review-links.ts';
 
 const MAX_ADDRESS_LENGTH = 300;
@@ -18,6 +19,7 @@ function createReviewLinkSchema(site: ReviewSite): z.ZodType<string | null, stri
 }
 
 export const profileFormSchema = z.object({
+  logo: pictureSchema,
   businessName: createTextSchema(MAX_NAME_LENGTH),
   postalAddress: createTextSchema(MAX_ADDRESS_LENGTH),
   googleReviewLink: createReviewLinkSchema('google'),

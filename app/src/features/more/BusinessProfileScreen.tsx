@@ -1,3 +1,4 @@
+import { writeWithLogo } from '@regulars/book/photos/picture-commands.ts';
 import { updateProfile } from '@regulars/book/profile/profile.ts';
 import { profileFormSchema, REVIEW_LINK_EXAMPLES } from '@regulars/core/profile/profile-form.ts';
 import type { ReactElement } from 'react';
@@ -6,12 +7,13 @@ import { useBook } from '../../state/BookProvider.tsx';
 import { useProfile } from '../../state/ProfileProvider.tsx';
 import { Button } from '../../ui/Button.tsx';
 import { ListCard } from '../../ui/Card.tsx';
-import { FormTextField } from '../../ui/forms/FormField.tsx';
+import { FormField, FormTextField } from '../../ui/forms/FormField.tsx';
 import { useEditForm } from '../../ui/forms/use-edit-form.ts';
 import { Column } from '../../ui/layout.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { Screen } from '../../ui/screen/Screen.tsx';
 import { Section } from '../../ui/Section.tsx';
+import { PictureField } from '../photos/PictureField.tsx';
 
 export function BusinessProfileScreen({ navigation }: ScreenProps<'BusinessProfile'>): ReactElement {
   const book = useBook();
@@ -19,18 +21,21 @@ export function BusinessProfileScreen({ navigation }: ScreenProps<'BusinessProfi
   const { form, save } = useEditForm({
     schema: profileFormSchema,
     initialValues: {
+      logo: profile.logoPhotoId,
       businessName: profile.businessName,
       postalAddress: profile.postalAddress,
       googleReviewLink: profile.googleReviewLink ?? '',
       facebookReviewLink: profile.facebookReviewLink ?? '',
       yelpReviewLink: profile.yelpReviewLink ?? '',
     },
-    onSave: (_values, changedValues) => book.write((tx) => updateProfile(tx, changedValues)),
+    onSave: (_values, changedValues) =>
+      writeWithLogo(book, changedValues.logo, (tx) => updateProfile(tx, changedValues)),
   });
   const { control } = form;
 
   return (
     <Screen title="Business profile" footer={<Button label="Save" onPress={save.run} />}>
+      <FormField control={control} name="logo" render={(field) => <PictureField {...field} kind="logo" />} />
       <FormTextField
         control={control}
         name="businessName"

@@ -55,7 +55,7 @@ export function LocaleSettings(): ReactElement {
       <SelectField
         label="Time zone"
         hint="Your calendar stays in this zone when you travel."
-        options={getTimezoneOptions()}
+        options={getTimezoneOptions(region)}
         placeholder={timezone}
         value={timezone}
         onChange={setTimezone.run}

@@ -1,7 +1,7 @@
 import timezones from '@vvo/tzdb/raw-time-zones.json';
 import { getCountryDataList } from 'countries-list';
 import { currencies } from 'countries-list/currencies';
-import { once, sortBy } from 'es-toolkit';
+import { memoize, once, partition, sortBy } from 'es-toolkit';
 import type { SelectOption } from '../../ui/fields/SelectField.tsx';
 
 type Options = SelectOption<string>[];
@@ -20,10 +20,13 @@ export const getCurrencyOptions = once((): Options => {
     .map(([code, { name }]) => ({ value: code, label: `${name} (${code})` }));
 });
 
-export const getTimezoneOptions = once((): Options =>
-  timezones.map(({ name, alternativeName, mainCities, countryName }) => ({
-    value: name,
-    label: `${mainCities[0] || countryName} · ${alternativeName}`,
-    description: [countryName, ...mainCities.slice(1)].join(', '),
-  })),
+/** Lists the zones of `region` first. */
+export const getTimezoneOptions = memoize((region: string): Options =>
+  partition(timezones, ({ countryCode }) => countryCode === region)
+    .flat()
+    .map(({ name, alternativeName, mainCities, countryName }) => ({
+      value: name,
+      label: `${mainCities[0] || countryName} · ${alternativeName}`,
+      description: [countryName, ...mainCities.slice(1)].join(', '),
+    })),
 );
