@@ -1,7 +1,6 @@
 import type { Instant } from '@regulars/core/time/local-time.ts';
 import { defineLocalState } from '../store/local-state.ts';
 
-/** Holds the latest export until the next cleanup. */
 export const OUTGOING_DIRECTORY = 'archives/outgoing';
 export const SAFETY_COPY_DIRECTORY = 'archives/safety-copies';
 
@@ -14,6 +13,12 @@ export interface SafetyCopy {
 
 /** Newest first. */
 export const safetyCopiesState = defineLocalState<SafetyCopy[]>('safetyCopies', []);
+
+/** The latest export. A cleanup keeps its file until `expiresAt`, because the share sheet may still be reading it. */
+export const outgoingArchiveState = defineLocalState<{ path: string; expiresAt: Instant } | null>(
+  'outgoingArchive',
+  null,
+);
 
 /** When an archive last left this phone through the share sheet. */
 export const lastExportState = defineLocalState<Instant | null>('lastExportAt', null);

@@ -1,6 +1,7 @@
 import { retry } from 'es-toolkit';
 import { addTestPhoto, dumpBook, exportToBytes, restoreFromBytes } from '../../../test/support/archive.ts';
 import { openTestBook } from '../../../test/support/book.ts';
+import { exportArchive } from '../archive/export-archive.ts';
 import { addClient, deleteClient } from '../clients/client-commands.ts';
 import { deletePhoto } from '../photos/photo-commands.ts';
 import { savePhotoFile, subscribeToPhotoFiles } from '../photos/photo-files.ts';
@@ -75,4 +76,14 @@ test('a download that ends after its photo was deleted writes no file', async ()
   await deleteUnusedFiles(book);
   await savePhotoFile(book, photoId, 'original', Buffer.from('late'));
   expect(await book.files.listFiles('photos')).toEqual([]);
+});
+
+test.each([
+  [0, true],
+  [60, false],
+])('after %i minutes, a cleanup keeps the export: %s', async (elapsedMin, isKept) => {
+  const { path } = await exportArchive(book);
+  book.clock.advanceBy(elapsedMin * 60_000);
+  await deleteUnusedFiles(book);
+  expect(await book.files.hasFile(path)).toBe(isKept);
 });

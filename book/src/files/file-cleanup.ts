@@ -1,5 +1,10 @@
 import { difference, noop } from 'es-toolkit';
-import { OUTGOING_DIRECTORY, SAFETY_COPY_DIRECTORY, safetyCopiesState } from '../archive/archive-state.ts';
+import {
+  OUTGOING_DIRECTORY,
+  outgoingArchiveState,
+  SAFETY_COPY_DIRECTORY,
+  safetyCopiesState,
+} from '../archive/archive-state.ts';
 import type { Book } from '../book.ts';
 import { getPhotoPaths, PHOTO_DIRECTORY } from '../photos/photo-paths.ts';
 import { listPhotoIds } from '../photos/photo-queries.ts';
@@ -13,9 +18,13 @@ export function deleteUnusedFiles(book: Book): Promise<void> {
   return runWithFileLock(book.files, async () => {
     const photoIds = await listPhotoIds(book, { deleted: false });
     await pruneDirectory(book.files, PHOTO_DIRECTORY, photoIds.flatMap(getPhotoPaths));
+
     const safetyCopyPaths = (await safetyCopiesState.read(book)).map(({ path }) => path);
     await pruneDirectory(book.files, SAFETY_COPY_DIRECTORY, safetyCopyPaths);
-    await pruneDirectory(book.files, OUTGOING_DIRECTORY, []);
+
+    const outgoingArchive = await outgoingArchiveState.read(book);
+    const isRetained = outgoingArchive && outgoingArchive.expiresAt > book.clock.now().toISOString();
+    await pruneDirectory(book.files, OUTGOING_DIRECTORY, isRetained ? [outgoingArchive.path] : []);
   });
 }
 
