@@ -209,6 +209,17 @@ CREATE TABLE `profile` (
 	`reminder_body` text
 );
 --> statement-breakpoint
+CREATE TABLE `reminder_outbox` (
+	`appointment_id` text NOT NULL,
+	`kind` text NOT NULL,
+	`source_version` text DEFAULT '' NOT NULL,
+	`stamp` text DEFAULT '' NOT NULL,
+	`acknowledged_by` text,
+	`server_start_at` text,
+	`message` text,
+	PRIMARY KEY(`appointment_id`, `kind`)
+);
+--> statement-breakpoint
 CREATE TABLE `services` (
 	`id` text PRIMARY KEY NOT NULL,
 	`stamp` text NOT NULL,

@@ -45,6 +45,7 @@ export const listRemindersRoute = defineRoute({
   method: 'GET',
   path: '/owners/:ownerId/reminders',
   summary: 'List the confirmations and reminders that wait to be sent, soonest first',
+  query: z.object({ limit: z.coerce.number<number>().int().min(1).optional() }),
   response: z.object({
     reminders: z.array(waitingReminderSchema),
     /** The number of messages about upcoming visits that failed, for example because the quota was short. */

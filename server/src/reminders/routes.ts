@@ -36,10 +36,10 @@ export function registerReminderRoutes(app: FastifyInstance, context: ServerCont
     return {};
   });
 
-  registerRoute(app, listRemindersRoute, async ({ ownerId }) => {
+  registerRoute(app, listRemindersRoute, async ({ ownerId, query }) => {
     const plans = await planDispatches(context, db, ownerId);
     return {
-      reminders: sortBy(plans.map(toWaitingReminder), ['dueAt', 'startAt']),
+      reminders: sortBy(plans.map(toWaitingReminder), ['dueAt', 'startAt']).slice(0, query.limit),
       failedCount: await countFailedVisitMessages(context, ownerId),
     };
   });

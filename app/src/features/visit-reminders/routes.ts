@@ -1,0 +1,16 @@
+import type { VisitMessageKind } from '@regulars/core/reminders/visit-message.ts';
+import type { ScreenDefinitions } from '../../navigation/routes.ts';
+import { VisitRemindersScreen } from './VisitRemindersScreen.tsx';
+import { WordingFormScreen } from './WordingFormScreen.tsx';
+
+declare module '../../navigation/routes.ts' {
+  interface ScreenParams {
+    VisitReminders: undefined;
+    VisitMessageWording: { kind: VisitMessageKind };
+  }
+}
+
+export const visitReminderScreens: ScreenDefinitions = {
+  VisitReminders: { component: VisitRemindersScreen },
+  VisitMessageWording: { component: WordingFormScreen, hidesTabBar: true },
+};
