@@ -4,6 +4,7 @@ import { useReturnNotifications } from './features/notifications/use-return-noti
 import { useFileCleanup } from './features/photos/use-file-cleanup.ts';
 import { useBillingUpdates } from './features/plans/use-entitlements.ts';
 import { useBackgroundSync } from './features/sync/use-background-sync.ts';
+import { useReminderOutbox } from './features/visit-reminders/use-reminder-outbox.ts';
 import { usePublication } from './features/website/use-publication.ts';
 
 /** Runs the work that continues on every screen. Each feature contributes one hook. */
@@ -15,5 +16,6 @@ export function BackgroundTasks(): null {
   useReturnNotifications();
   useBackgroundSync();
   usePublication();
+  useReminderOutbox();
   return null;
 }

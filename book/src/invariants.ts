@@ -4,6 +4,7 @@ import { rederiveLocalTimes } from './appointments/local-times.ts';
 import { cascadeToMessages } from './messages/cascade-to-messages.ts';
 import { findTimezone } from './profile/profile.ts';
 import { profileCollection } from './profile/tables.ts';
+import { queueConfirmations } from './reminders/queue-confirmations.ts';
 import type { BookTransaction } from './store/transaction.ts';
 import { listCascadingClientIds } from './sync/cascade-deferral.ts';
 
@@ -25,4 +26,6 @@ export async function restoreInvariants(tx: BookTransaction): Promise<void> {
   } else if (tx.affectedClientIds.size > 0) {
     await refreshVisitSummaries(tx, tx.affectedClientIds);
   }
+
+  await queueConfirmations(tx);
 }

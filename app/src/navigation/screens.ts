@@ -13,6 +13,7 @@ import { photoScreens } from '../features/photos/routes.ts';
 import { planScreens } from '../features/plans/routes.ts';
 import { returnReminderScreens } from '../features/return-reminders/routes.ts';
 import { syncScreens } from '../features/sync/routes.ts';
+import { visitReminderScreens } from '../features/visit-reminders/routes.ts';
 import { websiteScreens } from '../features/website/routes.ts';
 import type { ScreenDefinitions } from './routes.ts';
 
@@ -33,5 +34,6 @@ export const SCREENS: ScreenDefinitions = {
   ...planScreens,
   ...returnReminderScreens,
   ...syncScreens,
+  ...visitReminderScreens,
   ...websiteScreens,
 };

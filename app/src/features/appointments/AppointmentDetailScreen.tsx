@@ -15,6 +15,7 @@ import { Text } from '../../ui/Text.tsx';
 import { spacing } from '../../ui/theme/tokens.ts';
 import { ClientAvatar } from '../clients/ClientAvatar.tsx';
 import { VisitPhotos } from '../photos/VisitPhotos.tsx';
+import { OutboxNotice } from '../visit-reminders/ReminderNotices.tsx';
 import { DeleteButton } from './DeleteButton.tsx';
 import { StatusBadge } from './StatusBadge.tsx';
 import { formatVisitClient, joinDetails, PAYMENT_LABELS, useVisitFormatter } from './visit-text.ts';
@@ -108,6 +109,7 @@ function AppointmentDetail({ details }: { details: VisitDetails }): ReactElement
     <Screen title="Appointment" actions={headerActions} footer={<VisitActions details={details} />}>
       {client?.alert ? <Notice message={client.alert} /> : null}
       <VisitSummary details={details} />
+      <OutboxNotice appointmentId={appointmentId} />
       {formula ? <TextCard label="Formula" text={formula} /> : null}
       {!formula && lastFormula && (
         <TextCard

@@ -11,6 +11,7 @@ import { ExportPrompt } from '../archive/ExportPrompt.tsx';
 import { MessagesLeftCard } from '../plans/MessagesLeftCard.tsx';
 import { SyncProgressCard } from '../sync/SyncProgressCard.tsx';
 import { BookingRequestsCard } from '../booking-requests/BookingRequestsCard.tsx';
+import { FailedRemindersNotice, OutboxNotice } from '../visit-reminders/ReminderNotices.tsx';
 import { BirthdaysSection } from './BirthdaysSection.tsx';
 import { BookFigures } from './BookFigures.tsx';
 import { DueCard } from './DueCard.tsx';
@@ -22,6 +23,8 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
   return (
     <Screen overline={formatter.formatDate(today, 'long')} title={profile.businessName || 'Regulars'}>
       <SyncProgressCard />
+      <OutboxNotice />
+      <FailedRemindersNotice />
       {summary && (
         <>
           {summary.clientCount === 0 && <WelcomeCard />}

@@ -8,6 +8,7 @@ export function MessageShortcuts(): ReactElement {
   return (
     <Row gap="sm" align="stretch">
       <ActionTile label="Review request" icon="star-outline" onPress={() => navigation.navigate('ReviewRequest')} />
+      <ActionTile label="Visit reminders" icon="bell-outline" onPress={() => navigation.navigate('VisitReminders')} />
       <ActionTile label="Templates" icon="bookmark-outline" onPress={() => navigation.navigate('Templates')} />
     </Row>
   );

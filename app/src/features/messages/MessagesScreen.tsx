@@ -1,5 +1,5 @@
 import { listHistory } from '@regulars/book/messages/history-queries.ts';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import type { ScreenProps } from '../../navigation/routes.ts';
 import { usePagedBookQuery } from '../../state/use-book-query.ts';
 import { Chip, ChipScroller } from '../../ui/Chip.tsx';
@@ -9,40 +9,70 @@ import { Notice } from '../../ui/Notice.tsx';
 import { Screen } from '../../ui/screen/Screen.tsx';
 import { ScreenList } from '../../ui/screen/ScreenList.tsx';
 import { spacing } from '../../ui/theme/tokens.ts';
+import { OutboxNotice } from '../visit-reminders/ReminderNotices.tsx';
+import { WaitingReminderList } from '../visit-reminders/WaitingReminderList.tsx';
 import { HistoryCard } from './history/HistoryCard.tsx';
 import { MessageShortcuts } from './MessageShortcuts.tsx';
 import { useMessageRefresh } from './use-message-refresh.ts';
 
-const FILTERS = [
-  {
-    kind: 'all',
-    label: 'All',
-    emptyState: {
-      icon: 'message-outline',
-      title: 'No messages yet',
-      message: 'Email or text one client, a few or a whole tag. What you send, and their replies, show here.',
-    },
-  },
-  {
-    kind: 'replies',
-    label: 'Replies',
-    emptyState: {
-      icon: 'reply',
-      title: 'No replies yet',
-      message: 'Answers to your texts show here. Answers to emails go to your inbox.',
-    },
-  },
-  {
-    kind: 'notSent',
-    label: 'Not sent',
-    emptyState: { icon: 'check', title: 'Nothing is waiting', message: 'Queued and failed messages show here.' },
-  },
-] as const;
+const FILTER_LABELS = { all: 'All', replies: 'Replies', scheduled: 'Scheduled', notSent: 'Not sent' };
 
-export function MessagesScreen({ navigation }: ScreenProps<'Messages'>): ReactElement {
-  const [filter, setFilter] = useState<(typeof FILTERS)[number]>(FILTERS[0]);
-  const { items, loadMore } = usePagedBookQuery(listHistory, { kind: filter.kind });
+const EMPTY_STATES = {
+  all: {
+    icon: 'message-outline',
+    title: 'No messages yet',
+    message: 'Email or text one client, a few or a whole tag. What you send, and their replies, show here.',
+  },
+  replies: {
+    icon: 'reply',
+    title: 'No replies yet',
+    message: 'Answers to your texts show here. Answers to emails go to your inbox.',
+  },
+  notSent: { icon: 'check', title: 'Nothing is waiting', message: 'Queued and failed messages show here.' },
+} as const;
+
+export type MessageFilter = keyof typeof FILTER_LABELS;
+
+function HistoryList({ kind, header }: { kind: keyof typeof EMPTY_STATES; header: ReactElement }): ReactElement {
+  const { items, loadMore } = usePagedBookQuery(listHistory, { kind });
+  return (
+    <ScreenList
+      data={items}
+      keyExtractor={({ id }) => id}
+      onEndReached={loadMore}
+      ListHeaderComponent={header}
+      renderItem={({ item }) => (
+        <Column style={{ paddingVertical: spacing.xs }}>
+          <HistoryCard item={item} />
+        </Column>
+      )}
+      ListEmptyComponent={<EmptyState {...EMPTY_STATES[kind]} />}
+    />
+  );
+}
+
+export function MessagesScreen({ navigation, route }: ScreenProps<'Messages'>): ReactElement {
+  const filter = route.params?.filter ?? 'all';
   const { isError } = useMessageRefresh();
+
+  const header = (
+    <Column gap="md" style={{ paddingTop: spacing.xs, paddingBottom: spacing.sm }}>
+      <MessageShortcuts />
+      <OutboxNotice />
+      {isError && <Notice tone="neutral" message="We can’t reach Regulars, so this list may be behind." />}
+      <ChipScroller>
+        {(Object.keys(FILTER_LABELS) as MessageFilter[]).map((option) => (
+          <Chip
+            key={option}
+            role="radio"
+            label={FILTER_LABELS[option]}
+            isSelected={option === filter}
+            onPress={() => navigation.setParams({ filter: option })}
+          />
+        ))}
+      </ChipScroller>
+    </Column>
+  );
 
   return (
     <Screen
@@ -50,34 +80,7 @@ export function MessagesScreen({ navigation }: ScreenProps<'Messages'>): ReactEl
       isScrollable={false}
       fab={{ label: 'New message', icon: 'pencil-outline', onPress: () => navigation.navigate('Composer') }}
     >
-      <ScreenList
-        data={items}
-        keyExtractor={({ id }) => id}
-        onEndReached={loadMore}
-        ListHeaderComponent={
-          <Column gap="md" style={{ paddingTop: spacing.xs, paddingBottom: spacing.sm }}>
-            <MessageShortcuts />
-            {isError && <Notice tone="neutral" message="We can’t reach Regulars, so this list may be behind." />}
-            <ChipScroller>
-              {FILTERS.map((option) => (
-                <Chip
-                  key={option.kind}
-                  role="radio"
-                  label={option.label}
-                  isSelected={option === filter}
-                  onPress={() => setFilter(option)}
-                />
-              ))}
-            </ChipScroller>
-          </Column>
-        }
-        renderItem={({ item }) => (
-          <Column style={{ paddingVertical: spacing.xs }}>
-            <HistoryCard item={item} />
-          </Column>
-        )}
-        ListEmptyComponent={<EmptyState {...filter.emptyState} />}
-      />
+      {filter === 'scheduled' ? <WaitingReminderList header={header} /> : <HistoryList kind={filter} header={header} />}
     </Screen>
   );
 }

@@ -3,13 +3,13 @@ import type { ScreenDefinitions } from '../../navigation/routes.ts';
 import { ComposerScreen, ReviewRequestScreen } from './composer/ComposerScreen.tsx';
 import type { ComposerParams } from './composer/use-draft.ts';
 import { MessageDetailScreen } from './history/MessageDetailScreen.tsx';
-import { MessagesScreen } from './MessagesScreen.tsx';
+import { MessagesScreen, type MessageFilter } from './MessagesScreen.tsx';
 import { TemplateFormScreen } from './templates/TemplateFormScreen.tsx';
 import { TemplatesScreen } from './templates/TemplatesScreen.tsx';
 
 declare module '../../navigation/routes.ts' {
   interface ScreenParams {
-    Messages: undefined;
+    Messages: { filter: MessageFilter } | undefined;
     MessageDetail: { messageId: string };
     Composer: ComposerParams | undefined;
     ReviewRequest: { clientIds?: string[] } | undefined;

@@ -18,7 +18,8 @@ export function useWaitingReminders(limit = FIRST_PAGE_SIZE, pollIntervalMs?: nu
     queryKey: [REMINDERS_QUERY_KEY, ownerId, limit],
     queryFn: ownerId ? () => api.request(listRemindersRoute, { params: { ownerId }, query: { limit } }) : skipToken,
     // The shorter page stays on screen while a longer one loads, but never under another account.
-    placeholderData: (previousData, previousQuery) => (previousQuery?.queryKey[1] === ownerId ? previousData : undefined),
+    placeholderData: (previousData, previousQuery) =>
+      previousQuery?.queryKey[1] === ownerId ? previousData : undefined,
     subscribed: use(ScreenFocusContext),
     refetchInterval: pollIntervalMs,
   });
