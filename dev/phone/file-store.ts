@@ -2,9 +2,22 @@ import type { FileReader, FileStore } from '@regulars/book/files/file-store.ts';
 
 const ROOT_DIRECTORY = 'documents';
 
+/** Browsers implement `move` for this file system, but TypeScript's DOM types omit it. */
+type MovableFileHandle = FileSystemFileHandle & {
+  move(directory: FileSystemDirectoryHandle, name: string): Promise<void>;
+};
+
+/** Each handle lookup is a round trip to the browser process. */
+const directoriesByPath = new Map<string, FileSystemDirectoryHandle>();
+
 async function resolveDirectory(names: string[], create: boolean): Promise<FileSystemDirectoryHandle> {
+  const path = names.join('/');
+  const cachedDirectory = directoriesByPath.get(path);
+  if (cachedDirectory) return cachedDirectory;
+
   let directory = await navigator.storage.getDirectory();
   for (const name of [ROOT_DIRECTORY, ...names]) directory = await directory.getDirectoryHandle(name, { create });
+  directoriesByPath.set(path, directory);
   return directory;
 }
 
@@ -59,8 +72,10 @@ export const fileStore: FileStore = {
     return entries.filter(({ kind }) => kind === 'file').map(({ name }) => name);
   },
   async moveFile(sourcePath, targetPath) {
-    await (await getFile(sourcePath)).stream().pipeTo(await createWritable(targetPath));
-    await fileStore.deleteFile(sourcePath);
+    const source = await resolveParent(sourcePath, false);
+    const target = await resolveParent(targetPath, true);
+    const handle = (await source.directory.getFileHandle(source.name)) as MovableFileHandle;
+    await handle.move(target.directory, target.name);
   },
   async deleteFile(path) {
     const parent = await resolveParent(path, false).catch(ignoreNotFound);

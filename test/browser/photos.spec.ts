@@ -20,7 +20,7 @@ test('acceptance 2: Share opens the share sheet with the image and a caption fro
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
   await addGalleryPhotos(phone, 2);
   await phone.tap('Photo 2');
-  await phone.tap('Edit caption and tags');
+  await phone.tap(/^Edit caption and tags/);
   await phone.fill('Caption', 'Winter color');
   await phone.fill('Tags', 'balayage, curtain bangs');
   await phone.tap('Save');

@@ -21,7 +21,7 @@ async function addPhotoFromLibrary(pickerResult) {
 test('a tagged photo is shared with its hashtag', async () => {
   const { services } = await addPhotoFromLibrary([{ encode: async () => createEncodedPhoto(), release: jest.fn() }]);
   await pressControl('Photo 1');
-  await pressControl('Edit caption and tags');
+  await pressControl(/^Edit caption and tags/);
   await typeText('Tags', 'fade');
   await pressControl('Save');
   await screen.findByText('#fade');

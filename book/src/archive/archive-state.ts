@@ -20,5 +20,5 @@ export const outgoingArchiveState = defineLocalState<{ path: string; expiresAt: 
   null,
 );
 
-/** When an archive last left this phone through the share sheet. */
+/** The creation time of the archive that was last shared from this book, or that last replaced it. */
 export const lastExportState = defineLocalState<Instant | null>('lastExportAt', null);

@@ -7,6 +7,7 @@ import { writePhotoFile } from '../photos/photo-files.ts';
 import { getPhotoPath, PHOTO_VARIANTS } from '../photos/photo-paths.ts';
 import { photoCollection } from '../photos/tables.ts';
 import { createStepReporter, type ProgressListener } from './archive-progress.ts';
+import { lastExportState } from './archive-state.ts';
 import { getLiveIds, type Archive } from './open-archive.ts';
 import { planReplace } from './replace-plan.ts';
 import { restoreRecords } from './restore-records.ts';
@@ -46,6 +47,7 @@ export async function restoreArchive(
         const { strategy, needsSafetyCopy } = await planReplace(tx);
         if (needsSafetyCopy) await saveSafetyCopy(book, tx, onProgress);
         await restoreRecords(tx, archive, strategy, onProgress);
+        await lastExportState.write(tx, archive.manifest.createdAt);
       });
     });
   } finally {

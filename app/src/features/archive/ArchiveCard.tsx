@@ -26,9 +26,7 @@ export function ArchiveCard(): ReactElement | null {
       <Column>
         <Text variant="label">{formatRecordCounts(recordCounts) || 'Nothing in your book yet'}</Text>
         <Text variant="caption" color="softText">
-          {lastExportOn
-            ? `Last exported ${formatter.formatNearbyDate(lastExportOn, today)}`
-            : 'Not exported from this phone yet'}
+          {lastExportOn ? `Last exported ${formatter.formatNearbyDate(lastExportOn, today)}` : 'Not exported yet'}
         </Text>
       </Column>
     </Card>

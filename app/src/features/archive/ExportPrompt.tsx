@@ -25,7 +25,7 @@ export function ExportPrompt(): ReactElement | null {
         subtitle={
           lastExportOn
             ? `Last exported ${formatter.formatNearbyDate(lastExportOn, today)}`
-            : 'Export a copy in case you lose this phone'
+            : 'In case you lose this phone'
         }
         onPress={() => navigation.navigate('Export')}
       />

@@ -13,16 +13,18 @@ import { spacing } from '../../ui/theme/tokens.ts';
 export function PhotoCaption({ photo: { id, caption, tags } }: { photo: Photo }): ReactElement {
   const navigation = useAppNavigation();
   const hashtags = formatShareCaption({ caption: '', tags });
+  const captionText = caption || 'Add a caption';
+  const tagsText = hashtags || 'Tags are shared as hashtags';
   return (
     <Card
-      aria-label={['Edit caption and tags', caption, ...tags].filter(Boolean).join(', ')}
+      aria-label={`Edit caption and tags: ${captionText} ${tagsText}`}
       onPress={() => navigation.navigate('PhotoForm', { photoId: id })}
       style={styles.card}
     >
       <Column fill>
-        <Text numberOfLines={3}>{caption || 'Add a caption'}</Text>
+        <Text numberOfLines={3}>{captionText}</Text>
         <Text variant={hashtags ? 'label' : 'caption'} color={hashtags ? 'accent' : 'softText'} numberOfLines={2}>
-          {hashtags || 'Tags are shared as hashtags'}
+          {tagsText}
         </Text>
       </Column>
       <Icon name="pencil-outline" color="softText" />
