@@ -12,7 +12,7 @@ function renderOnlineApp() {
 
 async function signUp(password = PASSWORD) {
   await pressControl('More', 'tab');
-  await pressControl(/^Sign up/);
+  await pressControl(/Sign up/);
   await typeText('Email', 'juniper@example.com');
   await typeText('Password', password);
   await pressControl('Create account');
@@ -42,7 +42,7 @@ test('password reset starts with the address that was typed', async () => {
 test('a purchased pack shows in the text balance', async () => {
   await renderOnlineApp();
   await signUp();
-  await pressControl(/^Plans & Packs/);
+  await pressControl(/Plans & Packs/);
   await screen.findByText('$6.99');
   await pressControl('Buy 200 texts');
   expect(await screen.findByLabelText('Text balance: 200')).toBeOnTheScreen();

@@ -66,7 +66,12 @@ test('every table cascades from owners, except those that must outlive an accoun
     select relname from pg_class
     where relnamespace = 'public'::regnamespace and relkind = 'r' and oid not in (select table_id from cascaded)
     order by relname`);
-  expect(rows.map(({ relname }) => relname)).toEqual(['pack_transactions', 'rate_limit_windows', 'website_slugs']);
+  expect(rows.map(({ relname }) => relname)).toEqual([
+    'pack_transactions',
+    'rate_limit_windows',
+    'text_conversations',
+    'website_slugs',
+  ]);
 });
 
 test('a wrong password deletes nothing', async () => {

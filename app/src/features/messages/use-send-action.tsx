@@ -1,4 +1,5 @@
 import { hasErrorCode } from '@regulars/core/api/api-error.ts';
+import type { Channel } from '@regulars/core/messages/message.ts';
 import { useState, type ReactNode } from 'react';
 import { useAppNavigation } from '../../navigation/routes.ts';
 import { useAction, type Action } from '../../state/use-action.ts';
@@ -10,7 +11,10 @@ export interface SendAction<Args extends unknown[]> extends Action<Args> {
 }
 
 /** A `useAction` that answers a refusal with what resolves it: Plans & Packs, sign-in or the address code. */
-export function useSendAction<Args extends unknown[]>(handler: (...args: Args) => Promise<void>): SendAction<Args> {
+export function useSendAction<Args extends unknown[]>(
+  handler: (...args: Args) => Promise<void>,
+  channel?: Channel,
+): SendAction<Args> {
   const navigation = useAppNavigation();
   const [argsAwaitingCode, setArgsAwaitingCode] = useState<Args | null>(null);
 
@@ -19,7 +23,7 @@ export function useSendAction<Args extends unknown[]>(handler: (...args: Args) =
       await handler(...args);
     } catch (error) {
       if (!navigation.isFocused()) throw error;
-      if (hasErrorCode(error, 'quota_exceeded')) navigation.navigate('Plans', { notice: error.message });
+      if (hasErrorCode(error, 'quota_exceeded')) navigation.navigate('Plans', { notice: error.message, channel });
       else if (hasErrorCode(error, 'unauthorized')) navigation.navigate('SignIn', { mode: 'signIn' });
       else if (hasErrorCode(error, 'confirmation_required')) setArgsAwaitingCode(args);
       else throw error;

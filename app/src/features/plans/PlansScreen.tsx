@@ -32,7 +32,8 @@ function StoreNotice({ error, onRetry }: { error: Error | null; onRetry: () => v
 }
 
 export function PlansScreen({ navigation, route }: ScreenProps<'Plans'>): ReactElement {
-  const { notice, showsPacksFirst = false } = route.params ?? {};
+  const { notice, channel } = route.params ?? {};
+  const showsPacksFirst = channel === 'text';
   const { billing } = useServices();
   const ownerId = useSession()?.ownerId;
   const { entitlements, isKnown, isLoading } = useEntitlements();

@@ -66,7 +66,7 @@ export function useSendDraft(draft: DraftState, closeComposer: (messageId?: stri
     // Online, the server applies the quota rule to its own balance, which the cached one may trail.
     const isOffline = network.getValue() === 'offline';
     const shortfall = isOffline && findQuotaShortfall(entitlements, channel, audience.reachable.length);
-    if (shortfall) return navigation.navigate('Plans', { notice: shortfall });
+    if (shortfall) return navigation.navigate('Plans', { notice: shortfall, channel });
 
     const clientIds = recipients.map(({ id }) => id);
     const { ownerId } = senderContext;
@@ -74,7 +74,8 @@ export function useSendDraft(draft: DraftState, closeComposer: (messageId?: stri
     await (isOffline ? showOutcome(messageId) : sendNow(senderContext, messageId));
   }
 
-  return useSendAction(() =>
-    form.handleSubmit(submitDraft, () => showToast('Not sent yet. Check the marked fields.'))(),
+  return useSendAction(
+    () => form.handleSubmit(submitDraft, () => showToast('Not sent yet. Check the marked fields.'))(),
+    channel,
   );
 }
