@@ -51,7 +51,7 @@ function listPhotos(site: Site): { src: string; srcset: string; alt: string }[] 
 }
 
 export function createHomeView(site: Site): PageView {
-  const { headline, about, postalAddress, services, isBookingEnabled } = site.content;
+  const { businessName, headline, about, postalAddress, services, isBookingEnabled } = site.content;
   const [coverPhoto, ...galleryPhotos] = listPhotos(site);
   return {
     template: 'home',
@@ -60,6 +60,7 @@ export function createHomeView(site: Site): PageView {
     headline,
     about,
     coverPhoto,
+    monogram: /[\p{L}\d]/u.exec(businessName.replace(/^the /i, ''))?.[0].toUpperCase() ?? '',
     galleryPhotos,
     services: listMenuItems(site),
     serviceSummary: services

@@ -6,7 +6,11 @@ body {
   background: var(--background);
   color: var(--text);
   font:
-    1.0625rem/1.55 system-ui,
+    1.0625rem/1.55 -apple-system,
+    BlinkMacSystemFont,
+    'Segoe UI',
+    Roboto,
+    Arial,
     sans-serif;
   overflow-wrap: anywhere;
 }
@@ -57,7 +61,8 @@ button:active,
 .button:hover {
   opacity: 0.85;
 }
-header {
+header,
+footer {
   --accent: var(--onHero);
   --onAccent: var(--hero);
   background: var(--hero);

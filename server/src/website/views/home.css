@@ -41,13 +41,13 @@ h1 {
   border-radius: 20rem 20rem 0 0;
   object-fit: cover;
 }
-div.arch {
-  display: grid;
-  place-items: end center;
-  aspect-ratio: 2;
-  background: repeating-radial-gradient(closest-side, transparent 0 19.4%, currentColor 19.7%, transparent 20%) 0 0 /
-    100% 200%;
-  opacity: 0.55;
+.monogram {
+  width: 100%;
+  aspect-ratio: 10 / 7;
+  fill: currentColor;
+  stroke: none;
+  font-size: 104px;
+  text-anchor: middle;
 }
 section {
   padding-block: clamp(3rem, 8vw, 6rem);
@@ -99,20 +99,15 @@ dl div,
   color: var(--accent);
   font-weight: 600;
 }
-.sticky {
-  position: sticky;
-  bottom: 0;
-  padding-block: 1rem;
-}
-.sticky a {
-  box-shadow: 0 0.5rem 1.5rem #0003;
-}
 footer {
-  padding: 3rem 1.25rem;
-  background: var(--hero);
-  color: var(--onHero);
-  font-size: 1.5rem;
+  display: grid;
+  justify-items: center;
+  gap: 1.5rem;
+  padding: clamp(3.5rem, 8vw, 5rem) 1.25rem;
   text-align: center;
+}
+footer p {
+  font-size: clamp(1.75rem, 4vw, 2.5rem);
 }
 @media (min-width: 50rem) {
   nav {
@@ -139,6 +134,9 @@ footer {
   .contacts {
     max-width: 23rem;
   }
+  .monogram {
+    aspect-ratio: 1;
+  }
   .columns {
     display: grid;
     grid-template-columns: 4fr 7fr;
@@ -152,8 +150,5 @@ footer {
   }
   .gallery:has(li:nth-child(4n):last-child) li {
     flex-basis: calc((100% - 3rem) / 4);
-  }
-  .sticky {
-    display: none;
   }
 }
