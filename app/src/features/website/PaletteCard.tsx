@@ -6,7 +6,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useBookAction } from '../../state/use-action.ts';
 import { Card } from '../../ui/Card.tsx';
-import { Icon } from '../../ui/Icon.tsx';
 import { Column, Row } from '../../ui/layout.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { useColors } from '../../ui/theme/ThemeProvider.tsx';
@@ -53,8 +52,7 @@ export function PaletteCard({ content }: { content: WebsiteContent }): ReactElem
         </Column>
         {coverPhotoId && <PhotoImage photoId={coverPhotoId} variant="thumbnail" style={styles.cover} />}
       </Row>
-      <Row role="radiogroup" aria-label="Colors" justify="space-between" style={styles.swatches}>
-        <Icon name="palette-outline" color="softText" />
+      <Row role="radiogroup" aria-label="Colors" justify="space-around" style={styles.swatches}>
         {PALETTE_NAMES.map((palette) => (
           <PaletteSwatch key={palette} palette={palette} isSelected={palette === content.palette} />
         ))}
@@ -73,7 +71,7 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: COVER_WIDTH / 2,
     borderTopRightRadius: COVER_WIDTH / 2,
   },
-  swatches: { padding: spacing.md },
+  swatches: { paddingHorizontal: spacing.xs, paddingVertical: spacing.md },
   swatch: {
     width: MIN_TARGET_SIZE,
     height: MIN_TARGET_SIZE,

@@ -1,4 +1,3 @@
-import type { WebsiteSnapshot } from '@regulars/book/website/website-draft.ts';
 import type { ReactElement } from 'react';
 import { useAppNavigation } from '../../navigation/routes.ts';
 import { useSession } from '../../state/use-services.ts';
@@ -7,8 +6,8 @@ import { Row } from '../../ui/layout.tsx';
 import { Progress } from '../../ui/Progress.tsx';
 import { useWebsiteActions } from './use-website-actions.ts';
 
-function PublishButtons({ ownerId, snapshot }: { ownerId: string; snapshot: WebsiteSnapshot }): ReactElement {
-  const { preview, publish, uploadFraction } = useWebsiteActions(ownerId, snapshot);
+function PublishButtons({ ownerId }: { ownerId: string }): ReactElement {
+  const { preview, publish, uploadFraction } = useWebsiteActions(ownerId);
   return (
     <>
       {uploadFraction !== null && <Progress label="Uploading your photos" fraction={uploadFraction} />}
@@ -20,11 +19,11 @@ function PublishButtons({ ownerId, snapshot }: { ownerId: string; snapshot: Webs
   );
 }
 
-export function PublishFooter({ snapshot }: { snapshot: WebsiteSnapshot }): ReactElement {
+export function PublishFooter(): ReactElement {
   const navigation = useAppNavigation();
   const session = useSession();
   return session ? (
-    <PublishButtons ownerId={session.ownerId} snapshot={snapshot} />
+    <PublishButtons ownerId={session.ownerId} />
   ) : (
     <Button label="Sign in to preview" onPress={() => navigation.navigate('SignIn')} />
   );

@@ -27,7 +27,7 @@ export function WebsiteScreen({ navigation }: ScreenProps<'Website'>): ReactElem
   const { slug, content } = snapshot;
   const { services, photoIds } = content;
   return (
-    <Screen title="Website" footer={<PublishFooter snapshot={snapshot} />}>
+    <Screen title="Website" footer={<PublishFooter />}>
       <WebsiteStatus snapshot={snapshot} />
       <PaletteCard content={content} />
       <ListCard>
@@ -47,14 +47,14 @@ export function WebsiteScreen({ navigation }: ScreenProps<'Website'>): ReactElem
           icon="tag-outline"
           title="Services and prices"
           subtitle={
-            services.length > 0 ? formatCount(services.length, 'service') : 'Add some, so visitors can pick a time'
+            services.length > 0 ? formatCount(services.length, 'service') : 'Add what visitors can book'
           }
           onPress={() => navigation.navigate('WebsiteServices')}
         />
         <ListRow
           icon="phone-outline"
           title="Contact buttons"
-          subtitle={describeContactButtons(content) || 'Call, text, email, Instagram, directions'}
+          subtitle={describeContactButtons(content) || 'Add ways to reach you'}
           onPress={() => navigation.navigate('WebsiteContact')}
         />
         <ListRow
