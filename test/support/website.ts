@@ -30,7 +30,9 @@ export async function createWebsiteOwner(backend, book, columns = {}) {
 /** Adds a client with one photo and uploads it. */
 export async function addUploadedPhoto(owner) {
   const size = { width: 60, height: 80 };
-  const bytes = await sharp({ create: { ...size, channels: 3, background: '#a9744f' } }).jpeg().toBuffer();
+  const bytes = await sharp({ create: { ...size, channels: 3, background: '#a9744f' } })
+    .jpeg()
+    .toBuffer();
   const clientId = await owner.book.write((tx) => addClient(tx, { firstName: 'Priya', lastName: 'Nair' }));
   const photoId = await addGalleryPhoto(owner.book, { clientId }, { ...size, original: bytes, thumbnail: bytes });
   await syncRecords(owner);

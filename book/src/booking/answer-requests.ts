@@ -5,9 +5,12 @@ import {
   completeBookingRequestRoute,
   listBookingRequestsRoute,
 } from '@regulars/core/booking/booking-request-routes.ts';
-import { partition } from 'es-toolkit';
+import { VISIT_MESSAGE_TEMPLATES, type VisitMessage } from '@regulars/core/reminders/visit-message.ts';
+import { partition, pick } from 'es-toolkit';
 import { accountLinkState } from '../account/account-link.ts';
 import type { Book } from '../book.ts';
+import { getProfile } from '../profile/profile.ts';
+import type { Profile } from '../profile/tables.ts';
 import { bookAcceptedRequest } from './book-accepted-request.ts';
 import type { ClientCandidate } from './client-candidates.ts';
 
@@ -39,18 +42,39 @@ export async function refreshBookingRequests(source: RequestSource): Promise<Boo
   return pendingRequests;
 }
 
-/** Claims the request on the server, then books it. Without `client`, the visitor is added as a new client. */
+interface AcceptOptions {
+  request: BookingRequest;
+  visit: RequestedVisit;
+  /** If omitted, the visitor is added as a new client. */
+  client?: ClientCandidate;
+  locale: string;
+}
+
+/** The confirmation goes to an address that the visitor typed, unless the client has opted out of its channel. */
+function createConfirmation(profile: Profile, { request, visit, client, locale }: AcceptOptions): VisitMessage {
+  return {
+    ...pick(profile, ['businessName', 'timezone']),
+    ...pick(visit, ['service', 'startAt', 'durationMin']),
+    locale,
+    clientId: client?.id ?? deriveClientId(request.id),
+    firstName: (client ?? request).firstName,
+    email: client?.optOutEmail ? null : request.email,
+    phone: client?.optOutText ? null : request.phone,
+    preferredChannel: profile.visitMessageChannel,
+    body: profile.confirmationBody ?? VISIT_MESSAGE_TEMPLATES.confirmation.body,
+  };
+}
+
+/** Claims the request on the server, which sends the confirmation, and then books it. */
 export async function acceptBookingRequest(
   source: RequestSource,
-  requestId: string,
-  visit: RequestedVisit,
-  client?: ClientCandidate,
-): Promise<{ confirmationError: string | null }> {
-  const { id: clientId = deriveClientId(requestId), optOutEmail = false, optOutText = false } = client ?? {};
-  const { request, confirmationError } = await source.api.request(acceptBookingRequestRoute, {
-    params: { ownerId: source.ownerId, requestId },
-    body: { clientId, visit, optOutEmail, optOutText },
+  options: AcceptOptions,
+): Promise<{ confirmationNotice: string }> {
+  const confirmation = createConfirmation(await getProfile(source.book), options);
+  const { request, confirmationNotice } = await source.api.request(acceptBookingRequestRoute, {
+    params: { ownerId: source.ownerId, requestId: options.request.id },
+    body: { clientId: confirmation.clientId, visit: options.visit, confirmation },
   });
   await storeBooking(source, request);
-  return { confirmationError };
+  return { confirmationNotice };
 }

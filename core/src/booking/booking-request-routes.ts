@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { defineRoute } from '../api/route.ts';
+import { visitMessageSchema } from '../reminders/visit-message.ts';
 import { acceptanceSchema, bookingRequestSchema } from './booking-request.ts';
 
 const requestParamsSchema = z.object({ requestId: z.uuid() });
@@ -16,11 +17,11 @@ export const acceptBookingRequestRoute = defineRoute({
   path: '/owners/:ownerId/booking-requests/:requestId/accept',
   summary: 'Claim a request and send its confirmation; a repeated call returns the first acceptance',
   params: requestParamsSchema,
-  body: acceptanceSchema.extend({ optOutEmail: z.boolean(), optOutText: z.boolean() }),
+  body: acceptanceSchema.extend({ confirmation: visitMessageSchema }),
   response: z.object({
     request: bookingRequestSchema,
-    /** A sentence for the owner if this call could not send the confirmation. */
-    confirmationError: z.string().nullable(),
+    /** A sentence for the owner about the outcome of the confirmation. */
+    confirmationNotice: z.string(),
   }),
 });
 

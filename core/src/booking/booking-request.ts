@@ -41,7 +41,6 @@ export const bookingRequestSchema = z.object({
 });
 
 export type RequestedVisit = z.infer<typeof requestedVisitSchema>;
-export type Acceptance = z.infer<typeof acceptanceSchema>;
 export type BookingRequest = z.infer<typeof bookingRequestSchema>;
 export type Visitor = Pick<BookingRequest, 'firstName' | 'lastName' | 'phone' | 'email'>;
 /** What the visitor sent. */

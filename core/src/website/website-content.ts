@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { MAX_DURATION_MIN, MIN_DURATION_MIN, processingGapSchema } from '../appointments/appointment.ts';
 import { normalizeEmail } from '../clients/email.ts';
 import { createTextSchema } from '../forms/input-schemas.ts';
+import { senderProfileSchema } from '../messages/sender-profile.ts';
 import { workingHoursSchema } from '../profile/working-hours.ts';
 import { syncRecordSchema } from '../sync/record.ts';
 import { PALETTE_NAMES } from './palettes.ts';
@@ -13,14 +14,6 @@ const MAX_ABOUT_LENGTH = 2000;
 const MAX_LABEL_LENGTH = 500;
 
 export const INSTAGRAM_HANDLE_PATTERN = /^[\w.]{1,30}$/;
-
-function isValidLocale(locale: string): boolean {
-  try {
-    return Intl.getCanonicalLocales(locale).length === 1;
-  } catch {
-    return false;
-  }
-}
 
 const recordIdSchema = syncRecordSchema.shape.id;
 
@@ -51,8 +44,8 @@ export const websiteContentSchema = z.object({
     .nullable(),
   instagramHandle: z.string().regex(INSTAGRAM_HANDLE_PATTERN).nullable(),
   isBookingEnabled: z.boolean(),
-  locale: z.string().max(MAX_LABEL_LENGTH).refine(isValidLocale),
-  region: z.string().regex(/^[A-Z]{2}$/),
+  locale: senderProfileSchema.shape.locale.unwrap(),
+  region: senderProfileSchema.shape.region.unwrap(),
   currency: z.string().regex(/^[A-Z]{3}$/),
 });
 

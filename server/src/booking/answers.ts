@@ -1,11 +1,13 @@
 import { ApiError } from '@regulars/core/api/api-error.ts';
 import type { RouteRequest, RouteResponse } from '@regulars/core/api/route.ts';
-import type { BookingRequest } from '@regulars/core/booking/booking-request.ts';
+import { deriveAppointmentId, type BookingRequest } from '@regulars/core/booking/booking-request.ts';
 import type { acceptBookingRequestRoute } from '@regulars/core/booking/booking-request-routes.ts';
 import { and, eq, isNotNull, type SQL } from 'drizzle-orm';
 import { lockOwner } from '../accounts/owners.ts';
 import type { ServerContext } from '../context.ts';
 import type { Database, Transaction } from '../database/connection.ts';
+import { confirmVisit } from '../reminders/confirm-visit.ts';
+import type { DispatchResult } from '../reminders/dispatch-reminder.ts';
 import { bookingRequests } from './tables.ts';
 
 type AcceptRoute = typeof acceptBookingRequestRoute;
@@ -45,20 +47,33 @@ export async function listRequests(db: Database, ownerId: string): Promise<Booki
   return rows.map(toBookingRequest);
 }
 
+function describeConfirmation(result: DispatchResult): string {
+  switch (result.status) {
+    case 'accepted':
+      return 'A confirmation is on its way.';
+    case 'waiting':
+      return 'The confirmation text goes out in the morning.';
+    case 'skipped':
+      return 'We can’t send them a confirmation, so let them know yourself.';
+    case 'refused':
+      return `No confirmation went out. ${result.reason}`;
+  }
+}
+
 /** The claim and the confirmation commit together, so a request is confirmed exactly once. */
 export function acceptRequest(
   context: ServerContext,
   key: RequestKey,
-  { clientId, visit }: RouteRequest<AcceptRoute>['body'],
+  { clientId, visit, confirmation }: RouteRequest<AcceptRoute>['body'],
 ): Promise<RouteResponse<AcceptRoute>> {
   return context.db.transaction(async (tx) => {
     const request = await lockRequest(tx, key);
-    if (request.acceptance) return { request, confirmationError: null };
+    if (request.acceptance) return { request, confirmationNotice: 'The request had already been accepted.' };
 
     const acceptance = { clientId, visit, acceptedAt: context.clock.now().toISOString() };
     await tx.update(bookingRequests).set({ acceptance }).where(matchKey(key));
-    const confirmationError = 'Message them yourself.';
-    return { request: { ...request, acceptance }, confirmationError };
+    const result = await confirmVisit(context, tx, key.ownerId, deriveAppointmentId(request.id), confirmation);
+    return { request: { ...request, acceptance }, confirmationNotice: describeConfirmation(result) };
   });
 }
 

@@ -7,6 +7,7 @@ import {
 import type { FastifyInstance } from 'fastify';
 import type { ServerContext } from '../context.ts';
 import { registerRoute } from '../http/register-route.ts';
+import { notifyDeliveryWorkers } from '../messages/delivery-queue.ts';
 import { acceptRequest, completeRequest, declineRequest, listRequests } from './answers.ts';
 
 /** These routes need no tier, so requests that arrived before a lapse can still be answered. */
@@ -15,7 +16,11 @@ export function registerBookingRequestRoutes(app: FastifyInstance, context: Serv
     requests: await listRequests(context.db, ownerId),
   }));
 
-  registerRoute(app, acceptBookingRequestRoute, ({ params, body }) => acceptRequest(context, params, body));
+  registerRoute(app, acceptBookingRequestRoute, async ({ params, body }) => {
+    const response = await acceptRequest(context, params, body);
+    notifyDeliveryWorkers(context);
+    return response;
+  });
 
   registerRoute(app, completeBookingRequestRoute, async ({ params }) => {
     await completeRequest(context.db, params);

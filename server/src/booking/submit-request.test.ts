@@ -3,9 +3,9 @@ import { timeBlockCollection } from '@regulars/book/appointments/tables.ts';
 import { refreshBookingRequests } from '@regulars/book/booking/answer-requests.ts';
 import { updateProfile } from '@regulars/book/profile/profile.ts';
 import { syncRecords } from '@regulars/book/sync/sync-records.ts';
+import { retry } from 'es-toolkit';
 import { startTestBackend, updateOwner } from '../../../test/support/backend.ts';
 import { openTestBook } from '../../../test/support/book.ts';
-import { waitUntil } from '../../../test/support/wait-until.ts';
 import {
   createWebsiteOwner,
   CUT,
@@ -39,8 +39,14 @@ async function isFridayStartOffered() {
   return html.includes(encodeURIComponent(FRIDAY_START));
 }
 
+async function getRequestMail() {
+  const mail = backend.smtp.mails.find(({ to, subject }) => to === owner.email && subject.includes('booking request'));
+  if (!mail) throw new Error(`No booking request mail for ${owner.email}`);
+  return mail;
+}
+
 function waitForRequestMail() {
-  return waitUntil(() => backend.smtp.mails.find(({ to, subject }) => to === owner.email && /request/.test(subject)));
+  return retry(getRequestMail, { retries: 800, delay: 50 });
 }
 
 describe('free times', () => {

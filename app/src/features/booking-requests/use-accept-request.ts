@@ -9,6 +9,7 @@ import {
 import { useAppNavigation } from '../../navigation/routes.ts';
 import { useBook } from '../../state/BookProvider.tsx';
 import { useAction, type Action } from '../../state/use-action.ts';
+import { useServices } from '../../state/use-services.ts';
 import { useFeedback } from '../../ui/feedback/feedback.ts';
 import { formatEntryTitle, useVisitFormatter } from '../appointments/visit-text.ts';
 import { useAnswerSender } from './use-booking-requests.ts';
@@ -20,6 +21,7 @@ export function useAcceptRequest(
 ): Action<[RequestedVisit]> {
   const book = useBook();
   const navigation = useAppNavigation();
+  const { locale } = useServices().deviceLocale;
   const sendAnswer = useAnswerSender();
   const { confirm, showToast } = useFeedback();
   const { formatTimeRange } = useVisitFormatter();
@@ -37,13 +39,10 @@ export function useAcceptRequest(
 
   return useAction(async (visit: RequestedVisit) => {
     if (!(await confirmOverlap(visit))) return;
-    const { confirmationError } = await sendAnswer(request.id, (source) =>
-      acceptBookingRequest(source, request.id, visit, client),
+    const { confirmationNotice } = await sendAnswer(request.id, (source) =>
+      acceptBookingRequest(source, { request, visit, client, locale }),
     );
-    const outcome = confirmationError
-      ? `No confirmation went out. ${confirmationError}`
-      : 'A confirmation is on its way.';
-    showToast(`${request.firstName} is booked. ${outcome}`, {
+    showToast(`${request.firstName} is booked. ${confirmationNotice}`, {
       label: 'View',
       onPress: () => navigation.navigate('AppointmentDetail', { appointmentId }),
     });

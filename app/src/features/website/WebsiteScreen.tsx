@@ -46,9 +46,7 @@ export function WebsiteScreen({ navigation }: ScreenProps<'Website'>): ReactElem
         <ListRow
           icon="tag-outline"
           title="Services and prices"
-          subtitle={
-            services.length > 0 ? formatCount(services.length, 'service') : 'Add what visitors can book'
-          }
+          subtitle={services.length > 0 ? formatCount(services.length, 'service') : 'Add what visitors can book'}
           onPress={() => navigation.navigate('WebsiteServices')}
         />
         <ListRow

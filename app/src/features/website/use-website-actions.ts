@@ -1,4 +1,8 @@
-import { buildWebsiteSnapshot, updateWebsiteDraft, type WebsiteSnapshot } from '@regulars/book/website/website-draft.ts';
+import {
+  buildWebsiteSnapshot,
+  updateWebsiteDraft,
+  type WebsiteSnapshot,
+} from '@regulars/book/website/website-draft.ts';
 import { hasErrorCode } from '@regulars/core/api/api-error.ts';
 import { UserError } from '@regulars/core/errors/user-error.ts';
 import { formatCount } from '@regulars/core/text/format-count.ts';
@@ -43,8 +47,12 @@ export function useWebsiteActions(ownerId: string): WebsiteActions {
     const { publication } = await api.request(publishWebsiteRoute, { params, body: snapshot });
     await setPublication(publication);
     const omittedCount = listImageIds(snapshot.content).length - listImageIds(publication.content).length;
-    const omission = omittedCount > 0 ? `, without ${formatCount(omittedCount, 'photo')} that couldn’t be uploaded` : '';
-    showToast(`Your website is live${omission}.`, { label: 'Share link', onPress: () => shareUrl.run(publication.url) });
+    const omission =
+      omittedCount > 0 ? `, without ${formatCount(omittedCount, 'photo')} that couldn’t be uploaded` : '';
+    showToast(`Your website is live${omission}.`, {
+      label: 'Share link',
+      onPress: () => shareUrl.run(publication.url),
+    });
   }
 
   const preview = useAction(async () => {
