@@ -1,8 +1,9 @@
 import { ApiError } from '@regulars/core/api/api-error.ts';
-import type { RouteRequest, RouteResponse } from '@regulars/core/api/route.ts';
+import type { RouteResponse } from '@regulars/core/api/route.ts';
 import { deriveAppointmentId, type BookingRequest } from '@regulars/core/booking/booking-request.ts';
 import type { acceptBookingRequestRoute } from '@regulars/core/booking/booking-request-routes.ts';
 import { and, eq, isNotNull, type SQL } from 'drizzle-orm';
+import type { z } from 'zod';
 import { lockOwner } from '../accounts/owners.ts';
 import type { ServerContext } from '../context.ts';
 import type { Database, Transaction } from '../database/connection.ts';
@@ -64,7 +65,7 @@ function describeConfirmation(result: DispatchResult): string {
 export function acceptRequest(
   context: ServerContext,
   key: RequestKey,
-  { clientId, visit, confirmation }: RouteRequest<AcceptRoute>['body'],
+  { clientId, visit, confirmation }: z.output<AcceptRoute['body']>,
 ): Promise<RouteResponse<AcceptRoute>> {
   return context.db.transaction(async (tx) => {
     const request = await lockRequest(tx, key);

@@ -1,16 +1,32 @@
 import { buyProduct, confirmEmail, signUp } from './account-steps.ts';
 
-/** Signs up, confirms the address and buys the Website plan. Returns the owner's email address. */
-export async function subscribeToWebsite(phone, backend) {
-  const email = await signUp(phone);
-  await confirmEmail(phone, backend, email);
-  await buyProduct(phone, 'Website');
-  return email;
-}
-
 export async function openWebsiteEditor(phone) {
   await phone.openTab('More');
   await phone.tap(/^Website/);
+}
+
+/** Signs up, buys the Website plan, names the business and ends in the editor. */
+export async function setUpWebsite(phone, backend) {
+  await confirmEmail(phone, backend, await signUp(phone));
+  await buyProduct(phone, 'Website');
+  await openWebsiteEditor(phone);
+  await phone.tap(/^Name, logo and hours/);
+  await phone.fill('Business name', 'Ana Cuts');
+  await phone.tap('Save');
+}
+
+/** Adds "Haircut" to the menu. Starts and ends in the editor. */
+export async function addWebsiteService(phone) {
+  await phone.tap(/^Services and prices/);
+  await phone.tap('Edit service menu');
+  await phone.tap('Add service');
+  await phone.fill('Name', 'Haircut');
+  await phone.fill('Duration in minutes', '60');
+  await phone.tap('Save');
+  await phone.getByRole('button', /^Haircut/).waitFor();
+  await phone.tap('Back');
+  await phone.getByRole('switch', 'Haircut').waitFor();
+  await phone.tap('Back');
 }
 
 /** Starts and ends in the editor. */
@@ -27,10 +43,11 @@ export async function publishWebsite(phone, slug) {
   await phone.getByRole('button', 'Unpublish').waitFor();
 }
 
-/** Sends a request from the home page of a website, for `time` on the first free day. `fields` maps labels to text. */
-export async function requestBooking(page, { service, time, fields }) {
+/** Sends a request from the home page of a website, for the first service and free day. `fields` maps labels to text. */
+export async function requestBooking(page, { time, fields }) {
   await page.getByRole('link', { name: 'Request a booking' }).click();
-  await page.getByRole('link', { name: service }).click();
+  await page.getByRole('heading', { name: 'Choose a service' }).waitFor();
+  await page.getByRole('listitem').first().click();
   await page.getByRole('link', { name: time, exact: true }).click();
   for (const [label, text] of Object.entries(fields)) await page.getByLabel(label).fill(text);
   await page.getByRole('button', { name: 'Send request' }).click();
