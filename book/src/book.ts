@@ -36,8 +36,15 @@ export interface BookOptions {
   deviceDefaults: DeviceDefaults;
 }
 
-/** `secure_delete` overwrites the erased details of a deleted client on disk. */
-const CONNECTION_PRAGMAS = 'PRAGMA journal_mode = WAL; PRAGMA secure_delete = FAST; PRAGMA cache_size = -16000;';
+/**
+ * `secure_delete` overwrites the erased details of a deleted client on disk. At the default
+ * `wal_autocheckpoint`, nearly every page of a first sync would cause a checkpoint.
+ */
+const CONNECTION_PRAGMAS = `
+  PRAGMA journal_mode = WAL;
+  PRAGMA secure_delete = FAST;
+  PRAGMA cache_size = -16000;
+  PRAGMA wal_autocheckpoint = 8000;`;
 
 export async function openBook({ driver, files, clock, createId, deviceDefaults }: BookOptions): Promise<Book> {
   await driver.executeScript(CONNECTION_PRAGMAS);

@@ -6,7 +6,7 @@ import { findTimezone } from './profile/profile.ts';
 import { profileCollection } from './profile/tables.ts';
 import { queueConfirmations } from './reminders/queue-confirmations.ts';
 import type { BookTransaction } from './store/transaction.ts';
-import { listCascadingClientIds } from './sync/cascade-deferral.ts';
+import { listCascadingClientIds } from './sync/deferred-invariants.ts';
 
 /**
  * Updates data that depends on other rows. It runs before every commit, so the result is the same

@@ -1,7 +1,7 @@
 import type { SyncRecord } from '@regulars/core/sync/record.ts';
 import type { ChangePage, pullBackupRoute, pullChangesRoute } from '@regulars/core/sync/sync-routes.ts';
 import { compact, noop } from 'es-toolkit';
-import { deferCascade, resumeCascade } from './cascade-deferral.ts';
+import { deferInvariants, resumeInvariants } from './deferred-invariants.ts';
 import { applyRecords } from './apply-records.ts';
 import { commitResponse, requireRunState, type SyncRun } from './sync-run.ts';
 
@@ -26,7 +26,7 @@ function storePage(run: SyncRun, position: FeedPosition, page: ChangePage): Prom
   return commitResponse(run, position.commitTokens, page, async (tx) => {
     // The server checked the shape of each record when it was pushed. `applyRecords` checks the values.
     for (const [name, records] of Object.entries(page.changes)) await applyRecords(tx, name, records as SyncRecord[]);
-    await (page.hasMore ? deferCascade(tx) : resumeCascade(tx));
+    await (page.hasMore ? deferInvariants(tx) : resumeInvariants(tx));
     return { cursor: page.cursor, ...(!page.hasMore && { lastSyncedAt: page.serverTime }) };
   });
 }

@@ -4,7 +4,7 @@ import { COLLECTIONS } from '../collections.ts';
 import { logAllRecords } from '../store/change-log.ts';
 import { defineLocalState } from '../store/local-state.ts';
 import type { BookTransaction } from '../store/transaction.ts';
-import { resumeCascade } from './cascade-deferral.ts';
+import { resumeInvariants } from './deferred-invariants.ts';
 import { cloudPhotoFiles, quarantinedRecords } from './tables.ts';
 
 export interface SyncState {
@@ -28,6 +28,6 @@ export async function resetSyncState(tx: BookTransaction): Promise<void> {
   await tx.db.delete(cloudPhotoFiles);
   tx.changedCollections.add(PHOTO_FILES_COLLECTION);
   await tx.db.delete(quarantinedRecords);
-  await resumeCascade(tx);
+  await resumeInvariants(tx);
   for (const collection of COLLECTIONS) await logAllRecords(tx.db, collection, tx.createStamp());
 }
