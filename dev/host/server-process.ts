@@ -29,7 +29,11 @@ export async function startServerProcess(settings: Record<string, string>): Prom
   }
 
   try {
-    await retry(() => fetch(`${url}/healthz`), { retries: 600, delay: 100, shouldRetry: () => child.exitCode === null });
+    await retry(() => fetch(`${url}/healthz`), {
+      retries: 600,
+      delay: 100,
+      shouldRetry: () => child.exitCode === null,
+    });
   } catch (error) {
     await stop('SIGKILL');
     throw error;

@@ -41,7 +41,10 @@ afterAll(async () => {
   await database.drop();
 });
 beforeEach(async () => {
-  owner = await createTestOwner({ url: server.url, db: createDatabase(pool), clock: { now: () => new Date() } }, { tier: 'cloudEmail' });
+  owner = await createTestOwner(
+    { url: server.url, db: createDatabase(pool), clock: { now: () => new Date() } },
+    { tier: 'cloudEmail' },
+  );
 });
 
 async function restartServer(signal) {
@@ -62,7 +65,12 @@ async function sendWithInterruption(clients, interrupt) {
     expect(message.status).not.toBe('sending');
     return message;
   }, RECOVERY_TIMEOUT_MS);
-  return { sent: [], failed: [], unknown: [], ...Object.groupBy(clients, (_client, index) => perRecipient[index].status) };
+  return {
+    sent: [],
+    failed: [],
+    unknown: [],
+    ...Object.groupBy(clients, (_client, index) => perRecipient[index].status),
+  };
 }
 
 async function expectAtMostOnceDelivery({ sent, unknown }) {

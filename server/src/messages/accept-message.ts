@@ -102,7 +102,7 @@ export async function acceptMessage(
   const cost = pendingRecipients.length;
   await reserveCost(context, tx, { ...prepared.charge, owner, messageId: request.id, channel, cost });
   await insertMessage(tx, prepared);
-  if (cost > 0) await enqueueDelivery(context, tx, key);
+  if (cost > 0) await enqueueDelivery(context, tx, key, channel);
 }
 
 /** Stores a message that `acceptMessage` refused as failed and uncharged, so that the owner can resend it. */

@@ -14,7 +14,6 @@ import {
 import { waitUntil } from '../../../test/support/wait-until.ts';
 import { addOptOut } from '../opt-outs/opt-out-store.ts';
 import { LAST_ROUND } from './deliver-recipient.ts';
-import { DELIVERY_QUEUE_NAME } from './delivery-queue.ts';
 
 let backend;
 let smtp;
@@ -46,7 +45,10 @@ function waitForFinalResults(messageId) {
 test('a permanent refusal fails and refunds only that recipient', async () => {
   smtp.faults.set(client.email, [550]);
   const { results } = await sendEmail(owner, [client, createTestClient()]);
-  expect(results).toMatchObject([{ status: 'failed', error: 'The mail server refused this address' }, { status: 'sent' }]);
+  expect(results).toMatchObject([
+    { status: 'failed', error: 'The mail server refused this address' },
+    { status: 'sent' },
+  ]);
   expect(await getChargedCount()).toBe(1);
 });
 
@@ -64,7 +66,7 @@ test('a temporary refusal in the last round fails and is refunded', async () => 
   await waitUntil(async () => {
     const { rowCount } = await backend.db.execute(sql`
       update pgboss.job set data = data || ${JSON.stringify({ round: LAST_ROUND })}
-      where name = ${DELIVERY_QUEUE_NAME} and data @> ${JSON.stringify({ messageId, round: 1 })}`);
+      where data @> ${JSON.stringify({ messageId, round: 1 })}`);
     expect(rowCount).toBe(1);
   });
   await send;

@@ -4,12 +4,12 @@ import { createJobHandler } from '../database/job-handler.ts';
 import { createEmailSender } from '../mail/email-sender.ts';
 import { createTextSender } from '../texts/text-sender.ts';
 import { deliverRecipient } from './deliver-recipient.ts';
-import { DELIVERY_QUEUE_NAME, enqueueContinuation, type DeliveryJob } from './delivery-queue.ts';
+import { DELIVERY_QUEUE_NAMES, enqueueContinuation, type DeliveryJob } from './delivery-queue.ts';
 import { findMessage, markMessageChanged } from './message-store.ts';
 import { claimNextRecipient, findNextRound, markClaimsUnknown } from './recipient-status.ts';
 import type { Message } from './tables.ts';
 
-const WORKER_COUNT = 4;
+const WORKERS_PER_QUEUE = 4;
 /** A job stops claiming after this time and queues a continuation, so large sends share the workers. */
 const TIME_SLICE_MS = 2000;
 /** The sends beyond the SMTP pool's size keep its connections busy while others wait for the database. */
@@ -59,19 +59,21 @@ async function runDeliveryJob(context: ServerContext, job: DeliveryJob, retryCou
   });
 }
 
-export async function startDeliveryWorkers(context: ServerContext): Promise<void> {
+async function startWorker(context: ServerContext, queueName: string): Promise<void> {
   const { jobs, logger } = context;
-  await jobs.createQueue(DELIVERY_QUEUE_NAME, QUEUE_OPTIONS);
+  const workerId: string = await jobs.work(
+    queueName,
+    createJobHandler<DeliveryJob>(logger, async ({ data, retryCount }) => {
+      await runDeliveryJob(context, data, retryCount);
+      // Otherwise the worker would sleep for the rest of its polling interval, even with jobs queued.
+      jobs.notifyWorker(workerId);
+    }),
+  );
+}
 
-  async function startWorker(): Promise<void> {
-    const workerId: string = await jobs.work(
-      DELIVERY_QUEUE_NAME,
-      createJobHandler<DeliveryJob>(logger, async ({ data, retryCount }) => {
-        await runDeliveryJob(context, data, retryCount);
-        // Otherwise the worker would sleep for the rest of its polling interval, even with jobs queued.
-        jobs.notifyWorker(workerId);
-      }),
-    );
+export async function startDeliveryWorkers(context: ServerContext): Promise<void> {
+  for (const queueName of Object.values(DELIVERY_QUEUE_NAMES)) {
+    await context.jobs.createQueue(queueName, QUEUE_OPTIONS);
+    await Promise.all(Array.from({ length: WORKERS_PER_QUEUE }, () => startWorker(context, queueName)));
   }
-  await Promise.all(Array.from({ length: WORKER_COUNT }, startWorker));
 }

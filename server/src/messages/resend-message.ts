@@ -32,6 +32,6 @@ export async function resendMessage(context: ServerContext, message: Message, cl
     if (!cost) return;
     await reserveCost(context, tx, { ...charge, owner, messageId, channel, cost });
     await markMessageChanged(tx, key, now);
-    await enqueueDelivery(context, tx, key);
+    await enqueueDelivery(context, tx, key, channel);
   });
 }

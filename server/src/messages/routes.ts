@@ -47,13 +47,14 @@ export function registerMessageRoutes(app: FastifyInstance, context: ServerConte
   registerRoute(app, sendMessageRoute, async ({ ownerId, body }) => {
     const messageId = body.id ?? randomUUID();
     await db.transaction((tx) => acceptMessage(context, tx, ownerId, { ...body, id: messageId }));
-    notifyDeliveryWorkers(context);
+    notifyDeliveryWorkers(context, body.channel);
     return waitForResults(db, { ownerId, messageId });
   });
 
   registerRoute(app, resendMessageRoute, async ({ params, body }) => {
-    await resendMessage(context, await getMessage(db, params), body.clientIds);
-    notifyDeliveryWorkers(context);
+    const message = await getMessage(db, params);
+    await resendMessage(context, message, body.clientIds);
+    notifyDeliveryWorkers(context, message.channel);
     return waitForResults(db, params);
   });
 

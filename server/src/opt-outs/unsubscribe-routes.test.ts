@@ -43,7 +43,9 @@ test.each([
 
 test('an opt-out applies to the address, whatever its case or client id', async () => {
   await fetch(unsubscribeUrl, { method: 'POST' });
-  const { results } = await sendEmail(owner, [{ id: 'reimported', email: client.email.toUpperCase(), optedOut: false }]);
+  const { results } = await sendEmail(owner, [
+    { id: 'reimported', email: client.email.toUpperCase(), optedOut: false },
+  ]);
   expect(results).toMatchObject([{ status: 'skipped', error: 'Unsubscribed' }]);
 });
 

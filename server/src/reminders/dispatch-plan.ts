@@ -22,9 +22,10 @@ export interface DispatchPlan extends Pick<Reminder, 'kind' | 'appointmentId'> {
 
 const confirmations = alias(reminders, 'confirmations');
 
-function deferPastQuietHours(time: Date, timezone: string): Date {
-  const localTime = toLocalDateTime(time, timezone);
-  return isInQuietHours(localTime) ? new Date(toInstant(getQuietHoursEnd(localTime), timezone)) : time;
+function getSendTime(channel: Channel, earliestTime: Date, timezone: string): Date {
+  const localTime = toLocalDateTime(earliestTime, timezone);
+  if (channel === 'email' || !isInQuietHours(localTime)) return earliestTime;
+  return new Date(toInstant(getQuietHoursEnd(localTime), timezone));
 }
 
 /**
@@ -55,16 +56,15 @@ export async function planDispatches(
 
   return rows.flatMap(({ reminder: { kind, appointmentId, message, dueAt }, confirmedAt, confirmationDueAt }) => {
     if (!message || !dueAt) return [];
-    const destinations = listDestinations(message).filter(({ to }) => !optedOutAddresses.has(to));
-    // Without a carrier, a text is planned only as a last resort, so that the owner is told of its refusal.
-    const destination = destinations.find(({ channel }) => channel === 'email' || textCarrier) ?? destinations[0];
-    if (!destination) return [];
-
     const confirmationMs = confirmationDueAt ? Math.max(confirmationDueAt.getTime(), nowMs) : confirmedAt?.getTime();
-    const earliestTime = new Date(
-      Math.max(nowMs, dueAt.getTime(), (confirmationMs ?? 0) + MIN_DELAY_AFTER_CONFIRMATION_MS),
-    );
-    const sendAt = destination.channel === 'text' ? deferPastQuietHours(earliestTime, message.timezone) : earliestTime;
-    return sendAt < new Date(message.startAt) ? [{ ...destination, kind, appointmentId, message, sendAt }] : [];
+    const earliestMs = Math.max(nowMs, dueAt.getTime(), (confirmationMs ?? 0) + MIN_DELAY_AFTER_CONFIRMATION_MS);
+    const plans = listDestinations(message)
+      .map(({ channel, to }) => {
+        const sendAt = getSendTime(channel, new Date(earliestMs), message.timezone);
+        return { kind, appointmentId, message, channel, to, sendAt };
+      })
+      .filter(({ to, sendAt }) => !optedOutAddresses.has(to) && sendAt < new Date(message.startAt));
+    // Without a carrier, a text is planned only as a last resort, so that the owner is told of its refusal.
+    return plans.find(({ channel }) => channel === 'email' || textCarrier) ?? plans[0] ?? [];
   });
 }

@@ -1,4 +1,5 @@
 import { UserError } from '@regulars/core/errors/user-error.ts';
+import type { Channel } from '@regulars/core/messages/message.ts';
 import type { ReminderKey } from '@regulars/core/reminders/reminder-routes.ts';
 import { getVisitMergeValues, VISIT_MESSAGE_TEMPLATES } from '@regulars/core/reminders/visit-message.ts';
 import { lockOwner } from '../accounts/owners.ts';
@@ -13,7 +14,8 @@ import { deriveMessageId, matchReminder } from './reminder-keys.ts';
 import { reminders } from './tables.ts';
 
 /** `waiting` means that the message is not due yet. `reason` is written for the owner. */
-export type DispatchResult = { status: 'accepted' | 'waiting' | 'skipped' } | { status: 'refused'; reason: string };
+export type DispatchResult =
+  { status: 'accepted'; channel: Channel } | { status: 'waiting' | 'skipped' } | { status: 'refused'; reason: string };
 
 async function toOutgoingMessage(tx: Transaction, ownerId: string, plan: DispatchPlan): Promise<OutgoingMessage> {
   const { kind, message, channel, to, sendAt } = plan;
@@ -60,7 +62,7 @@ export async function dispatchReminder(
   const request = await toOutgoingMessage(tx, ownerId, plan);
   try {
     await acceptMessage(context, tx, ownerId, request);
-    return { status: 'accepted' };
+    return { status: 'accepted', channel: plan.channel };
   } catch (error) {
     if (!(error instanceof UserError)) throw error;
     await storeRefusedMessage(context, tx, owner, request, error.message);

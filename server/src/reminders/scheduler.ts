@@ -25,8 +25,8 @@ async function dispatchDueReminders(context: ServerContext, signal: AbortSignal)
   for (const { ownerId, ...key } of dueRows) {
     if (signal.aborted) break;
     try {
-      await db.transaction((tx) => dispatchReminder(context, tx, ownerId, key));
-      notifyDeliveryWorkers(context);
+      const result = await db.transaction((tx) => dispatchReminder(context, tx, ownerId, key));
+      if (result.status === 'accepted') notifyDeliveryWorkers(context, result.channel);
       handledCount += 1;
     } catch (error) {
       logger.error({ err: error, ownerId }, 'Reminder dispatch failed');

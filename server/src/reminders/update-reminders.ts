@@ -2,6 +2,7 @@ import { formatReminderKey, type ReminderKey, type ReminderUpdate } from '@regul
 import { getReminderTime } from '@regulars/core/reminders/visit-message.ts';
 import { createNextStamp, getStampTime, NODE_ID_LENGTH, type Stamp } from '@regulars/core/sync/stamp.ts';
 import { MAX_CLOCK_SKEW_MS } from '@regulars/core/sync/sync-routes.ts';
+import { MINUTE_MS } from '@regulars/core/time/local-time.ts';
 import { and, eq, inArray, isNotNull, sql } from 'drizzle-orm';
 import { orderBy, uniqBy } from 'es-toolkit';
 import { lockOwner } from '../accounts/owners.ts';
@@ -10,6 +11,9 @@ import { matchMessage } from '../messages/message-store.ts';
 import { messages } from '../messages/tables.ts';
 import { deriveMessageId, matchReminder } from './reminder-keys.ts';
 import { reminders, type Reminder } from './tables.ts';
+
+/** A visit that is booked just before it begins needs no reminder. */
+const MIN_LEAD_TIME_MS = { confirmation: 0, reminder: 60 * MINUTE_MS };
 
 interface AcceptedUpdate extends ReminderUpdate {
   stored: Reminder | undefined;
@@ -84,7 +88,7 @@ export async function updateReminders(
     const row = { ownerId, kind, appointmentId, stamp };
     const isWaiting =
       message !== null &&
-      new Date(message.startAt) > now &&
+      Date.parse(message.startAt) - now.getTime() > MIN_LEAD_TIME_MS[kind] &&
       message.startAt !== stored?.cancelledStartAt &&
       !existingMessageIds.has(deriveMessageId(row, message.startAt));
     if (!isWaiting) return { ...row, message: null, dueAt: null };

@@ -99,15 +99,26 @@ describe('status callbacks', () => {
     expect(await getState()).toEqual({ status: 'sent', textBalance: 9 });
   });
 
-  test.each([{}, { 'X-Twilio-Signature': 'invalid' }])('a callback with headers %j changes nothing', async (headers) => {
-    const response = await fetch(getCallbackUrl(), { method: 'POST', headers, body: new URLSearchParams(UNDELIVERED) });
-    expect(response.status).toBe(403);
-    expect(await getState()).toEqual({ status: 'sent', textBalance: 9 });
-  });
+  test.each([{}, { 'X-Twilio-Signature': 'invalid' }])(
+    'a callback with headers %j changes nothing',
+    async (headers) => {
+      const response = await fetch(getCallbackUrl(), {
+        method: 'POST',
+        headers,
+        body: new URLSearchParams(UNDELIVERED),
+      });
+      expect(response.status).toBe(403);
+      expect(await getState()).toEqual({ status: 'sent', textBalance: 9 });
+    },
+  );
 });
 
 test('without Twilio settings, a text is refused with the reason', async () => {
-  const backendWithoutTwilio = await startTestBackend({ TWILIO_ACCOUNT_SID: '', TWILIO_AUTH_TOKEN: '', TWILIO_FROM: '' });
+  const backendWithoutTwilio = await startTestBackend({
+    TWILIO_ACCOUNT_SID: '',
+    TWILIO_AUTH_TOKEN: '',
+    TWILIO_FROM: '',
+  });
   try {
     const send = sendText(await createTestOwner(backendWithoutTwilio, { textBalance: 10 }), [client]);
     await expect(send).rejects.toMatchObject({ code: 'not_configured', message: expect.stringContaining('Texts') });

@@ -26,7 +26,7 @@ import { useSampleValues } from './use-sample-values.ts';
 
 const KIND_TEXTS: Record<VisitMessageKind, { label: string; hint: string }> = {
   confirmation: { label: 'Confirm new bookings', hint: 'Emails come with a calendar invite' },
-  reminder: { label: 'Remind the day before', hint: 'Goes out even when your phone is off' },
+  reminder: { label: 'Remind the day before', hint: 'For every upcoming visit, even when your phone is off' },
 };
 
 const CHANNEL_HINTS: Record<Channel, string> = {
@@ -74,9 +74,6 @@ export function VisitRemindersScreen({ navigation }: ScreenProps<'VisitReminders
           action={{ label: 'Sign up', onPress: () => navigation.navigate('SignIn', { mode: 'signUp' }) }}
         />
       )}
-      {VISIT_MESSAGE_KINDS.map((kind) => (
-        <KindCard key={kind} kind={kind} />
-      ))}
       <Section title="Send by">
         <SegmentedControl
           label="Send by"
@@ -86,7 +83,7 @@ export function VisitRemindersScreen({ navigation }: ScreenProps<'VisitReminders
           onChange={(visitMessageChannel) => saveProfile.run({ visitMessageChannel })}
         />
         <Text variant="caption" color="softText">
-          {CHANNEL_HINTS[channel]} Each uses one of your emails or texts when it goes. Texts wait until morning.
+          {CHANNEL_HINTS[channel]} Each uses one of your emails or texts when it goes. No texts go out at night.
         </Text>
         {isSignedIn && isKnown && getMessagesLeft(entitlements, channel) === 0 && (
           <Notice
@@ -95,6 +92,9 @@ export function VisitRemindersScreen({ navigation }: ScreenProps<'VisitReminders
           />
         )}
       </Section>
+      {VISIT_MESSAGE_KINDS.map((kind) => (
+        <KindCard key={kind} kind={kind} />
+      ))}
     </Screen>
   );
 }

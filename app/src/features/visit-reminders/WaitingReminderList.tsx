@@ -1,8 +1,11 @@
+import { listClientsById } from '@regulars/book/clients/client-queries.ts';
 import { UserError } from '@regulars/core/errors/user-error.ts';
 import { formatReminderKey } from '@regulars/core/reminders/reminder-routes.ts';
+import { keyBy } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
 import { useAppNavigation } from '../../navigation/routes.ts';
 import { useProfile } from '../../state/ProfileProvider.tsx';
+import { useBookQuery } from '../../state/use-book-query.ts';
 import { Button } from '../../ui/Button.tsx';
 import { EmptyState } from '../../ui/EmptyState.tsx';
 import { ScreenList } from '../../ui/screen/ScreenList.tsx';
@@ -42,13 +45,15 @@ export function WaitingReminderList({ header }: { header: ReactElement }): React
   const [limit, setLimit] = useState(FIRST_PAGE_SIZE);
   const query = useWaitingReminders(limit, POLL_INTERVAL_MS);
   const reminders = query.data?.reminders ?? [];
+  const clientIds = reminders.map(({ clientId }) => clientId);
+  const clientsById = keyBy(useBookQuery(listClientsById, clientIds) ?? [], ({ id }) => id);
   return (
     <ScreenList
       data={reminders}
       keyExtractor={formatReminderKey}
       onEndReached={reminders.length === limit ? () => setLimit(limit * 2) : undefined}
       ListHeaderComponent={header}
-      renderItem={({ item }) => <WaitingReminderCard reminder={item} />}
+      renderItem={({ item }) => <WaitingReminderCard reminder={item} client={clientsById[item.clientId]} />}
       ListEmptyComponent={<NoWaitingReminders query={query} />}
     />
   );
