@@ -1,26 +1,24 @@
 import { ApiError, hasErrorCode } from '@regulars/core/api/api-error.ts';
 import { UserError } from '@regulars/core/errors/user-error.ts';
-import type { SendResponse } from '@regulars/core/messages/message-routes.ts';
+import type { RecipientResult } from '@regulars/core/messages/message-routes.ts';
 import type { RecipientStatus } from '@regulars/core/messages/message.ts';
 import { getMessageStatus } from '@regulars/core/messages/recipients.ts';
 import { getAudience } from '@regulars/core/templates/audience.ts';
+import type { BookTransaction } from '../store/transaction.ts';
 import type { SenderContext } from './message-sender.ts';
 import { findMessage, listRecipientResults, storeAcceptedMessage } from './message-storage.ts';
 import { claimOutboxMessage, failOutboxMessage } from './outbox.ts';
 import { listRecipients } from './recipient-queries.ts';
 import { uploadSenderProfile } from './sender-profile.ts';
+import type { Message } from './tables.ts';
 
 /** Whether `error` proves that the server did not accept the request. */
 export function isRefusal(error: unknown): error is ApiError {
   return !hasErrorCode(error, 'unreachable', 'timeout', 'internal_error', 'unavailable') && error instanceof ApiError;
 }
 
-function storeResponse({ book, ownerId }: SenderContext, { messageId, results }: SendResponse): Promise<void> {
-  return book.write(async (tx) => {
-    const message = await findMessage(tx, messageId);
-    if (message?.ownerId !== ownerId) return;
-    await storeAcceptedMessage(tx, ownerId, { ...message, status: getMessageStatus(results), perRecipient: results });
-  });
+function storeResults(tx: BookTransaction, ownerId: string, message: Message, results: RecipientResult[]): Promise<void> {
+  return storeAcceptedMessage(tx, ownerId, { ...message, status: getMessageStatus(results), perRecipient: results });
 }
 
 /** Sends a queued or failed outbox message under its id. On failure it marks the message `failed` and rethrows. */
@@ -30,7 +28,12 @@ export async function sendOutboxMessage(context: SenderContext, messageId: strin
   if (!request) return;
   try {
     await uploadSenderProfile(context);
-    await storeResponse(context, await sender.sendMessage(ownerId, request));
+    const { results } = await sender.sendMessage(ownerId, request);
+    await book.write(async (tx) => {
+      // A refresh may have stored final results that are newer than this response.
+      const message = await findMessage(tx, messageId);
+      if (message?.status === 'sending') await storeResults(tx, ownerId, message, results);
+    });
   } catch (error) {
     const reason = error instanceof UserError ? error.message : 'Something went wrong while sending.';
     await book.write((tx) => failOutboxMessage(tx, messageId, reason));
@@ -56,5 +59,9 @@ export async function resendMessage(
   const clientIds = perRecipient
     .filter((result, index) => result.status === status && reachableIds.has(localResults[index]?.clientId ?? ''))
     .map(({ clientId }) => clientId);
-  await storeResponse(context, await sender.resendMessage(ownerId, messageId, clientIds));
+  const { results } = await sender.resendMessage(ownerId, messageId, clientIds);
+  await book.write(async (tx) => {
+    const message = await findMessage(tx, messageId);
+    if (message) await storeResults(tx, ownerId, message, results);
+  });
 }

@@ -27,3 +27,13 @@ export async function sendDraft(phone) {
     .first()
     .waitFor();
 }
+
+export async function openReturnReminders(phone) {
+  await phone.openTab('Home');
+  await phone.tap(/due to come back/);
+}
+
+/** Returns the emails that the owner with `ownerEmail` sent to clients. */
+export function listClientMails(backend, ownerEmail) {
+  return backend.smtp.mails.filter(({ replyTo }) => replyTo?.includes(ownerEmail));
+}

@@ -1,4 +1,5 @@
 import { isRefusal } from '@regulars/book/messages/send-message.ts';
+import { hasErrorCode } from '@regulars/core/api/api-error.ts';
 import { useMutation } from '@tanstack/react-query';
 import { useServices } from '../../state/use-services.ts';
 import { useEntitlements } from '../plans/use-entitlements.ts';
@@ -10,7 +11,8 @@ export function useSendRequest(): (request: () => Promise<void>) => Promise<void
   const { mutateAsync } = useMutation({
     mutationFn: (request: () => Promise<void>) => request(),
     onError(error) {
-      if (!isRefusal(error)) crashReporter.reportError(error, 'send');
+      // A lost connection is no fault of the app or the server.
+      if (!isRefusal(error) && !hasErrorCode(error, 'unreachable', 'timeout')) crashReporter.reportError(error, 'send');
     },
     onSettled: () => void refreshEntitlements(),
     gcTime: 0,
