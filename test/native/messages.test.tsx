@@ -1,7 +1,7 @@
 import { createObservable } from '@regulars/app/state/observable.ts';
 import { storeAcceptedMessage } from '@regulars/book/messages/message-storage.ts';
 import { invitations } from '@regulars/book/invitations/tables.ts';
-import { bookingLinkState } from '@regulars/book/website/booking-link.ts';
+import { saveBookingLink } from '@regulars/book/website/booking-link.ts';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import {
@@ -87,7 +87,7 @@ test('the composer points out a late hour', async () => {
 
 test('the invitation has the booking link of a published site', async () => {
   const url = 'https://regulars.example/s/juniper';
-  await renderSignedInApp(({ book, ownerId }) => book.write((tx) => bookingLinkState.write(tx, { ownerId, url })));
+  await renderSignedInApp(({ book, ownerId }) => saveBookingLink(book, ownerId, { isOnline: true, url }));
   await openInvitationForAna();
   expect(screen.getByText(url, { exact: false })).toBeOnTheScreen();
 });
@@ -114,7 +114,7 @@ test('a queued message can be declined and then discarded', async () => {
   const { owner } = await renderSignedInApp(queueTestMessage);
   await pressControl('Not now');
   await pressControl('Messages', 'tab');
-  await pressControl(/^Ana Ruiz and 1 other/);
+  await pressControl(/Ana Ruiz and 1 other/);
   await pressControl('Discard');
   await pressControl('Discard message');
   expect(await screen.findByText('No messages yet')).toBeOnTheScreen();

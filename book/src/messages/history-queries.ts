@@ -31,6 +31,7 @@ const resultColumns = {
   status: messageRecipients.status,
   error: messageRecipients.error,
 };
+const NEWEST_FIRST = [desc(messages.createdAt), sql`messages.rowid desc`];
 
 function listMessageItems({ db }: BookReader, filter: HistoryFilter, limit: number): Promise<MessageItem[]> {
   const query = db
@@ -38,14 +39,16 @@ function listMessageItems({ db }: BookReader, filter: HistoryFilter, limit: numb
     .from(messages)
     .innerJoin(messageRecipients, eq(messageRecipients.messageId, messages.id))
     .leftJoin(clients, eq(clients.id, messageRecipients.clientId))
-    .orderBy(desc(messages.createdAt), sql`messages.rowid desc`)
+    .orderBy(...NEWEST_FIRST)
     .limit(limit);
   // After a merge, one client can be two recipients of a message.
   if (filter.kind === 'client')
     return query.where(eq(messageRecipients.clientId, filter.clientId)).groupBy(messages.id);
 
   const hasStatus = filter.kind === 'notSent' ? inArray(messages.status, ['queued', 'partial', 'failed']) : undefined;
-  return query.where(and(eq(messageRecipients.recipientIndex, 0), hasStatus));
+  // Selecting the page first keeps SQLite from scanning every recipient for index 0.
+  const pageIds = db.select({ id: messages.id }).from(messages).where(hasStatus).orderBy(...NEWEST_FIRST).limit(limit);
+  return query.where(and(inArray(messages.id, pageIds), eq(messageRecipients.recipientIndex, 0)));
 }
 
 function listReplyItems({ db }: BookReader, filter: HistoryFilter, limit: number): Promise<ReplyItem[]> {

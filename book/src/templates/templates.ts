@@ -6,6 +6,16 @@ import { templateCollection, templates } from './tables.ts';
 
 type TemplateFields = Omit<Template, 'id'>;
 
+/** The row of a built-in template holds only the edited fields, so edits from two phones merge. */
+function applyEdits(builtIn: Template, edits: Template | undefined): Template {
+  return {
+    ...builtIn,
+    name: edits?.name || builtIn.name,
+    subject: edits?.subject || builtIn.subject,
+    body: edits?.body || builtIn.body,
+  };
+}
+
 /** Returns the built-in templates with the owner's edits, then the owner's own templates in name order. */
 export async function listTemplates({ db }: BookReader): Promise<Template[]> {
   const { id, name, kind, subject, body } = templates;
@@ -15,7 +25,7 @@ export async function listTemplates({ db }: BookReader): Promise<Template[]> {
     .where(eq(templates.deleted, false))
     .orderBy(asc(name));
   return [
-    ...BUILT_IN_TEMPLATES.map((builtIn) => rows.find((row) => row.id === builtIn.id) ?? builtIn),
+    ...BUILT_IN_TEMPLATES.map((builtIn) => applyEdits(builtIn, rows.find((row) => row.id === builtIn.id))),
     ...rows.filter((row) => !findBuiltInTemplate(row.id)),
   ];
 }
@@ -30,8 +40,7 @@ export async function updateTemplate(
   templateId: string,
   patch: Partial<TemplateFields>,
 ): Promise<void> {
-  const builtIn = findBuiltInTemplate(templateId);
-  if (builtIn) await tx.insert(templateCollection, builtIn);
+  if (findBuiltInTemplate(templateId)) await tx.insert(templateCollection, { id: templateId });
   await tx.update(templateCollection, templateId, patch);
 }
 

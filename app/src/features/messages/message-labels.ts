@@ -16,7 +16,7 @@ export const KIND_LABELS: Record<MessageKind, string> = {
 
 /** `client` is null if the message was sent from a phone with another book. */
 export function formatRecipientName(client: ClientName | null): string {
-  return client ? formatClientName(client) : 'Client on another phone';
+  return client ? formatClientName(client) : 'Client not in this book';
 }
 
 /** "Ana Ruiz", or "Ana Ruiz and 2 others". */

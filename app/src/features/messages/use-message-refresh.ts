@@ -1,7 +1,9 @@
 import { refreshMessages } from '@regulars/book/messages/refresh-messages.ts';
+import { ApiError } from '@regulars/core/api/api-error.ts';
 import { skipToken, useQuery } from '@tanstack/react-query';
-import { use } from 'react';
+import { use, useEffect } from 'react';
 import { ScreenFocusContext } from '../../state/use-book-query.ts';
+import { useServices } from '../../state/use-services.ts';
 import { useEntitlements } from '../plans/use-entitlements.ts';
 import { useSenderContext } from './use-sender-context.ts';
 
@@ -10,10 +12,11 @@ const SCREEN_POLL_INTERVAL_MS = 5000;
 /** Keeps the cached history, replies and opt-outs current while the calling screen is shown. */
 export function useMessageRefresh(intervalMs: number | false = SCREEN_POLL_INTERVAL_MS): { isError: boolean } {
   const context = useSenderContext();
+  const { crashReporter } = useServices();
   const isFocused = use(ScreenFocusContext);
   const { refresh: refreshEntitlements } = useEntitlements();
 
-  const { isError } = useQuery({
+  const { error, isError } = useQuery({
     queryKey: ['messages', context?.ownerId],
     queryFn: context
       ? async () => {
@@ -26,5 +29,9 @@ export function useMessageRefresh(intervalMs: number | false = SCREEN_POLL_INTER
     subscribed: isFocused,
     refetchInterval: intervalMs,
   });
+
+  useEffect(() => {
+    if (error && !(error instanceof ApiError)) crashReporter.reportError(error, 'background');
+  }, [error, crashReporter]);
   return { isError };
 }

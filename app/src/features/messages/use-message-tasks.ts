@@ -26,6 +26,7 @@ const IDLE_POLL_INTERVAL_MS = 2 * MINUTE_MS;
 function useQueuedMessagePrompt(): void {
   const senderContext = useSenderContext();
   const isOnline = useNetwork() !== 'offline';
+  const { network } = useServices();
   const { confirm, showToast } = useFeedback();
   const runRequest = useSendRequest();
   const lateHourWarning = useLateHourWarning();
@@ -33,6 +34,7 @@ function useQueuedMessagePrompt(): void {
   async function sendMessages(context: SenderContext, queued: Message[]): Promise<void> {
     const unsentIds: string[] = [];
     for (const { id } of queued) {
+      if (network.getValue() === 'offline') return showToast('You’re offline again. We’ll ask once you’re back.');
       // A failure is stored on the message, and must not hold up the others.
       await runRequest(() => sendOutboxMessage(context, id)).catch(noop);
       const status = (await findMessage(context.book, id))?.status;

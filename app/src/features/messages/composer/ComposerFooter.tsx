@@ -48,6 +48,9 @@ export function ComposerFooter({ draft, isDisabled }: { draft: DraftState; isDis
   const disableLeaveGuard = useLeaveGuard(draft.hasUnsavedChanges && !send.isPending);
   const onlyRecipient = draft.recipients?.length === 1 ? draft.recipients[0] : undefined;
   const address = onlyRecipient?.[draft.channel].address;
+  const reachesNobody = draft.audience.reachable.length === 0;
+  // The owner can still write personally to a client who opted out, but not invite them or ask for a review.
+  const isOwnPhoneBlocked = reachesNobody && draft.kind !== 'general';
 
   function closeComposer(messageId?: string): void {
     if (!navigation.isFocused()) return;
@@ -65,7 +68,7 @@ export function ComposerFooter({ draft, isDisabled }: { draft: DraftState; isDis
             fill
             variant="outline"
             label="From my phone"
-            isDisabled={isDisabled || send.isPending}
+            isDisabled={isDisabled || isOwnPhoneBlocked || send.isPending}
             onPress={() => sendFromOwnPhone.run(onlyRecipient, address)}
           />
         ) : null}
@@ -73,7 +76,7 @@ export function ComposerFooter({ draft, isDisabled }: { draft: DraftState; isDis
           fill
           label="Send"
           icon="send-outline"
-          isDisabled={isDisabled || draft.audience.reachable.length === 0}
+          isDisabled={isDisabled || reachesNobody}
           isPending={send.isPending}
           onPress={send.run}
         />

@@ -60,7 +60,7 @@ function Composer({ title, ...options }: DraftOptions & { title: string }): Reac
       <RecipientsField recipients={recipients} onChange={draft.selectClients} />
       <SkippedNotice audience={draft.audience} />
       {kind === 'returnInvite' && <QuotaNotice draft={draft} />}
-      {lateHourWarning && <Notice icon="weather-night" message={`${lateHourWarning} Send goes out right away.`} />}
+      {lateHourWarning && <Notice icon="weather-night" message={`${lateHourWarning} This goes out right away.`} />}
       <TemplateSelect draft={draft} templates={options.templates} />
       {channel === 'email' && <FormTextField control={form.control} name="subject" label="Subject" />}
       <FormField
@@ -69,6 +69,13 @@ function Composer({ title, ...options }: DraftOptions & { title: string }): Reac
         render={(field) => <MergeFieldInput {...field} label="Message" fields={getAvailableFields(mergeContext)} />}
       />
       <DraftPreview draft={draft} />
+      {!mergeContext.values.business_name && (
+        <Notice
+          tone="neutral"
+          message="Without a business name, clients may not know who this is from."
+          action={{ label: 'Add your business name', onPress: () => navigation.navigate('BusinessProfile') }}
+        />
+      )}
     </Screen>
   );
 }

@@ -26,7 +26,7 @@ export function useSendDraft(draft: DraftState, closeComposer: (messageId?: stri
   const navigation = useAppNavigation();
   const { network } = useServices();
   const { showToast } = useFeedback();
-  const { entitlements } = useEntitlements();
+  const { entitlements, refresh: refreshEntitlements } = useEntitlements();
   const senderContext = useSenderContext();
   const runRequest = useSendRequest();
   // The button can still be tapped while the screen animates out.
@@ -35,10 +35,17 @@ export function useSendDraft(draft: DraftState, closeComposer: (messageId?: stri
   async function showOutcome(messageId: string): Promise<void> {
     isSubmittedRef.current = true;
     const message = await findMessage(book, messageId);
-    if (message?.status === 'sent') showToast(`Sent to ${formatCount(message.sentCount, 'client')}`);
-    else if (message?.status === 'queued') showToast('You’re offline. We’ll ask to send this once you’re back.');
-    else return closeComposer(messageId);
-    closeComposer();
+    if (message?.status === 'sent') {
+      showToast(`Sent to ${formatCount(message.sentCount, 'client')}`);
+      closeComposer();
+    } else if (message?.status === 'queued') {
+      showToast('You’re offline. We’ll ask to send this once you’re back.');
+      closeComposer();
+    } else if (navigation.isFocused()) {
+      closeComposer(messageId);
+    } else if (message?.status !== 'sending') {
+      showToast('Your message didn’t reach everyone. You can retry it in Messages.');
+    }
   }
 
   async function sendNow(context: SenderContext, messageId: string): Promise<void> {
@@ -55,7 +62,7 @@ export function useSendDraft(draft: DraftState, closeComposer: (messageId?: stri
   }
 
   async function submitDraft(text: MessageText): Promise<void> {
-    if (isSubmittedRef.current) return;
+    if (isSubmittedRef.current) return closeComposer();
     if (recipients.length > MAX_RECIPIENTS)
       throw new UserError(`One message can go to ${formatCount(MAX_RECIPIENTS, 'client')} at most.`);
     // Signing in or buying a pack changes the default channel, which must not change this draft.
@@ -63,15 +70,16 @@ export function useSendDraft(draft: DraftState, closeComposer: (messageId?: stri
     if (!senderContext)
       return navigation.navigate('SignIn', { mode: (await accountLinkState.read(book)) ? 'signIn' : 'signUp' });
 
-    // Online, the server applies the quota rule to its own balance, which the cached one may trail.
-    const isOffline = network.getValue() === 'offline';
-    const shortfall = isOffline && findQuotaShortfall(entitlements, channel, audience.reachable.length);
+    // The cached balance may predate a purchase on another phone, so a shortfall is checked again.
+    const cost = audience.reachable.length;
+    const shortfall =
+      findQuotaShortfall(entitlements, channel, cost) && findQuotaShortfall(await refreshEntitlements(), channel, cost);
     if (shortfall) return navigation.navigate('Plans', { notice: shortfall, channel });
 
     const clientIds = recipients.map(({ id }) => id);
     const { ownerId } = senderContext;
     const messageId = await book.write((tx) => queueMessage(tx, ownerId, { ...text, channel, kind, clientIds }));
-    await (isOffline ? showOutcome(messageId) : sendNow(senderContext, messageId));
+    await (network.getValue() === 'offline' ? showOutcome(messageId) : sendNow(senderContext, messageId));
   }
 
   return useSendAction(

@@ -36,7 +36,7 @@ function SendProgress({ message }: { message: Message }): ReactElement {
   return (
     <Progress
       fraction={doneCount / totalCount}
-      label={`${doneCount.toLocaleString('en')} of ${totalCount.toLocaleString('en')} done. It keeps going if you close the app.`}
+      label={`${doneCount.toLocaleString('en')} of ${totalCount.toLocaleString('en')} done. You can close the app.`}
     />
   );
 }
