@@ -19,7 +19,10 @@ async function composeTextToAna(phone, phoneNumber) {
   await composeMessage(phone, { channel: 'Text', to: ['Ana Ruiz'] });
 }
 
-test('acceptance 9: an email written offline is queued, and goes out after confirmation', async ({ phone, backend }) => {
+test('acceptance 9: an email written offline is queued, and goes out after confirmation', async ({
+  phone,
+  backend,
+}) => {
   const ownerEmail = await composeEmailToAna(phone);
   await phone.setNetwork('offline');
   await phone.tap('Send');
@@ -36,7 +39,11 @@ test('acceptance 9: an email written offline is queued, and goes out after confi
   expect(listClientMails(backend, ownerEmail)).toMatchObject([{ to: 'ana@example.com' }]);
 });
 
-test('a send without an answer fails after 20 s, and Retry does not send it twice', async ({ phone, page, backend }) => {
+test('a send without an answer fails after 20 s, and Retry does not send it twice', async ({
+  phone,
+  page,
+  backend,
+}) => {
   const ownerEmail = await composeEmailToAna(phone);
   // Requests reach the server, and their responses never reach the phone.
   await page.route(/\/messages/, (route) => route.fetch());

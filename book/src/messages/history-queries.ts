@@ -47,7 +47,12 @@ function listMessageItems({ db }: BookReader, filter: HistoryFilter, limit: numb
 
   const hasStatus = filter.kind === 'notSent' ? inArray(messages.status, ['queued', 'partial', 'failed']) : undefined;
   // Selecting the page first keeps SQLite from scanning every recipient for index 0.
-  const pageIds = db.select({ id: messages.id }).from(messages).where(hasStatus).orderBy(...NEWEST_FIRST).limit(limit);
+  const pageIds = db
+    .select({ id: messages.id })
+    .from(messages)
+    .where(hasStatus)
+    .orderBy(...NEWEST_FIRST)
+    .limit(limit);
   return query.where(and(inArray(messages.id, pageIds), eq(messageRecipients.recipientIndex, 0)));
 }
 

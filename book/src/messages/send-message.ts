@@ -17,7 +17,12 @@ export function isRefusal(error: unknown): error is ApiError {
   return !hasErrorCode(error, 'unreachable', 'timeout', 'internal_error', 'unavailable') && error instanceof ApiError;
 }
 
-function storeResults(tx: BookTransaction, ownerId: string, message: Message, results: RecipientResult[]): Promise<void> {
+function storeResults(
+  tx: BookTransaction,
+  ownerId: string,
+  message: Message,
+  results: RecipientResult[],
+): Promise<void> {
   return storeAcceptedMessage(tx, ownerId, { ...message, status: getMessageStatus(results), perRecipient: results });
 }
 

@@ -25,7 +25,12 @@ export async function listTemplates({ db }: BookReader): Promise<Template[]> {
     .where(eq(templates.deleted, false))
     .orderBy(asc(name));
   return [
-    ...BUILT_IN_TEMPLATES.map((builtIn) => applyEdits(builtIn, rows.find((row) => row.id === builtIn.id))),
+    ...BUILT_IN_TEMPLATES.map((builtIn) =>
+      applyEdits(
+        builtIn,
+        rows.find((row) => row.id === builtIn.id),
+      ),
+    ),
     ...rows.filter((row) => !findBuiltInTemplate(row.id)),
   ];
 }
