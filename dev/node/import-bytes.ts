@@ -1,4 +1,5 @@
 import type { Book } from '@regulars/book/book.ts';
+import type { FileReader } from '@regulars/book/files/file-store.ts';
 import { runImport } from '@regulars/book/import/import-commands.ts';
 import { createBestPlan, type ImportPlan } from '@regulars/book/import/import-plan.ts';
 import type { ImportResult } from '@regulars/book/import/import-result.ts';
@@ -6,13 +7,16 @@ import { readImportFile } from '@regulars/book/import/sources/read-file.ts';
 import { getProfile } from '@regulars/book/profile/profile.ts';
 import { toLocalDate, type LocalDate } from '@regulars/core/time/local-time.ts';
 
-export async function createPlanFromBytes(bytes: Uint8Array, today: LocalDate): Promise<ImportPlan> {
-  const reader = {
+export function createMemoryReader(bytes: Uint8Array): FileReader {
+  return {
     size: bytes.length,
-    readBytes: (offset: number, length: number) => Promise.resolve(bytes.subarray(offset, offset + length)),
+    readBytes: (offset, length) => Promise.resolve(bytes.subarray(offset, offset + length)),
     close: () => Promise.resolve(),
   };
-  return createBestPlan(await readImportFile(reader, 'file'), today);
+}
+
+export async function createPlanFromBytes(bytes: Uint8Array, today: LocalDate): Promise<ImportPlan> {
+  return createBestPlan(await readImportFile(createMemoryReader(bytes), 'file'), today);
 }
 
 /** Imports the content of a file with the guessed mapping. */

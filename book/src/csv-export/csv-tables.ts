@@ -1,12 +1,13 @@
 import { formatClientName } from '@regulars/core/clients/client-name.ts';
 import { formatMoneyInput } from '@regulars/core/money/money.ts';
 import { getDatePart, getTimePart, type Instant } from '@regulars/core/time/local-time.ts';
-import { asc, eq } from 'drizzle-orm';
+import { asc, eq, getTableColumns, sql } from 'drizzle-orm';
 import { capitalize } from 'es-toolkit';
 import { appointments, type Appointment } from '../appointments/tables.ts';
 import { clients, type Client } from '../clients/tables.ts';
 import type { Person } from '../import/rows/read-person.ts';
 import { formatTags } from '../import/values/tags.ts';
+import { isOptedOutByClient } from '../messages/opt-outs.ts';
 import { isInList, type BookReader } from '../store/database.ts';
 
 export interface CsvContext {
@@ -71,6 +72,12 @@ function formatRows<Source>(columns: CsvColumns<Source>, sources: Source[], cont
   return sources.map((source) => getters.map((getValue) => String(getValue(source, context) ?? '')));
 }
 
+/** Includes a client's own unsubscribe or STOP, so that it is not lost wherever the file goes. */
+const OPT_OUT_COLUMNS = {
+  optOutEmail: sql`${clients.optOutEmail} or ${isOptedOutByClient('email')}`.mapWith(Boolean),
+  optOutText: sql`${clients.optOutText} or ${isOptedOutByClient('text')}`.mapWith(Boolean),
+};
+
 const CLIENT_ORDER = [asc(clients.foldedName), asc(clients.id)];
 const APPOINTMENT_ORDER = [asc(appointments.localStart), asc(appointments.id)];
 
@@ -85,7 +92,7 @@ export const CSV_TABLES = {
         .orderBy(...CLIENT_ORDER),
     async listRows({ db }, ids, context) {
       const rows = await db
-        .select()
+        .select({ ...getTableColumns(clients), ...OPT_OUT_COLUMNS })
         .from(clients)
         .where(isInList(clients.id, ids))
         .orderBy(...CLIENT_ORDER);

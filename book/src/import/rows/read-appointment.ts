@@ -105,5 +105,5 @@ export function readAppointment(row: RowReader): ImportedAppointment | undefined
 /** The reason to show when `readAppointment` returns `undefined`. */
 export function describeMissingDate(row: RowReader): string {
   const cell = row.listCells('date')[0];
-  return cell ? `The date “${cell.text}” couldn’t be read` : 'No date';
+  return cell ? `“${cell.text}” isn’t a whole date with a year` : 'No date';
 }

@@ -6,7 +6,7 @@ import {
   isMobileLabel,
   isPhoneText,
   parseEmail,
-  parsePhone,
+ 
   splitEmails,
   splitPhones,
 } from '../values/addresses.ts';
@@ -36,9 +36,8 @@ function readPhone(row: RowReader, cells: readonly Cell[]): string | null {
 
   for (const { column, text: cellText } of rankedCells) {
     for (const text of splitPhones(cellText)) {
-      const phone = parsePhone(
+      const phone = row.context.parsePhone(
         callingCode && !text.startsWith('+') ? `+${callingCode} ${text}` : text,
-        row.context.region,
       );
       if (!phone) row.reportCell({ column, text });
       if (!phone || phones.includes(phone)) continue;

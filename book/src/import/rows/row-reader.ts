@@ -1,9 +1,10 @@
 import { MAX_FREE_TEXT_LENGTH } from '@regulars/core/forms/input-schemas.ts';
 import { toLocalDate, type Instant, type LocalDate } from '@regulars/core/time/local-time.ts';
-import { groupBy } from 'es-toolkit';
+import { groupBy, memoize } from 'es-toolkit';
 import type { DeviceDefaults } from '../../profile/profile.ts';
 import { FIELD_LABELS, type ImportField } from '../columns/fields.ts';
 import type { ImportColumn, ImportPlan } from '../import-plan.ts';
+import { parsePhone } from '../values/addresses.ts';
 import { cleanCell } from '../values/cell-text.ts';
 
 /** What is the same for every row of an import. */
@@ -11,6 +12,8 @@ export interface RowContext extends DeviceDefaults {
   now: Instant;
   today: LocalDate;
   columnsByField: Partial<Record<ImportField, ImportColumn[]>>;
+  /** Memoized, because a file of appointments repeats each client's number. */
+  parsePhone: (text: string) => string | undefined;
 }
 
 export interface Cell {
@@ -28,7 +31,7 @@ export function createRowContext(
 ): RowContext {
   const filledColumns = plan.columns.filter(({ samples }) => samples.length > 0);
   const columnsByField = groupBy(filledColumns, ({ field }) => field ?? 'unmapped');
-  return { timezone, region, currency, columnsByField, now: now.toISOString(), today: toLocalDate(now, timezone) };
+  return { timezone, region, currency, columnsByField, parsePhone: memoize((text: string) => parsePhone(text, region)), now: now.toISOString(), today: toLocalDate(now, timezone) };
 }
 
 function getLabel({ header, field, name }: ImportColumn): string {
@@ -51,7 +54,12 @@ export class RowReader {
   listCells(field: ImportField): readonly Cell[] {
     const columns = this.context.columnsByField[field];
     if (!columns) return NO_CELLS;
-    return columns.map((column) => ({ column, text: cleanCell(this.cells[column.index]) })).filter(({ text }) => text);
+    const cells: Cell[] = [];
+    for (const column of columns) {
+      const text = cleanCell(this.cells[column.index]);
+      if (text) cells.push({ column, text });
+    }
+    return cells;
   }
 
   /** `parse` returns `undefined` for unreadable text, which is reported. Empty and unreadable cells give `null`. */

@@ -6,7 +6,8 @@ const SYSTEM_LABEL_PATTERN = /^(\* )?(my ?contacts|starred( in android)?|importe
 export function parseTags(text: string): string[] {
   const tags = Array.from(text.matchAll(TAG_PATTERN), ([, quotedTag, plainTag = '']) => {
     if (quotedTag) return quotedTag.replaceAll('""', '"').trim();
-    return SYSTEM_LABEL_PATTERN.test(plainTag.trim()) ? '' : plainTag.trim().replace(/^\* /, '');
+    const tag = plainTag.replace(/\s+/g, ' ').trim();
+    return SYSTEM_LABEL_PATTERN.test(tag) ? '' : tag.replace(/^\* /, '');
   });
   return tags.filter(Boolean);
 }
