@@ -1,7 +1,13 @@
 import { readFileSync } from 'node:fs';
 import { addClient } from './support/client-steps.ts';
 import { expect, test } from './support/fixtures.ts';
-import { chooseImportFile, confirmImport, createImportFile, getImportFixturePath, importFile } from './support/import-steps.ts';
+import {
+  chooseImportFile,
+  confirmImport,
+  createImportFile,
+  getImportFixturePath,
+  importFile,
+} from './support/import-steps.ts';
 
 function createCsvFile(...lines) {
   return createImportFile('clients.csv', lines.join('\n'));
@@ -12,7 +18,9 @@ async function expectClientCount(phone, clientCount) {
   await expect(phone.getByRole('button', `Total clients: ${clientCount}`)).toBeVisible();
 }
 
-test('acceptance 8: ten rows, one nameless and one with an existing phone, give 8 added, 2 skipped', async ({ phone }) => {
+test('acceptance 8: ten rows, one nameless and one with an existing phone, give 8 added, 2 skipped', async ({
+  phone,
+}) => {
   await importFile(phone, getImportFixturePath('ten-rows.xlsx'));
   await expect(phone.getByText('8 added, 2 skipped')).toBeVisible();
   await expect(phone.getByText('Row 6 · No first name')).toBeVisible();
@@ -22,7 +30,10 @@ test('acceptance 8: ten rows, one nameless and one with an existing phone, give 
 
 test('the summary adds a duplicate anyway, fills in details and undoes both', async ({ phone }) => {
   await addClient(phone, 'Ana Ruiz', { Email: 'ana@example.com' });
-  await importFile(phone, createCsvFile('Name,Email,Last visit', 'Ana Ruiz,ana@example.com,2026-10-15', 'Leo Ruiz,ana@example.com,'));
+  await importFile(
+    phone,
+    createCsvFile('Name,Email,Last visit', 'Ana Ruiz,ana@example.com,2026-10-15', 'Leo Ruiz,ana@example.com,'),
+  );
   await phone.tap('Add anyway: Leo Ruiz');
   await expect(phone.getByText('1 added, 1 skipped')).toBeVisible();
   await phone.tap('Fill in missing details');

@@ -11,16 +11,29 @@ function runImportCheck(...args) {
   return spawnSync(process.execPath, [SCRIPT_PATH, ...args], { env, encoding: 'utf8' });
 }
 
-test.each(CASES.filter(([, { stderr }]) => !stderr))('%s gives its expected result', (fileName, { region, ...expected }) => {
-  const { status, stdout } = runImportCheck(fileName, '--region', region);
-  expect(JSON.parse(stdout)).toMatchObject(expected);
-  expect(status).toBe(0);
-});
+test.each(CASES.filter(([, { stderr }]) => !stderr))(
+  '%s gives its expected result',
+  (fileName, { region, ...expected }) => {
+    const { status, stdout } = runImportCheck(fileName, '--region', region);
+    expect(JSON.parse(stdout)).toMatchObject(expected);
+    expect(status).toBe(0);
+  },
+);
 
-test.each(CASES.filter(([, { stderr }]) => stderr))('%s prints its question and exits with 1', (fileName, { region, stderr }) => {
-  expect(runImportCheck(fileName, '--region', region)).toMatchObject({ status: 1, stdout: '', stderr: expect.stringContaining(stderr) });
-});
+test.each(CASES.filter(([, { stderr }]) => stderr))(
+  '%s prints its question and exits with 1',
+  (fileName, { region, stderr }) => {
+    expect(runImportCheck(fileName, '--region', region)).toMatchObject({
+      status: 1,
+      stdout: '',
+      stderr: expect.stringContaining(stderr),
+    });
+  },
+);
 
 test('a missing file is reported without a stack trace', () => {
-  expect(runImportCheck('absent.csv')).toMatchObject({ status: 1, stderr: `No such file: ${FIXTURE_DIRECTORY}/absent.csv\n` });
+  expect(runImportCheck('absent.csv')).toMatchObject({
+    status: 1,
+    stderr: `No such file: ${FIXTURE_DIRECTORY}/absent.csv\n`,
+  });
 });

@@ -32,18 +32,41 @@ const phoneGlobals = createContext({ setTimeout, queueMicrotask, Blob, TextEncod
 
 beforeAll(async () => {
   const bundlePath = join(createTestDirectory(), 'import.jsbundle');
-  const args = ['export:embed', '--platform', 'ios', '--dev', 'false', '--minify', 'false', '--bundle-output', bundlePath];
+  const args = [
+    'export:embed',
+    '--platform',
+    'ios',
+    '--dev',
+    'false',
+    '--minify',
+    'false',
+    '--bundle-output',
+    bundlePath,
+  ];
   await promisify(execFile)(
     process.execPath,
-    [createRequire(import.meta.url).resolve('expo/bin/cli'), ...args, '--entry-file', resolvePath('phone-bundle-entry.ts')],
-    { cwd: resolvePath('../../app'), env: { ...process.env, NODE_ENV: 'production', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' } },
+    [
+      createRequire(import.meta.url).resolve('expo/bin/cli'),
+      ...args,
+      '--entry-file',
+      resolvePath('phone-bundle-entry.ts'),
+    ],
+    {
+      cwd: resolvePath('../../app'),
+      env: { ...process.env, NODE_ENV: 'production', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    },
   );
   runInContext(REMOVE_UNSUPPORTED_BUILT_INS, phoneGlobals);
   runInContext(readFileSync(bundlePath, 'utf8'), phoneGlobals);
 }, BUNDLE_TIMEOUT_MS);
 
 async function reportBundledImport(bytes) {
-  const bookOptions = { driver: openNodeSqliteDriver(), clock: createTestClock(), createId: randomUUID, deviceDefaults: NEW_YORK_DEFAULTS };
+  const bookOptions = {
+    driver: openNodeSqliteDriver(),
+    clock: createTestClock(),
+    createId: randomUUID,
+    deviceDefaults: NEW_YORK_DEFAULTS,
+  };
   return JSON.parse(await phoneGlobals.reportImport(bookOptions, bytes));
 }
 
@@ -52,11 +75,14 @@ test('a 5,000-row workbook imports without a Worker', async () => {
   expect(report.clients).toHaveLength(5000);
 });
 
-test.each(['outlook-1252.csv', 'google.csv', 'phones.vcf', 'acuity-appointments.csv'])('%s gives its expected clients', async (fileName) => {
-  const expected = JSON.parse(readFileSync(resolvePath('../fixtures/imports/expected.json'), 'utf8'))[fileName];
-  const report = await reportBundledImport(readFileSync(resolvePath(`../fixtures/imports/${fileName}`)));
-  expect(report.clients).toMatchObject(expected.clients);
-});
+test.each(['outlook-1252.csv', 'google.csv', 'phones.vcf', 'acuity-appointments.csv'])(
+  '%s gives its expected clients',
+  async (fileName) => {
+    const expected = JSON.parse(readFileSync(resolvePath('../fixtures/imports/expected.json'), 'utf8'))[fileName];
+    const report = await reportBundledImport(readFileSync(resolvePath(`../fixtures/imports/${fileName}`)));
+    expect(report.clients).toMatchObject(expected.clients);
+  },
+);
 
 test('UTF-16 text is decoded without the platform’s decoder', async () => {
   const report = await reportBundledImport(Buffer.from('\ufeffName\tPhone\nJosé Muñoz\t2025550143', 'utf16le'));

@@ -15,7 +15,9 @@ test('a file is mapped, previewed and imported', async () => {
 
 test('limited access to contacts offers Settings', async () => {
   const contact = { firstName: 'Kai', lastName: '', fullName: 'Kai', phones: [], emails: [], birthday: '' };
-  const { services } = await renderApp({ addressBook: { listContacts: async () => ({ contacts: [contact], isLimited: true }) } });
+  const { services } = await renderApp({
+    addressBook: { listContacts: async () => ({ contacts: [contact], isLimited: true }) },
+  });
   await pressControl('Import your clients');
   await pressControl('Choose from contacts');
   await pressControl('Share more in Settings');

@@ -9,14 +9,23 @@ import { addSkippedClient, runImport, undoImport } from './import-commands.ts';
 import { fillMissingDetails } from './missing-details.ts';
 
 const LEO_WITH_SHARED_EMAIL = ['Name,Email,Birthday,Unsubscribed', 'Leo Ruiz,ANA@example.com,2015-06-20,yes'];
-const ANA_WITH_MORE_DETAILS = ['Name,Email,Phone,Last visit,Email opt-out,Tags', 'Ana R.,ana@example.com,2025550143,2026-12-01,yes,VIP'];
+const ANA_WITH_MORE_DETAILS = [
+  'Name,Email,Phone,Last visit,Email opt-out,Tags',
+  'Ana R.,ana@example.com,2025550143,2026-12-01,yes,VIP',
+];
 
 let book;
 let anaId;
 
 beforeEach(async () => {
   book = await openTestBook();
-  const ana = { firstName: 'Ana', lastName: 'Ruiz', email: 'ana@example.com', recordedLastVisitOn: '2026-10-15', optOutText: true };
+  const ana = {
+    firstName: 'Ana',
+    lastName: 'Ruiz',
+    email: 'ana@example.com',
+    recordedLastVisitOn: '2026-10-15',
+    optOutText: true,
+  };
   anaId = await book.write((tx) => addClient(tx, ana));
 });
 
@@ -31,7 +40,11 @@ async function importAndFill(lines) {
 
 describe('duplicates', () => {
   test('a row with a shared address is skipped', async () => {
-    expect(await reportImport(LEO_WITH_SHARED_EMAIL, book)).toMatchObject({ added: 0, duplicates: 1, skippedRows: [{ row: 2, message: 'Same email as Ana Ruiz' }] });
+    expect(await reportImport(LEO_WITH_SHARED_EMAIL, book)).toMatchObject({
+      added: 0,
+      duplicates: 1,
+      skippedRows: [{ row: 2, message: 'Same email as Ana Ruiz' }],
+    });
   });
 
   test('a row with a shared address never changes the existing client', async () => {
@@ -59,12 +72,21 @@ describe('duplicates', () => {
 describe('"Fill in missing details"', () => {
   test('adds blank fields, a later visit and an opt-out', async () => {
     await importAndFill(ANA_WITH_MORE_DETAILS);
-    expect(await findClient(book, anaId)).toMatchObject({ phone: '+12025550143', lastVisitOn: '2026-12-01', optOutEmail: true, tags: ['VIP'] });
+    expect(await findClient(book, anaId)).toMatchObject({
+      phone: '+12025550143',
+      lastVisitOn: '2026-12-01',
+      optOutEmail: true,
+      tags: ['VIP'],
+    });
   });
 
   test('keeps existing values, a later visit and an opt-out', async () => {
     await importAndFill(['Name,Email,Last visit,SMS opt-in,Tags', 'Ana R.,ana@example.com,2026-01-20,yes,VIP']);
-    expect(await findClient(book, anaId)).toMatchObject({ lastName: 'Ruiz', lastVisitOn: '2026-10-15', optOutText: true });
+    expect(await findClient(book, anaId)).toMatchObject({
+      lastName: 'Ruiz',
+      lastVisitOn: '2026-10-15',
+      optOutText: true,
+    });
   });
 
   test('is not offered if the duplicate has nothing new', async () => {
@@ -83,7 +105,12 @@ describe('Undo', () => {
   test('restores details that were filled in', async () => {
     const result = await importAndFill(ANA_WITH_MORE_DETAILS);
     await book.write((tx) => undoImport(tx, result));
-    expect(await findClient(book, anaId)).toMatchObject({ phone: null, lastVisitOn: '2026-10-15', optOutEmail: false, tags: [] });
+    expect(await findClient(book, anaId)).toMatchObject({
+      phone: null,
+      lastVisitOn: '2026-10-15',
+      optOutEmail: false,
+      tags: [],
+    });
   });
 });
 
@@ -93,7 +120,10 @@ test.each([
   ['Birthday', '02/30/1990'],
   ['Last visit', '2027-06-01'],
 ])('the unreadable %s "%s" goes into the notes with a warning', async (header, value) => {
-  expect(await reportImport([`Name,${header}`, '', `Ben,${value}`], book)).toMatchObject({ clients: [{ notes: `${header}: ${value}` }], warnings: [{ row: 3 }] });
+  expect(await reportImport([`Name,${header}`, '', `Ben,${value}`], book)).toMatchObject({
+    clients: [{ notes: `${header}: ${value}` }],
+    warnings: [{ row: 3 }],
+  });
 });
 
 test('a further phone goes into the notes without a warning', async () => {
@@ -103,9 +133,14 @@ test('a further phone goes into the notes without a warning', async () => {
   });
 });
 
-test.each(['2025550143.0', '2.025550143E+09', '="2025550143"', '0012025550143'])('the phone %s is read in full', async (text) => {
-  expect((await reportImport(['Name,Phone', `Ben,${text}`], book)).clients).toMatchObject([{ phone: '+12025550143' }]);
-});
+test.each(['2025550143.0', '2.025550143E+09', '="2025550143"', '0012025550143'])(
+  'the phone %s is read in full',
+  async (text) => {
+    expect((await reportImport(['Name,Phone', `Ben,${text}`], book)).clients).toMatchObject([
+      { phone: '+12025550143' },
+    ]);
+  },
+);
 
 test('an imported client is new this month only if the file says so', async () => {
   await importContent(book, ['Name,Client since', 'Ben,', 'Cleo,2027-01-02']);

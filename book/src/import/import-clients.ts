@@ -42,15 +42,16 @@ export async function createClientImporter(tx: BookTransaction, context: RowCont
         const row = new RowReader(cells, context);
         const client = readClient(row);
         const name = describePerson(client);
+        const warnings = row.warnings.map((message) => ({ rowNumber, name, message }));
         const skipReason = findSkipReason(client, index);
         if (skipReason) {
-          result.skippedRows.push({ rowNumber, name, ...skipReason });
+          result.skippedRows.push({ rowNumber, name, warnings, ...skipReason });
           continue;
         }
         const newClient = Object.assign(client, { id: tx.createId() });
         index.addClient(newClient);
         newClients.push(newClient);
-        for (const message of row.warnings) result.warnings.push({ rowNumber, name, message });
+        result.warnings.push(...warnings);
       }
       result.addedClientIds.push(...(await tx.insertMany(clientCollection, newClients)));
     },

@@ -55,6 +55,7 @@ export async function addSkippedClient(
   return {
     ...result,
     addedClientIds: [...result.addedClientIds, clientId],
+    warnings: [...result.warnings, ...(skippedRow.warnings ?? [])],
     skippedRows: result.skippedRows.filter((row) => row !== skippedRow),
   };
 }

@@ -2,7 +2,10 @@ import { TEST_TODAY } from '../../../test/support/clock.ts';
 import { createBestPlan, createPlan, findOpenQuestion, setColumnField, setDateOrder } from './import-plan.ts';
 
 function createBirthdayPlan(...birthdays) {
-  return createPlan({ name: 'Sheet', rows: [['Name', 'Birthday'], ...birthdays.map((text) => ['Ana', text])] }, TEST_TODAY);
+  return createPlan(
+    { name: 'Sheet', rows: [['Name', 'Birthday'], ...birthdays.map((text) => ['Ana', text])] },
+    TEST_TODAY,
+  );
 }
 
 test('one decisive value anywhere in a column sets its date order', () => {
@@ -32,7 +35,20 @@ test('mapping a single-valued field takes it from its previous column', () => {
 });
 
 test('the client list is chosen among several sheets', () => {
-  const prices = { name: 'Sheet1', rows: [['Name', 'Price'], ['Cut', '50'], ['Color', '110']] };
-  const people = { name: 'Sheet2', rows: [['Name', 'Phone'], ['Ana', '2025550143']] };
+  const prices = {
+    name: 'Sheet1',
+    rows: [
+      ['Name', 'Price'],
+      ['Cut', '50'],
+      ['Color', '110'],
+    ],
+  };
+  const people = {
+    name: 'Sheet2',
+    rows: [
+      ['Name', 'Phone'],
+      ['Ana', '2025550143'],
+    ],
+  };
   expect(createBestPlan([prices, people], TEST_TODAY).sheet).toBe(people);
 });

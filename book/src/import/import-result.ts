@@ -14,6 +14,8 @@ export interface SkippedRow extends RowMessage {
   isDuplicate: boolean;
   /** The values of a duplicate client, for "Add anyway". */
   client?: ImportedClient;
+  /** The warnings that apply if `client` is added. */
+  warnings?: RowMessage[];
   /** The existing client who is the same person and lacks some details of `client`. */
   fillableClientId?: string;
 }

@@ -55,7 +55,7 @@ test.each([
 test.each([
   ['Days Since Last Appointment', '7', { lastVisit: '2026-12-31' }],
   ['Birth month,Birth day', 'April,30', { birthday: '--04-30' }],
-  ['Frequency', '6 weeks', { returnIntervalDays: 42, notes: '' }],
+  ['Frequency', '5 weeks', { returnIntervalDays: 35 }],
   ['Allergies', 'PPD', { alert: 'Allergies: PPD' }],
   ['Color formula', '6N', { notes: 'Color formula: 6N' }],
   ['Country code,Mobile', '44,2079460123', { phone: '+442079460123' }],

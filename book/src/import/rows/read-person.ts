@@ -1,15 +1,7 @@
 import type { ClientName } from '@regulars/core/clients/client-name.ts';
 import { MAX_NAME_LENGTH } from '@regulars/core/forms/input-schemas.ts';
 import { partition, sortBy } from 'es-toolkit';
-import {
-  isEmailText,
-  isMobileLabel,
-  isPhoneText,
-  parseEmail,
- 
-  splitEmails,
-  splitPhones,
-} from '../values/addresses.ts';
+import { isEmailText, isMobileLabel, isPhoneText, parseEmail, splitEmails, splitPhones } from '../values/addresses.ts';
 import { resolveName } from '../values/names.ts';
 import type { Cell, RowReader } from './row-reader.ts';
 
@@ -36,9 +28,7 @@ function readPhone(row: RowReader, cells: readonly Cell[]): string | null {
 
   for (const { column, text: cellText } of rankedCells) {
     for (const text of splitPhones(cellText)) {
-      const phone = row.context.parsePhone(
-        callingCode && !text.startsWith('+') ? `+${callingCode} ${text}` : text,
-      );
+      const phone = row.context.parsePhone(callingCode && !text.startsWith('+') ? `+${callingCode} ${text}` : text);
       if (!phone) row.reportCell({ column, text });
       if (!phone || phones.includes(phone)) continue;
       if (phones.length > 0) row.addToNotes({ column, text }, 'Other phone');

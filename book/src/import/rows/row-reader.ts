@@ -31,7 +31,15 @@ export function createRowContext(
 ): RowContext {
   const filledColumns = plan.columns.filter(({ samples }) => samples.length > 0);
   const columnsByField = groupBy(filledColumns, ({ field }) => field ?? 'unmapped');
-  return { timezone, region, currency, columnsByField, parsePhone: memoize((text: string) => parsePhone(text, region)), now: now.toISOString(), today: toLocalDate(now, timezone) };
+  return {
+    timezone,
+    region,
+    currency,
+    columnsByField,
+    parsePhone: memoize((text: string) => parsePhone(text, region)),
+    now: now.toISOString(),
+    today: toLocalDate(now, timezone),
+  };
 }
 
 function getLabel({ header, field, name }: ImportColumn): string {

@@ -1,8 +1,9 @@
+import { randomBytes } from 'node:crypto';
 import { createMemoryReader } from '@regulars/dev/node/import-bytes.ts';
 import { createSampleWorkbook } from '@regulars/dev/sample/sample-workbook.ts';
 import { zipSync } from 'fflate';
 import { TEST_TODAY } from '../../../../test/support/clock.ts';
-import { MAX_FILE_BYTES, MAX_UNPACKED_BYTES } from '../limits.ts';
+import { MAX_CELL_LENGTH, MAX_FILE_BYTES, MAX_UNPACKED_BYTES } from '../limits.ts';
 import { readImportFile } from './read-file.ts';
 import { REFUSALS } from './refusals.ts';
 
@@ -18,7 +19,8 @@ function createZip(entryName, text = '') {
 }
 
 function createWorkbookDeclaringSize(byteCount) {
-  const zip = createZip('xl/workbook.xml');
+  // Deflate expands at most 1,032 times, so a plausible entry needs this many incompressible bytes.
+  const zip = createZip('xl/workbook.xml', randomBytes(Math.ceil(byteCount / 1000)));
   zip.writeUInt32LE(byteCount, zip.indexOf('PK\x01\x02') + UNCOMPRESSED_SIZE_OFFSET);
   return zip;
 }
@@ -26,13 +28,18 @@ function createWorkbookDeclaringSize(byteCount) {
 test.each([
   ['an empty file', 'empty', '\n,,\n'],
   ['an .xls file', 'legacyWorkbook', COMPOUND_FILE_HEADER],
-  ['an encrypted workbook', 'lockedWorkbook', Buffer.concat([COMPOUND_FILE_HEADER, Buffer.from('EncryptedPackage', 'utf16le')])],
+  [
+    'an encrypted workbook',
+    'lockedWorkbook',
+    Buffer.concat([COMPOUND_FILE_HEADER, Buffer.from('EncryptedPackage', 'utf16le')]),
+  ],
   ['a Numbers file', 'numbersDocument', createZip('Index/Document.iwa')],
   ['an .ods file', 'openDocument', createZip('content.xml')],
   ['a zipped CSV', 'zipArchive', createZip('members.csv')],
   ['a workbook that unpacks past the limit', 'unpacksTooLarge', createWorkbookDeclaringSize(MAX_UNPACKED_BYTES + 1)],
   ['a huge used range', 'tooManyCells', createZip('xl/workbook.xml', '<dimension ref="A1:XFD1048576"/>')],
   ['501 columns', 'tooManyColumns', 'a,'.repeat(501)],
+  ['an oversized cell', 'cellTooLong', `Name\nA${' '.repeat(MAX_CELL_LENGTH)}`],
   ['a PDF', 'unreadable', '%PDF-1.7\n1 0 obj'],
   ['a PNG', 'unreadable', Buffer.from('89504e470d0a1a0a0000000d49484452000000010000000108060000001f15c489', 'hex')],
   ['a web page', 'unreadable', '<!doctype html><p>Sign in'],
@@ -55,7 +62,15 @@ test('an unclosed quote is refused with its row number', async () => {
 });
 
 test('a vCard 4.0 is unfolded and unescaped', async () => {
-  const lines = ['BEGIN:VCARD', 'VERSION:4.0', 'FN:Ana Ruiz', 'TEL;VALUE=uri;TYPE="voice,cell":tel:+1-202-555-0143', 'NOTE:6N\\, 2', ' 0 vol\\nTea', 'END:VCARD'];
+  const lines = [
+    'BEGIN:VCARD',
+    'VERSION:4.0',
+    'FN:Ana Ruiz',
+    'TEL;VALUE=uri;TYPE="voice,cell":tel:+1-202-555-0143',
+    'NOTE:6N\\, 2',
+    ' 0 vol\\nTea',
+    'END:VCARD',
+  ];
   const [{ rows }] = await readContent(lines.join('\n'));
   expect(rows).toEqual([['', '', 'Ana Ruiz', '+1-202-555-0143', '', '', '', '', '6N, 20 vol\nTea']]);
 });

@@ -2,7 +2,7 @@ import { legacyHookDecode } from '@exodus/bytes/encoding.js';
 import { UserError } from '@regulars/core/errors/user-error.ts';
 import chardet from 'chardet';
 import type { FileReader } from '../../files/file-store.ts';
-import { MAX_COLUMN_COUNT, MAX_FILE_BYTES } from '../limits.ts';
+import { MAX_CELL_LENGTH, MAX_COLUMN_COUNT, MAX_FILE_BYTES } from '../limits.ts';
 import { createContactSheet } from './contact-sheet.ts';
 import { parseDelimitedText } from './delimited-text.ts';
 import { REFUSALS } from './refusals.ts';
@@ -19,6 +19,11 @@ const SIGNATURE_LENGTH = 1000;
 
 function hasSignature(bytes: Uint8Array, signature: number[]): boolean {
   return signature.every((byte, index) => bytes[index] === byte);
+}
+
+function assertRowWithinLimits(cells: string[]): void {
+  if (cells.findLastIndex(Boolean) >= MAX_COLUMN_COUNT) throw new UserError(REFUSALS.tooManyColumns);
+  if (cells.some((cell) => cell.length > MAX_CELL_LENGTH)) throw new UserError(REFUSALS.cellTooLong);
 }
 
 async function parseSheets(bytes: Uint8Array, fileName: string): Promise<Sheet[]> {
@@ -47,7 +52,6 @@ export async function readImportFile(reader: FileReader, fileName: string): Prom
 
   const sheets = allSheets.filter(({ rows }) => rows.some((cells) => cells.some((cell) => cell.trim())));
   if (sheets.length === 0) throw new UserError(REFUSALS.empty);
-  if (sheets.some(({ rows }) => rows.some((cells) => cells.findLastIndex(Boolean) >= MAX_COLUMN_COUNT)))
-    throw new UserError(REFUSALS.tooManyColumns);
+  for (const { rows } of sheets) rows.forEach(assertRowWithinLimits);
   return sheets;
 }

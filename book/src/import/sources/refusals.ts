@@ -1,4 +1,4 @@
-import { MAX_COLUMN_COUNT, MAX_FILE_BYTES, MAX_UNPACKED_BYTES, MEGABYTE } from '../limits.ts';
+import { MAX_CELL_LENGTH, MAX_COLUMN_COUNT, MAX_FILE_BYTES, MAX_UNPACKED_BYTES, MEGABYTE } from '../limits.ts';
 
 /** Messages for files that cannot be imported. Each says how to get one that can. */
 export const REFUSALS = {
@@ -8,6 +8,7 @@ export const REFUSALS = {
   unpacksTooLarge: `This workbook unpacks to over ${MAX_UNPACKED_BYTES / MEGABYTE} MB, which is too large to import. Save just the sheet you need as .csv.`,
   tooManyCells: 'A sheet in this workbook has too many cells to import. Copy just your list into a new workbook.',
   tooManyColumns: `This file has over ${MAX_COLUMN_COUNT} columns. Copy just the ones you need into a new file.`,
+  cellTooLong: `A cell in this file has over ${MAX_CELL_LENGTH.toLocaleString('en')} characters. Shorten it and try again.`,
   legacyWorkbook: 'This is an old Excel file (.xls). Open it in Excel, choose Save As, and save it as .xlsx or .csv.',
   lockedWorkbook:
     'This workbook is locked with a password. Open it in Excel, remove the password, and save it again as .xlsx or .csv.',

@@ -1,10 +1,18 @@
 import { TEST_TODAY } from '../../../../test/support/clock.ts';
 import { parseBirthdayText, parseDate } from './dates.ts';
 
-test.each(['2026-10-15', '2026/10/15', '20261015', '10/15/26', '15.10.2026', '15-Oct-26', '46310', 'Thursday, October 15th, 2026', 'Oct 15, 2026 - 2:30 PM', '2026-10-15T14:30:00.000Z'])(
-  '"%s" is 15 October 2026',
-  (text) => expect(parseDate(text, undefined, TEST_TODAY)).toBe('2026-10-15'),
-);
+test.each([
+  '2026-10-15',
+  '2026/10/15',
+  '20261015',
+  '10/15/26',
+  '15.10.2026',
+  '15-Oct-26',
+  '46310',
+  'Thursday, October 15th, 2026',
+  'Oct 15, 2026 - 2:30 PM',
+  '2026-10-15T14:30:00.000Z',
+])('"%s" is 15 October 2026', (text) => expect(parseDate(text, undefined, TEST_TODAY)).toBe('2026-10-15'));
 
 test.each(['02/30/2026', '13/13/2026', 'Oct 2026', '10/15', '2026', 'last spring'])('"%s" is not a date', (text) => {
   expect(parseDate(text, 'monthFirst', TEST_TODAY)).toBeUndefined();

@@ -1,4 +1,4 @@
-import type { AppointmentStatus, PAYMENT_METHODS } from '@regulars/core/appointments/appointment.ts';
+import type { AppointmentStatus, PaymentMethod } from '@regulars/core/appointments/appointment.ts';
 
 /** Returns a parser that gives the value of the first matching pattern. */
 function createKeywordParser<Value>(entries: [RegExp, Value][]): (text: string) => Value | undefined {
@@ -31,7 +31,7 @@ export const parseStatus = createKeywordParser<AppointmentStatus | 'scheduled'>(
   ],
 ]);
 
-export const parsePaymentMethod = createKeywordParser<(typeof PAYMENT_METHODS)[number]>([
+export const parsePaymentMethod = createKeywordParser<PaymentMethod>([
   [/^cash$/i, 'cash'],
   [/^(?!.*gift).*(card|credit|debit|visa|amex)/i, 'card'],
   [/unpaid|not paid/i, 'unpaid'],
