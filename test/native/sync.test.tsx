@@ -20,7 +20,10 @@ test('Cloud sync offers sign-in to an owner without an account', async () => {
 test('the mobile data switch stores its value', async () => {
   const session = createMemorySessionStore();
   await session.save({ ...ACCOUNT, token: 'token' });
-  const { book } = await renderApp({ session, seedBook: (book) => book.write((tx) => accountLinkState.write(tx, ACCOUNT)) });
+  const { book } = await renderApp({
+    session,
+    seedBook: (book) => book.write((tx) => accountLinkState.write(tx, ACCOUNT)),
+  });
   await openCloudSync();
   await fireEvent(await screen.findByLabelText('Photos over mobile data'), 'valueChange', true);
   await waitFor(async () => expect(await photosOnMobileDataState.read(book)).toBe(true));
