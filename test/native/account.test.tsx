@@ -51,7 +51,7 @@ test('a purchased pack shows in the text balance', async () => {
 test('deleting the account unlinks the book', async () => {
   const { book } = await renderOnlineApp();
   await signUp();
-  await pressControl('Delete account');
+  await pressControl(/Delete account/);
   await typeText('Password', PASSWORD);
   await pressControl('Delete my account');
   await screen.findByText(/^Your account is deleted/);

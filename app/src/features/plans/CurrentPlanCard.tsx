@@ -38,6 +38,7 @@ function Figure({ label, count }: { label: string; count: number }): ReactElemen
 export function CurrentPlanCard({ entitlements, subscription }: CurrentPlanCardProps): ReactElement {
   const { accent } = useColors();
   const { profile, formatter, today } = useProfile();
+  const tierName = getTierName(entitlements.tier);
 
   function describeStatus(): string {
     if (entitlements.tier === 'none') return `${FREE_EMAILS_PER_MONTH} emails a month, and texts from packs`;
@@ -49,8 +50,11 @@ export function CurrentPlanCard({ entitlements, subscription }: CurrentPlanCardP
   return (
     <Card style={{ backgroundColor: accent, borderColor: accent }}>
       <Column>
-        <Text role="heading" aria-level={2} variant="title" color="onAccent">
-          Your plan: {getTierName(entitlements.tier)}
+        <Text aria-hidden variant="smallStrong" color="onAccent">
+          Your plan
+        </Text>
+        <Text role="heading" aria-level={2} aria-label={`Your plan: ${tierName}`} variant="title" color="onAccent">
+          {tierName}
         </Text>
         <Text variant="caption" color="onAccent">
           {describeStatus()}
