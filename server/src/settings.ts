@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { trustedProxiesSchema } from './throttling/trusted-proxies.ts';
 
 const settingsSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'expected a postgres:// URL'),
@@ -22,7 +23,7 @@ const settingsSchema = z.object({
   DAILY_EMAIL_LIMIT: z.coerce.number().int().min(0).default(20_000),
   DAILY_TEXT_LIMIT: z.coerce.number().int().min(0).default(6000),
   /** Comma-separated addresses or CIDR ranges of the proxies whose `X-Forwarded-For` is trusted. */
-  TRUST_PROXY: z.string().optional(),
+  TRUST_PROXY: trustedProxiesSchema.optional(),
   REVENUECAT_API_KEY: z.string().optional(),
   REVENUECAT_WEBHOOK_AUTHORIZATION: z.string().optional(),
   REVENUECAT_API_URL: z.url({ protocol: /^https?$/ }).default('https://api.revenuecat.com'),

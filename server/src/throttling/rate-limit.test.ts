@@ -91,3 +91,9 @@ test.each([
 ])('%s and %s share a key', (firstIp, secondIp) => {
   expect(getIpKey({ ip: firstIp })).toBe(getIpKey({ ip: secondIp }));
 });
+
+test.each(['true', '1', 'localhost'])('TRUST_PROXY=%s is refused at startup', (value) => {
+  expect(() => parseSettings({ ...backend.environment, TRUST_PROXY: value })).toThrow(
+    'TRUST_PROXY: expected addresses',
+  );
+});

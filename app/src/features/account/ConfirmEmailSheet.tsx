@@ -11,6 +11,7 @@ import { Column } from '../../ui/layout.tsx';
 import { Notice } from '../../ui/Notice.tsx';
 import { Sheet } from '../../ui/Sheet.tsx';
 import { Text } from '../../ui/Text.tsx';
+import { CODE_FIELD_PROPS } from './field-props.ts';
 import { useAccountForm } from './use-account-form.ts';
 
 interface ConfirmEmailSheetProps {
@@ -48,14 +49,7 @@ export function ConfirmEmailSheet({ onConfirmed, onClose }: ConfirmEmailSheetPro
         Enter the {CODE_LENGTH}-digit code we sent to {session?.email}. Your clients’ replies go to this address.
       </Text>
       {requestError && <Notice message={requestError.message} />}
-      <FormTextField
-        control={form.control}
-        name="code"
-        label="Code"
-        kind="integer"
-        autoComplete="one-time-code"
-        onSubmitEditing={() => submit.run()}
-      />
+      <FormTextField control={form.control} {...CODE_FIELD_PROPS} onSubmitEditing={() => submit.run()} />
       <Column gap="sm">
         <Button label="Confirm" isPending={submit.isPending} onPress={submit.run} />
         <Button

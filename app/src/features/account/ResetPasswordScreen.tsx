@@ -10,6 +10,7 @@ import { FormTextField } from '../../ui/forms/FormField.tsx';
 import { Notice } from '../../ui/Notice.tsx';
 import { Screen } from '../../ui/screen/Screen.tsx';
 import { Text } from '../../ui/Text.tsx';
+import { CODE_FIELD_PROPS, EMAIL_FIELD_PROPS } from './field-props.ts';
 import { OtherAccountSheet } from './OtherAccountSheet.tsx';
 import { PasswordField } from './PasswordField.tsx';
 import { useAccountForm } from './use-account-form.ts';
@@ -40,10 +41,7 @@ function CodeRequestForm({
       {requestError && <Notice message={requestError.message} />}
       <FormTextField
         control={form.control}
-        name="email"
-        label="Email"
-        kind="email"
-        autoComplete="email"
+        {...EMAIL_FIELD_PROPS}
         returnKeyType="send"
         onSubmitEditing={() => submit.run()}
       />
@@ -84,14 +82,7 @@ function NewPasswordForm({ email }: { email: string }): ReactElement {
         If {email} has an account, a {CODE_LENGTH}-digit code is on its way there.
       </Text>
       {requestError && <Notice message={requestError.message} />}
-      <FormTextField
-        control={form.control}
-        name="code"
-        label="Code"
-        kind="integer"
-        autoComplete="one-time-code"
-        autoFocus
-      />
+      <FormTextField control={form.control} {...CODE_FIELD_PROPS} autoFocus />
       <PasswordField control={form.control} name="password" label="New password" isNew onSubmit={submit.run} />
       <Button
         isCompact

@@ -13,6 +13,7 @@ import { Notice } from '../../ui/Notice.tsx';
 import { Screen } from '../../ui/screen/Screen.tsx';
 import { Tabs } from '../../ui/Tabs.tsx';
 import { AccountBenefits } from './AccountBenefits.tsx';
+import { EMAIL_FIELD_PROPS } from './field-props.ts';
 import { OtherAccountSheet } from './OtherAccountSheet.tsx';
 import { PasswordField } from './PasswordField.tsx';
 import { useAccountForm } from './use-account-form.ts';
@@ -69,11 +70,7 @@ function SignInForm({ initialTab, initialEmail }: { initialTab: TabLabel; initia
       <SignInNotice error={requestError} />
       <FormTextField
         control={form.control}
-        name="email"
-        label="Email"
-        kind="email"
-        autoComplete="email"
-        textContentType="username"
+        {...EMAIL_FIELD_PROPS}
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('password')}

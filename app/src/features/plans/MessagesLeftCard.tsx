@@ -22,14 +22,18 @@ export function MessagesLeftCard(): ReactElement {
     <Card
       aria-label={`Messages left: ${summary}`}
       onPress={() => navigation.navigate('Plans')}
-      style={{ flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', rowGap: 0 }}
+      style={{
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        justifyContent: 'space-between',
+        rowGap: 0,
+      }}
     >
       <Text variant="caption" color="softText" maxFontSizeMultiplier={1.4}>
         Messages left
       </Text>
-      <Text variant="strong">
-        {summary}
-      </Text>
+      <Text variant="strong">{summary}</Text>
     </Card>
   );
 }
