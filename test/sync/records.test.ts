@@ -84,6 +84,38 @@ test('the first page on a new phone holds the clients and the coming week', asyn
   expect((await findRow(newPhone, clients, 'ana')).firstName).toBe('Ana');
 });
 
+test('a client is not due until a first download has brought all of their visits', async () => {
+  await phoneA.runCommand((tx) =>
+    tx.insertMany(appointmentCollection, [
+      { id: 'first', clientId: 'ana', startAt: '2026-06-01T15:00:00.000Z', status: 'done' },
+      { id: 'second', clientId: 'ana', startAt: '2026-12-20T15:00:00.000Z', status: 'done' },
+    ]),
+  );
+  await phoneA.sync();
+  const newPhone = await openPhone();
+  recordPulledPages(newPhone, 4);
+  await expect(newPhone.sync({ pageSize: 1 })).rejects.toMatchObject({ code: 'unreachable' });
+  expect(await findRow(newPhone, appointments, 'first')).toBeDefined();
+  expect((await findRow(newPhone, clients, 'ana')).dueOn).toBeNull();
+
+  newPhone.fetch = fetch;
+  await newPhone.sync();
+  expect((await findRow(newPhone, clients, 'ana')).dueOn).toBe('2027-01-31');
+});
+
+test('merging two clients in opposite directions keeps one of them, with all visits', async () => {
+  await phoneA.runCommand(addClient, { id: 'duplicate', firstName: 'Ana' });
+  await phoneA.runCommand((tx) =>
+    tx.insertMany(appointmentCollection, [{ clientId: 'ana' }, { clientId: 'duplicate' }]),
+  );
+  await syncInOrder(phoneA, phoneB);
+  await phoneA.runCommand((tx) => tx.delete(clientCollection, ['duplicate'], { mergedInto: 'ana' }));
+  await phoneB.runCommand((tx) => tx.delete(clientCollection, ['ana'], { mergedInto: 'duplicate' }));
+  await syncInOrder(phoneA, phoneB);
+  expect(await findRow(phoneB, clients, 'ana')).toMatchObject({ deleted: false, lastName: 'Ruiz' });
+  expect(await phoneB.book.db.select().from(appointments)).toMatchObject([{ clientId: 'ana' }, { clientId: 'ana' }]);
+});
+
 test('an interrupted pull continues after its last stored page', async () => {
   await phoneA.runCommand((tx) =>
     tx.insertMany(

@@ -14,11 +14,16 @@ async function listLocalPaths({ files }: Book): Promise<Set<string>> {
   return new Set((await files.listFiles(PHOTO_DIRECTORY)).map((name) => `${PHOTO_DIRECTORY}/${name}`));
 }
 
-/** Returns the live photos whose original is not on this device. */
-export async function listPhotoIdsWithoutOriginal(book: Book): Promise<string[]> {
-  const localPaths = await listLocalPaths(book);
-  const photoIds = await listPhotoIds(book, { deleted: false });
-  return photoIds.filter((photoId) => !localPaths.has(getPhotoPath(photoId, 'original')));
+/** Returns those of `photoIds` whose original is not on this device. `all` stands for every live photo. */
+export async function listPhotoIdsWithoutOriginal(
+  book: Book,
+  photoIds: readonly string[] | 'all' = 'all',
+): Promise<string[]> {
+  const missingIds: string[] = [];
+  for (const photoId of photoIds === 'all' ? await listPhotoIds(book, { deleted: false }) : photoIds) {
+    if (!(await book.files.hasFile(getPhotoPath(photoId, 'original')))) missingIds.push(photoId);
+  }
+  return missingIds;
 }
 
 /** Returns the files that the server has and this device lacks: thumbnails first, and newest first. */

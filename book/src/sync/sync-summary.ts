@@ -15,11 +15,19 @@ export interface SyncSummary {
 }
 
 export async function getSyncSummary(reader: BookReader): Promise<SyncSummary> {
+  const [state, pendingChanges, pendingPhotoIds, quarantinedCount, usesMobileDataForPhotos] = await Promise.all([
+    syncState.read(reader),
+    countPendingChanges(reader),
+    listPhotoIdsNotInCloud(reader, 'original'),
+    countQuarantinedRecords(reader),
+    photosOnMobileDataState.read(reader),
+  ]);
+  const lastSyncedAt = state?.lastSyncedAt ?? null;
   return {
-    lastSyncedAt: (await syncState.read(reader))?.lastSyncedAt ?? null,
-    pendingChanges: await countPendingChanges(reader),
-    pendingPhotoCount: (await listPhotoIdsNotInCloud(reader, 'original')).length,
-    quarantinedCount: await countQuarantinedRecords(reader),
-    usesMobileDataForPhotos: await photosOnMobileDataState.read(reader),
+    lastSyncedAt,
+    pendingChanges,
+    pendingPhotoCount: pendingPhotoIds.length,
+    quarantinedCount,
+    usesMobileDataForPhotos,
   };
 }

@@ -8,6 +8,9 @@ import {
   type Change,
   type Refusal,
 } from '@regulars/core/sync/sync-routes.ts';
+import { z } from 'zod';
+
+const compiledChangeSchema = z.compile(changeSchema);
 
 export interface ValidChange extends Change {
   /** `record` serialized. */
@@ -15,7 +18,7 @@ export interface ValidChange extends Change {
 }
 
 function validateChange(input: unknown, now: Date): ValidChange | Refusal['reason'] {
-  const change = changeSchema.safeParse(input).data;
+  const change = compiledChangeSchema.safeParse(input).data;
   if (!change || change.collection === PHOTO_FILES_COLLECTION) return 'invalid';
   const { collection, record, baseStamps } = change;
   if (getStampTime(getLatestStamp(record)) > now.getTime() + MAX_CLOCK_SKEW_MS) return 'future_stamp';

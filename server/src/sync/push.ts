@@ -6,6 +6,7 @@ import { erasePhotos } from '../photos/photo-deletion.ts';
 import type { ValidChange } from './change-validation.ts';
 import { assertCommitsExist, type Commit } from './commits.ts';
 import { createConflictNotes } from './conflict-notes.ts';
+import { breakMergeCycles } from './merge-cycles.ts';
 import { commitRecords, loadRecords, type RecordWrite, type StoredRecord } from './record-storage.ts';
 import { assertSyncTier } from './sync-tier.ts';
 import { extendTextHistory, findLosingTexts, type LosingText } from './text-conflicts.ts';
@@ -59,6 +60,6 @@ export function pushChanges(context: ServerContext, request: PushRequest): Promi
       .map(({ record }) => record.id);
     if (deletedPhotoIds.length > 0) await erasePhotos(context, tx, ownerId, deletedPhotoIds);
     if (losingTexts.length > 0) await commitRecords(tx, ownerId, await createConflictNotes(tx, ownerId, losingTexts));
-    return commitRecords(tx, ownerId, writes);
+    return commitRecords(tx, ownerId, await breakMergeCycles(tx, ownerId, writes));
   });
 }

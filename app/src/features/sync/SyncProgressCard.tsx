@@ -7,7 +7,7 @@ import { useSync } from './SyncProvider.tsx';
 
 const TEXTS = {
   upload: { title: 'Backing up your book', label: 'You can keep working.' },
-  download: { title: 'Getting your book', label: 'Clients and the coming week arrive first.' },
+  download: { title: 'Getting your book', label: 'Clients and this week come first.' },
 };
 
 /** Shown while a sync of several pages runs, such as the first one on a new phone. */

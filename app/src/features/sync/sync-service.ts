@@ -6,7 +6,7 @@ import { SyncCancelledError, type SyncOptions, type SyncTarget } from '@regulars
 import { hasErrorCode } from '@regulars/core/api/api-error.ts';
 import { PHOTO_VARIANTS } from '@regulars/core/sync/photo-files.ts';
 import { MAX_PAGE_SIZE } from '@regulars/core/sync/sync-routes.ts';
-import { intersection, Mutex } from 'es-toolkit';
+import { Mutex } from 'es-toolkit';
 import type { Services } from '../../services.ts';
 import { createObservable, type Observable } from '../../state/observable.ts';
 import { classifyError, INITIAL_STATUS, type StatusUpdater, type SyncStatus } from './sync-status.ts';
@@ -84,11 +84,6 @@ export function createSyncService(dependencies: SyncDependencies): SyncService {
     }
   }
 
-  async function listMissingIds(photoIds: readonly string[] | 'all'): Promise<string[]> {
-    const missingIds = await listPhotoIdsWithoutOriginal(book);
-    return photoIds === 'all' ? missingIds : intersection(missingIds, photoIds);
-  }
-
   return {
     status,
     updateStatus,
@@ -102,14 +97,14 @@ export function createSyncService(dependencies: SyncDependencies): SyncService {
       if (uploadedCount > 0) await runExclusively(syncAndReport);
     },
     async downloadOriginals(photoIds, onProgress) {
-      const missingIds = await listMissingIds(photoIds);
+      const missingIds = await listPhotoIdsWithoutOriginal(book, photoIds);
       const files = missingIds.flatMap((photoId) => PHOTO_VARIANTS.map((variant) => ({ photoId, variant })));
       try {
         await downloadPhotoFiles(getSyncTarget(dependencies), files, { onProgress });
       } catch (error) {
         if (classifyError(error) === 'failed') throw error;
       }
-      return listMissingIds(missingIds);
+      return listPhotoIdsWithoutOriginal(book, missingIds);
     },
   };
 }
