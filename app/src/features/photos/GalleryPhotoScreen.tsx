@@ -13,6 +13,7 @@ import { useBookQuery } from '../../state/use-book-query.ts';
 import { Button, IconButton } from '../../ui/Button.tsx';
 import { useFeedback } from '../../ui/feedback/feedback.ts';
 import { Screen } from '../../ui/screen/Screen.tsx';
+import { useOriginalDownload } from '../sync/use-original-download.ts';
 import { WebsitePhotoSwitch } from '../website/WebsitePhotoSwitch.tsx';
 import { PhotoCaption } from './PhotoCaption.tsx';
 import { PhotoPager } from './PhotoPager.tsx';
@@ -43,6 +44,7 @@ function GalleryPhoto({ photo, onSelect }: { photo: Photo; onSelect: (photoId: s
   const client = useBookQuery(findClient, photo.clientId ?? '');
   const galleryIds = useBookQuery(listClientPhotos, photo.clientId ?? '')?.map(({ id }) => id);
   const sharePhoto = useSharePhoto(photo);
+  useOriginalDownload(photo.id);
   if (!galleryIds) return <Screen />;
 
   const photoIds = galleryIds.includes(photo.id) ? galleryIds : [photo.id];
