@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 
-export async function openExport(phone) {
+async function openExport(phone) {
   await phone.openTab('More');
   await phone.tap(/^Export/);
 }

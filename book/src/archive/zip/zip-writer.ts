@@ -1,4 +1,4 @@
-/** fflate's own ZIP writer lacks Zip64, and zip.js needs `Blob` and stream features that React Native lacks. */
+/** fflate's own ZIP writer lacks Zip64, and zip.js relies on `Blob`, `Worker` and `import.meta`. */
 import { deflateSync, strToU8 } from 'fflate';
 import type { FileWriter } from '../../files/file-store.ts';
 import { computeCrc } from './checksum.ts';
