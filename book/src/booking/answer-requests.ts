@@ -5,12 +5,13 @@ import {
   completeBookingRequestRoute,
   listBookingRequestsRoute,
 } from '@regulars/core/booking/booking-request-routes.ts';
-import { VISIT_MESSAGE_TEMPLATES, type VisitMessage } from '@regulars/core/reminders/visit-message.ts';
+import type { VisitMessage } from '@regulars/core/reminders/visit-message.ts';
 import { partition, pick } from 'es-toolkit';
 import { accountLinkState } from '../account/account-link.ts';
 import type { Book } from '../book.ts';
 import { getProfile } from '../profile/profile.ts';
 import type { Profile } from '../profile/tables.ts';
+import { getWording } from '../reminders/reminder-settings.ts';
 import { bookAcceptedRequest } from './book-accepted-request.ts';
 import type { ClientCandidate } from './client-candidates.ts';
 
@@ -61,7 +62,7 @@ function createConfirmation(profile: Profile, { request, visit, client, locale }
     email: client?.optOutEmail ? null : request.email,
     phone: client?.optOutText ? null : request.phone,
     preferredChannel: profile.visitMessageChannel,
-    body: profile.confirmationBody ?? VISIT_MESSAGE_TEMPLATES.confirmation.body,
+    body: getWording(profile, 'confirmation'),
   };
 }
 
