@@ -1,7 +1,8 @@
 import { formatStart } from '@regulars/core/booking/format-start.ts';
-import { createFormatter, formatDuration } from '@regulars/core/locale/formatter.ts';
+import { formatDuration } from '@regulars/core/locale/formatter.ts';
 import type { Instant } from '@regulars/core/time/local-time.ts';
 import type { WebsiteService } from '@regulars/core/website/website-content.ts';
+import { getSiteFormatter } from '../website/site-formatter.ts';
 import type { Site } from '../website/sites.ts';
 
 interface BookingSummary {
@@ -15,7 +16,7 @@ export function findService(site: Site, serviceId: string): WebsiteService | und
 
 /** Describes what the visitor has chosen so far. `startAt` is "" until they choose a time. */
 export function createSummary(site: Site, service: WebsiteService, startAt: Instant, timezone: string): BookingSummary {
-  const formatter = createFormatter(site.content);
+  const formatter = getSiteFormatter(site.content);
   const [title = '', ...details] = [
     startAt && formatStart(formatter, startAt, timezone),
     service.name,

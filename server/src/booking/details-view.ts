@@ -1,10 +1,10 @@
 import { formatStart } from '@regulars/core/booking/format-start.ts';
-import { createFormatter } from '@regulars/core/locale/formatter.ts';
 import { addDays, toLocalDate, type Instant } from '@regulars/core/time/local-time.ts';
 import type { WebsiteService } from '@regulars/core/website/website-content.ts';
 import { z } from 'zod';
 import type { ServerContext } from '../context.ts';
 import type { PageView } from '../website/page-renderer.ts';
+import { getSiteFormatter } from '../website/site-formatter.ts';
 import type { Site } from '../website/sites.ts';
 import { hasFreeStart, loadAvailability, type DayAvailability } from './availability.ts';
 import { getBookingPath } from './booking-paths.ts';
@@ -69,7 +69,7 @@ export function createDetailsView(
   errors: FormErrors = {},
 ): PageView {
   const { service, timezone } = choice;
-  const formatter = createFormatter(site.content);
+  const formatter = getSiteFormatter(site.content);
   const start = choice.startAt ?? '';
   return {
     template: 'booking-details',

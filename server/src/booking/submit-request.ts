@@ -1,6 +1,5 @@
 import { ApiError } from '@regulars/core/api/api-error.ts';
 import type { BookingSubmission } from '@regulars/core/booking/booking-request.ts';
-import { createFormatter } from '@regulars/core/locale/formatter.ts';
 import { MINUTE_MS } from '@regulars/core/time/local-time.ts';
 import { eq } from 'drizzle-orm';
 import { isEqual } from 'es-toolkit';
@@ -9,6 +8,7 @@ import { lockOwner } from '../accounts/owners.ts';
 import type { ServerContext } from '../context.ts';
 import { enqueueOwnerMail } from '../mail/owner-mail.ts';
 import { enforceIpRateLimit, enforceRateLimit, getIpKey } from '../throttling/rate-limit.ts';
+import { getSiteFormatter } from '../website/site-formatter.ts';
 import { createRequestMail } from './request-mail.ts';
 import { bookingRequests } from './tables.ts';
 
@@ -40,7 +40,7 @@ export async function submitBookingRequest(
       throw new ApiError('rate_limited', 'We can’t take more requests right now. Please contact us directly.');
     }
     await tx.insert(bookingRequests).values({ ownerId, submission, createdAt: context.clock.now() });
-    const mail = createRequestMail(owner, submission, { formatter: createFormatter(content), timezone });
+    const mail = createRequestMail(owner, submission, { formatter: getSiteFormatter(content), timezone });
     await enqueueOwnerMail(context, tx, mail);
   });
 }

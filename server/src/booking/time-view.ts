@@ -1,4 +1,3 @@
-import { createFormatter } from '@regulars/core/locale/formatter.ts';
 import {
   addDays,
   getTimePart,
@@ -11,6 +10,7 @@ import {
 } from '@regulars/core/time/local-time.ts';
 import type { WebsiteService } from '@regulars/core/website/website-content.ts';
 import type { PageView } from '../website/page-renderer.ts';
+import { getSiteFormatter } from '../website/site-formatter.ts';
 import type { Site } from '../website/sites.ts';
 import { hasFreeStart, type Availability, type DayAvailability } from './availability.ts';
 import { getBookingPath } from './booking-paths.ts';
@@ -61,7 +61,7 @@ export async function createTimeView(
   if (!week) return undefined;
 
   const { timezone, bookableDates } = availability;
-  const formatter = createFormatter(site.content);
+  const formatter = getSiteFormatter(site.content);
   const getDatePath = (date: LocalDate): string => getBookingPath(site, 'time', { service: service.id, date });
   const freeDays = week.days.filter(hasFreeStart);
   const selectedDay = freeDays.find(({ date }) => date === requestedDate) ?? freeDays[0];

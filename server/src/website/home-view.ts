@@ -1,4 +1,4 @@
-import { createFormatter, formatDuration } from '@regulars/core/locale/formatter.ts';
+import { formatDuration } from '@regulars/core/locale/formatter.ts';
 import { addDays, getWeekday } from '@regulars/core/time/local-time.ts';
 import type { WebsiteContent } from '@regulars/core/website/website-content.ts';
 import { range } from 'es-toolkit';
@@ -7,6 +7,7 @@ import { listContactLinks } from './contact-links.ts';
 import { getImagePath, PHOTO_WIDTHS } from './images.ts';
 import { createMetadata } from './metadata.ts';
 import type { PageView } from './page-renderer.ts';
+import { getSiteFormatter } from './site-formatter.ts';
 import type { Site } from './sites.ts';
 
 const REFERENCE_MONDAY = '2024-01-01';
@@ -20,7 +21,7 @@ interface MenuItem {
 }
 
 export function listMenuItems(site: Site): MenuItem[] {
-  const formatter = createFormatter(site.content);
+  const formatter = getSiteFormatter(site.content);
   return site.content.services.map(({ id, name, durationMin, price }) => ({
     name,
     duration: formatDuration(durationMin),
@@ -31,7 +32,7 @@ export function listMenuItems(site: Site): MenuItem[] {
 
 function listOpeningHours(content: WebsiteContent): { weekday: string; hours: string | undefined }[] {
   if (content.workingHours.length === 0) return [];
-  const formatter = createFormatter(content);
+  const formatter = getSiteFormatter(content);
   return range(7).map((dayOffset) => {
     const date = addDays(REFERENCE_MONDAY, dayOffset);
     const hours = content.workingHours.find(({ weekday }) => weekday === getWeekday(date));

@@ -1,4 +1,5 @@
 import { hash, randomBytes } from 'node:crypto';
+import { setImmediate as waitForImmediate } from 'node:timers/promises';
 import { MINUTE_MS } from '@regulars/core/time/local-time.ts';
 import { slugSchema } from '@regulars/core/website/slug.ts';
 import type { WebsiteContent } from '@regulars/core/website/website-content.ts';
@@ -25,6 +26,21 @@ export interface Site {
 /** `key` is a slug or a preview token. Every call reads the database, so no server has a stale result. */
 export type SiteFinder = (key: string) => Promise<Site | undefined>;
 
+/** Calls with one key in one turn of the event loop share a query. It starts after them all, so it is never stale. */
+function batchByKey(findSite: SiteFinder): SiteFinder {
+  const batches = new Map<string, ReturnType<SiteFinder>>();
+  const runBatch: SiteFinder = async (key) => {
+    await waitForImmediate();
+    batches.delete(key);
+    return findSite(key);
+  };
+  return (key) => {
+    const batch = batches.get(key) ?? runBatch(key);
+    batches.set(key, batch);
+    return batch;
+  };
+}
+
 /** The finder also resolves the owner's earlier slugs. */
 export function createPublishedSiteFinder(context: ServerContext): SiteFinder {
   const { ownerId, slug, content, revision } = websites;
@@ -36,13 +52,13 @@ export function createPublishedSiteFinder(context: ServerContext): SiteFinder {
     .where(eq(websiteSlugs.slug, sql.placeholder('slug')))
     .prepare('find_published_site');
 
-  return async (key) => {
+  return batchByKey(async (key) => {
     const requestedSlug = slugSchema.safeParse(key).data;
     const [row] = requestedSlug ? await query.execute({ slug: requestedSlug }) : [];
     if (!row || !hasWebsiteTier(row, context.clock.now())) return undefined;
     const url = getSiteUrl(context, row.slug);
     return { ...row, url, path: new URL(url).pathname, isPreview: false };
-  };
+  });
 }
 
 function getPreviewUrl({ settings }: ServerContext, token: string): string {
