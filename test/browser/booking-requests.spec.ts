@@ -16,7 +16,11 @@ async function addDueClient(phone, fullName, fields) {
   await phone.tap('Save');
 }
 
-test('a due client is invited, asks for a time, is accepted, and gets one confirmation and one reminder', async ({ phone, backend, context }) => {
+test('a due client is invited, asks for a time, is accepted, and gets one confirmation and one reminder', async ({
+  phone,
+  backend,
+  context,
+}) => {
   const email = 'hana.weiss@example.com';
   const listMails = () => backend.smtp.mails.filter(({ to }) => to === email);
   await addDueClient(phone, 'Hana Weiss', { Email: email });
@@ -55,10 +59,16 @@ test('a due client is invited, asks for a time, is accepted, and gets one confir
     await phone.getByText('Reminder for Hana').waitFor();
     await phone.setNetwork('offline');
     backend.clock.setTime(REMINDER_TIME);
-    await expect.poll(() => listMails().slice(1).map(({ subject }) => subject)).toEqual([
-      expect.stringMatching(/^You’re booked for Friday, January 8 at 2:00\sPM/),
-      expect.stringMatching(/^Reminder: your visit on Friday, January 8/),
-    ]);
+    await expect
+      .poll(() =>
+        listMails()
+          .slice(1)
+          .map(({ subject }) => subject),
+      )
+      .toEqual([
+        expect.stringMatching(/^You’re booked for Friday, January 8 at 2:00\sPM/),
+        expect.stringMatching(/^Reminder: your visit on Friday, January 8/),
+      ]);
   });
 });
 

@@ -50,7 +50,10 @@ export async function loadAvailability(
   const toEpochMs = (date: LocalDate): number => Date.parse(toInstant(date, timezone));
 
   async function listDays(service: WebsiteService, { start, end }: DateRange): Promise<DayAvailability[]> {
-    const [acceptedVisits, scheduledItems] = await Promise.all([listAcceptedVisits(db, ownerId), listScheduledItems(db, ownerId, { start: toEpochMs(start), end: toEpochMs(end) })]);
+    const [acceptedVisits, scheduledItems] = await Promise.all([
+      listAcceptedVisits(db, ownerId),
+      listScheduledItems(db, ownerId, { start: toEpochMs(start), end: toEpochMs(end) }),
+    ]);
     const busyIntervals = [...acceptedVisits, ...scheduledItems].flatMap(getBusyIntervals);
     return range(0, countDaysBetween(start, end)).map((dayOffset) => {
       const date = addDays(start, dayOffset);
