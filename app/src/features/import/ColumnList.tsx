@@ -10,6 +10,8 @@ import { Text } from '../../ui/Text.tsx';
 import { spacing } from '../../ui/theme/tokens.ts';
 
 const SHOWN_SAMPLE_COUNT = 3;
+/** Fits "First name" on one line on the narrowest phone. */
+const MIN_SELECT_WIDTH = 136;
 
 /** Lists the columns that have values, each with a choice of field. */
 export function ColumnList({
@@ -34,14 +36,14 @@ export function ColumnList({
     return (
       <Row key={index} gap="md" style={{ paddingVertical: spacing.md }}>
         <Column fill>
-          <Text variant="strong" numberOfLines={2}>
+          <Text variant="strong" numberOfLines={3}>
             {name}
           </Text>
           <Text variant="caption" color="softText" numberOfLines={1}>
             {uniq(samples).slice(0, SHOWN_SAMPLE_COUNT).join(', ')}
           </Text>
         </Column>
-        <Column fill>
+        <Column fill style={{ minWidth: MIN_SELECT_WIDTH }}>
           <SelectBox
             label={name}
             options={options}

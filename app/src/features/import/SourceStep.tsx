@@ -42,7 +42,7 @@ export function SourceStep({
         />
       )}
       <Column gap="xs">
-        <Text variant="display">Bring your book with you</Text>
+        <Text variant="display">Bring your book</Text>
         <Text color="softText">No need to tidy it first. You’ll see a preview, and you can undo the import.</Text>
       </Column>
       <ListCard>
