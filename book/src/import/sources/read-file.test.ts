@@ -48,6 +48,16 @@ test.each([
   await expect(readContent(content)).rejects.toThrow(REFUSALS[refusal]);
 });
 
+test.each([
+  ['UTF-8', (text) => Buffer.from(text)],
+  ['UTF-8 with a byte order mark', (text) => Buffer.from(`\ufeff${text}`)],
+  ['UTF-16', (text) => Buffer.from(`\ufeff${text}`, 'utf16le')],
+  ['Windows-1252', (text) => Buffer.from(text, 'latin1')],
+])('one accent amid English prose is decoded from %s', async (_encoding, encodeText) => {
+  const [{ rows }] = await readContent(encodeText('Søren,likes to talk about the kids and the dog in the morning'));
+  expect(rows[0][0]).toBe('Søren');
+});
+
 test('a truncated workbook is refused', async () => {
   const workbook = await createSampleWorkbook(10, TEST_TODAY);
   await expect(readContent(workbook.subarray(0, workbook.length / 2))).rejects.toThrow(REFUSALS.unreadable);

@@ -1,6 +1,5 @@
-import { legacyHookDecode } from '@exodus/bytes/encoding.js';
 import { UserError } from '@regulars/core/errors/user-error.ts';
-import chardet from 'chardet';
+import { ensureString } from 'ensure-string';
 import type { FileReader } from '../../files/file-store.ts';
 import { MAX_CELL_LENGTH, MAX_COLUMN_COUNT, MAX_FILE_BYTES } from '../limits.ts';
 import { createContactSheet } from './contact-sheet.ts';
@@ -29,11 +28,11 @@ function assertRowWithinLimits(cells: string[]): void {
 async function parseSheets(bytes: Uint8Array, fileName: string): Promise<Sheet[]> {
   if (hasSignature(bytes, ZIP_SIGNATURE)) return readWorkbook(bytes);
   if (hasSignature(bytes, COMPOUND_FILE_SIGNATURE)) {
-    const isEncrypted = legacyHookDecode(bytes, 'utf-16le').includes('EncryptedPackage');
+    const isEncrypted = new TextDecoder('utf-16le').decode(bytes).includes('EncryptedPackage');
     throw new UserError(isEncrypted ? REFUSALS.lockedWorkbook : REFUSALS.legacyWorkbook);
   }
 
-  const text = legacyHookDecode(bytes, chardet.detect(bytes) ?? undefined);
+  const text = ensureString(bytes);
   if (/^\s*BEGIN:VCARD/i.test(text)) return [createContactSheet(fileName, parseVCards(text))];
   if (NON_TABULAR_PATTERN.test(text.slice(0, SIGNATURE_LENGTH))) throw new UserError(REFUSALS.unreadable);
   return [{ name: fileName, rows: parseDelimitedText(text) }];

@@ -1,4 +1,3 @@
-import { legacyHookDecode } from '@exodus/bytes/encoding.js';
 import { partition } from 'es-toolkit';
 import VCard from 'vcf';
 import type { ContactCard } from './contact-sheet.ts';
@@ -15,7 +14,7 @@ const SOFT_WRAPPED_PROPERTY_PATTERN = /^[^:\r\n]*QUOTED-PRINTABLE[^:\r\n]*:(?:.*
 function decodeQuotedPrintable(text: string, charset: string): string {
   return text.replace(/(?:=[\dA-F]{2})+/gi, (escapes) => {
     const bytes = Uint8Array.from(escapes.slice(1).split('='), (hex) => parseInt(hex, 16));
-    return legacyHookDecode(bytes, charset).replaceAll('\r\n', '\n');
+    return new TextDecoder(charset).decode(bytes).replaceAll('\r\n', '\n');
   });
 }
 
