@@ -52,3 +52,20 @@ test('an edit made while the clock of the server is years behind uploads once it
   await syncInOrder(phoneA, phoneB);
   expect(await getLastName(phoneB)).toBe('From A');
 });
+
+test('a push from a fast phone that is delivered again an hour later does not undo a newer edit', async () => {
+  const requests = [];
+  phoneA.fetch = (url, init) => {
+    requests.push([url, init]);
+    return fetch(url, init);
+  };
+  phoneA.clockErrorMs = HOUR_MS;
+  await setLastName(phoneA, 'From A');
+  await syncInOrder(phoneA, phoneB);
+  await setLastName(phoneB, 'From B');
+
+  backend.clock.advanceBy(HOUR_MS);
+  for (const [url, init] of requests) await (await fetch(url, init)).text();
+  await phoneB.sync();
+  expect(await getLastName(phoneB)).toBe('From B');
+});

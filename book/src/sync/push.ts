@@ -5,24 +5,19 @@ import { COLLECTIONS } from '../collections.ts';
 import { acknowledgeChanges, countPendingChanges, readPendingChanges, type PendingChange } from './pending-changes.ts';
 import { commitResponse, requireRunState, type SyncRun } from './sync-run.ts';
 
-/** The first page is small, because it is wasted if the tier has lapsed or the clock is wrong. */
-const FIRST_PAGE_SIZE = 50;
-
 /** Yields the change log in pages, with parents before their children. */
 async function* readPages({ book, pageSize }: SyncRun): AsyncGenerator<PendingChange[]> {
   let page: PendingChange[] = [];
   let pageJsonLength = 0;
-  let maxChangeCount = Math.min(pageSize, FIRST_PAGE_SIZE);
   for (const collection of COLLECTIONS) {
     for await (const changes of readPendingChanges(book, collection, pageSize)) {
       for (const change of changes) {
         page.push(change);
         pageJsonLength += change.jsonLength;
-        if (page.length < maxChangeCount && pageJsonLength < MAX_RECORD_LENGTH) continue;
+        if (page.length < pageSize && pageJsonLength < MAX_RECORD_LENGTH) continue;
         yield page;
         page = [];
         pageJsonLength = 0;
-        maxChangeCount = pageSize;
       }
     }
   }
@@ -53,6 +48,10 @@ async function pushPage(run: SyncRun, page: readonly PendingChange[]): Promise<n
 export async function pushChanges(run: SyncRun): Promise<number> {
   const totalCount = await countPendingChanges(run.book);
   if (totalCount === 0) return 0;
+  // An empty push checks the tier and corrects the clock before any record leaves the device. A future
+  // stamp in a delayed request could otherwise be accepted later, and win over newer edits.
+  await pushPage(run, []);
+
   let sentCount = 0;
   let refusedCount = 0;
 
@@ -74,7 +73,7 @@ export async function pushChanges(run: SyncRun): Promise<number> {
       await previousRequest;
       // A revived client must reach the server before the records that refer to it.
       const hasClients = page.some(({ collection }) => collection === clientCollection.name);
-      if (sentCount === 0 || hasClients) await latestRequest;
+      if (hasClients) await latestRequest;
     }
     await latestRequest;
   } finally {

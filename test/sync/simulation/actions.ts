@@ -89,7 +89,7 @@ export function syncPhone({ random }, phone) {
 }
 
 export async function stopBetweenPages({ random, network }, phone) {
-  network.remainingRequestCount = random.pickInteger(1, 4);
+  network.remainingRequestCount = random.pickInteger(2, 6);
   await ignoreExpectedErrors(phone.sync({ pageSize: 1 }));
   network.remainingRequestCount = Infinity;
   await phone.restart();

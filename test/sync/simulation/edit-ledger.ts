@@ -30,10 +30,27 @@ function getOrCreate(map, key, createValue) {
 
 export class EditLedger {
   entries = new Map();
-  contestedTexts = new Set();
+  /** By free text, its field and the texts that it was edited from, itself included. */
+  textVersions = new Map();
 
   getEntry(id) {
     return getOrCreate(this.entries, id, createEntry);
+  }
+
+  recordText(fieldKey, previousText, text) {
+    this.textVersions.set(text, {
+      fieldKey,
+      ancestors: [...(this.textVersions.get(previousText)?.ancestors ?? []), text],
+    });
+  }
+
+  /** Whether some version of the same field was written without knowledge of `text`, and the reverse. */
+  isContested(text) {
+    const { fieldKey, ancestors } = this.textVersions.get(text);
+    return [...this.textVersions].some(
+      ([otherText, other]) =>
+        other.fieldKey === fieldKey && !ancestors.includes(otherText) && !other.ancestors.includes(text),
+    );
   }
 
   /** `before` and `after` are snapshots of one phone around a local edit or a replace. */
@@ -51,7 +68,7 @@ export class EditLedger {
         const latestValues = getOrCreate(entry.latestValues, field, () => new Set());
         latestValues.delete(previous?.values[field]);
         latestValues.add(value);
-        if (latestValues.size > 1) this.contestedTexts = this.contestedTexts.union(latestValues);
+        if (value && FREE_TEXT_FIELDS.has(field)) this.recordText(`${id}.${field}`, previous?.values[field], value);
       }
     }
   }
@@ -108,6 +125,6 @@ export class EditLedger {
         entry.deleteCount > 0 || (entry.isReplaced && this.entries.get(entry.clientId)?.deleteCount > 0);
       if (!record.deleted && !wasErased) this.assertValues(id, entry, record, savedTexts);
     }
-    for (const text of savedTexts ?? []) assert.ok(this.contestedTexts.has(text), `False conflict for "${text}"`);
+    for (const text of savedTexts ?? []) assert.ok(this.isContested(text), `False conflict for "${text}"`);
   }
 }

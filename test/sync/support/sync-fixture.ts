@@ -20,24 +20,21 @@ export function findRow({ book }, table, id) {
   return book.db.select().from(table).where(eq(table.id, id)).get();
 }
 
-/** Runs a sync in which the server receives the first request and the phone never gets the response. */
-export async function syncWithLostResponse(phone) {
-  phone.fetch = async (url, init) => {
-    await (await fetch(url, init)).text();
-    throw new TypeError('Network request failed');
-  };
-  await expect(phone.sync()).rejects.toMatchObject({ code: 'unreachable' });
-  phone.fetch = fetch;
-}
-
-/** Calls `callback` after the server has answered the phone's next request, and before the phone gets the response. */
+/** Calls `callback` between the server's answer and the phone's receipt of it, for the next pull or non-empty push. */
 export function interceptNextResponse(phone, callback) {
   phone.fetch = async (url, init) => {
-    phone.fetch = fetch;
     const response = await fetch(url, init);
+    if (init.body && JSON.parse(init.body).changes.length === 0) return response;
+    phone.fetch = fetch;
     await callback();
     return response;
   };
+}
+
+/** Runs a sync in which the server stores the changes and the phone gets no acknowledgement. */
+export async function syncWithLostResponse(phone) {
+  interceptNextResponse(phone, () => Promise.reject(new TypeError('Network request failed')));
+  await expect(phone.sync()).rejects.toMatchObject({ code: 'unreachable' });
 }
 
 beforeAll(async () => {
