@@ -7,6 +7,7 @@ const UNTRANSPILED_PACKAGES = [
   'standard-navigation',
   '@sentry',
   '@shopify/flash-list',
+  '@exodus/bytes',
   'ensure-string',
   'color',
   'fractional-indexing',

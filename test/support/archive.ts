@@ -4,6 +4,7 @@ import { restoreArchive } from '@regulars/book/archive/restore-archive.ts';
 import { COLLECTIONS } from '@regulars/book/collections.ts';
 import { addGalleryPhoto } from '@regulars/book/photos/photo-commands.ts';
 import { listRecords } from '@regulars/book/store/record-storage.ts';
+import { createMemoryReader } from '@regulars/dev/node/import-bytes.ts';
 
 /** The book never decodes a photo, so any bytes serve. */
 export function createEncodedPhoto(content = 'photo') {
@@ -14,13 +15,7 @@ export function addTestPhoto(book, clientId, content) {
   return addGalleryPhoto(book, { clientId }, createEncodedPhoto(content));
 }
 
-export function createMemoryReader(bytes) {
-  return {
-    size: bytes.length,
-    readBytes: async (offset, length) => bytes.subarray(offset, offset + length),
-    close: async () => {},
-  };
-}
+export { createMemoryReader };
 
 export async function exportToBytes(book) {
   const { path } = await exportArchive(book);

@@ -29,7 +29,9 @@ export function sanitizeJson(value: unknown): unknown {
   if (typeof value === 'string') return sanitizeText(value);
   if (Array.isArray(value)) return value.map(sanitizeJson);
   if (typeof value !== 'object' || value === null) return value;
-  return Object.fromEntries(Object.entries(value).map(([key, item]) => [key, sanitizeJson(item)]));
+  const copy: Record<string, unknown> = { ...value };
+  for (const key of Object.keys(copy)) copy[key] = sanitizeJson(copy[key]);
+  return copy;
 }
 
 /** Lowercases `text` and removes diacritics, for searching and sorting. */
