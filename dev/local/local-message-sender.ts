@@ -67,14 +67,12 @@ export function createLocalMessageSender({ database, clock, createId, deliverMes
     return message;
   }
 
-  async function getMessage(ownerId: string, messageId: string): Promise<SentMessage> {
-    const message = await database.runTransaction((driver) => findMessage(driver, ownerId, messageId));
-    if (!message) throw new ApiError('not_found', 'That message doesn’t exist.');
-    return message;
-  }
-
   return {
-    getMessage,
+    async getMessage(ownerId, messageId) {
+      const message = await database.runTransaction((driver) => findMessage(driver, ownerId, messageId));
+      if (!message) throw new ApiError('not_found', 'That message doesn’t exist.');
+      return message;
+    },
     async saveProfile(ownerId, profile) {
       await database.runTransaction((driver) =>
         driver.executeStatement('replace into sender_profiles values (?, ?)', [ownerId, JSON.stringify(profile)]),
@@ -84,10 +82,7 @@ export function createLocalMessageSender({ database, clock, createId, deliverMes
       const message = await database.runTransaction((driver) => acceptMessage(driver, ownerId, request));
       return { messageId: message.id, results: message.perRecipient };
     },
-    resendMessage: async (ownerId, messageId) => ({
-      messageId,
-      results: (await getMessage(ownerId, messageId)).perRecipient,
-    }),
+    resendMessage: () => Promise.reject(new ApiError('conflict', 'There is nobody to retry.')),
     async listMessages(ownerId, cursor) {
       const rows = (await database.runTransaction((driver) =>
         driver.executeStatement(

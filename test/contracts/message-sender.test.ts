@@ -81,8 +81,9 @@ describe.each([
   });
 
   test('does not resend to a recipient whose status is sent', async () => {
-    const response = await sender.sendMessage(ownerId, createRequest());
-    expect(await sender.resendMessage(ownerId, response.messageId, ['ana'])).toEqual(response);
+    const { messageId } = await sender.sendMessage(ownerId, createRequest());
+    const resending = sender.resendMessage(ownerId, messageId, { clientIds: ['ana'], addresses: ['ana@example.com'] });
+    await expect(resending).rejects.toMatchObject({ code: 'conflict' });
     expect(listEmails()).toHaveLength(1);
   });
 

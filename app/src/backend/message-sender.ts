@@ -16,8 +16,8 @@ export function createMessageSender(api: ApiClient): MessageSender {
       await api.request(putSenderProfileRoute, { params: { ownerId }, body: profile });
     },
     sendMessage: (ownerId, request) => api.request(sendMessageRoute, { params: { ownerId }, body: request }),
-    resendMessage: (ownerId, messageId, clientIds) =>
-      api.request(resendMessageRoute, { params: { ownerId, messageId }, body: { clientIds } }),
+    resendMessage: (ownerId, messageId, request) =>
+      api.request(resendMessageRoute, { params: { ownerId, messageId }, body: request }),
     getMessage: (ownerId, messageId) => api.request(getMessageRoute, { params: { ownerId, messageId } }),
     listMessages: (ownerId, after) => api.request(listMessagesRoute, { params: { ownerId }, query: { after } }),
     listReplies: (ownerId, after) => api.request(listRepliesRoute, { params: { ownerId }, query: { after } }),

@@ -17,7 +17,13 @@ export function ActionTile({ label, accessibleName = label, icon, onPress }: Act
     <Card
       aria-label={accessibleName}
       onPress={onPress}
-      style={{ flex: 1, alignItems: 'center', gap: spacing.xs, paddingHorizontal: 0, paddingVertical: spacing.md }}
+      style={{
+        flex: 1,
+        alignItems: 'center',
+        gap: spacing.xs,
+        paddingHorizontal: spacing.xs,
+        paddingVertical: spacing.md,
+      }}
     >
       <Icon name={icon} color="accent" />
       <Text variant="smallStrong" color="accent" isCentered maxFontSizeMultiplier={1.4}>

@@ -1,6 +1,7 @@
 import type { RouteResponse } from '@regulars/core/api/route.ts';
 import type {
   listMessagesRoute,
+  ResendRequest,
   SendRequest,
   SendResponse,
   SentMessage,
@@ -15,8 +16,8 @@ export interface MessageSender {
   saveProfile(ownerId: string, profile: SenderProfile): Promise<void>;
   /** Accepts `request.id` once. Repeating a request sends nothing and returns the current results. */
   sendMessage(ownerId: string, request: SendRequest): Promise<SendResponse>;
-  /** Sends again to those of `clientIds` whose status is `failed` or `unknown`. */
-  resendMessage(ownerId: string, messageId: string, clientIds: string[]): Promise<SendResponse>;
+  /** Sends again to those of `request.clientIds` whose status is `failed` or `unknown` and whose address is unchanged. */
+  resendMessage(ownerId: string, messageId: string, request: Required<ResendRequest>): Promise<SendResponse>;
   getMessage(ownerId: string, messageId: string): Promise<SentMessage>;
   /** Returns the messages that changed after `cursor`, which starts at 0. */
   listMessages(ownerId: string, cursor: number): Promise<RouteResponse<typeof listMessagesRoute>>;

@@ -64,7 +64,8 @@ export async function resendMessage(
   const clientIds = perRecipient
     .filter((result, index) => result.status === status && reachableIds.has(localResults[index]?.clientId ?? ''))
     .map(({ clientId }) => clientId);
-  const { results } = await sender.resendMessage(ownerId, messageId, clientIds);
+  const addresses = reachable.flatMap((recipient) => recipient[channel].address ?? []);
+  const { results } = await sender.resendMessage(ownerId, messageId, { clientIds, addresses });
   await book.write(async (tx) => {
     const message = await findMessage(tx, messageId);
     if (message) await storeResults(tx, ownerId, message, results);

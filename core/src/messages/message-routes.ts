@@ -37,6 +37,15 @@ const sendRequestSchema = z.object({
     .max(MAX_RECIPIENTS),
 });
 
+const resendRequestSchema = z.object({
+  clientIds: z.array(clientIdSchema).max(MAX_RECIPIENTS),
+  /**
+   * The clients' current normalized addresses. If given, a recipient stored under any other address
+   * is left out, and a request that leaves nobody is refused with `conflict`.
+   */
+  addresses: z.array(createTextSchema(500)).max(MAX_RECIPIENTS).optional(),
+});
+
 const recipientResultSchema = z.object({
   clientId: z.string(),
   status: z.enum(RECIPIENT_STATUSES),
@@ -60,6 +69,7 @@ const sentMessageSchema = z.object({
 });
 
 export type SendRequest = z.input<typeof sendRequestSchema>;
+export type ResendRequest = z.input<typeof resendRequestSchema>;
 export type SendResponse = z.output<typeof sendResponseSchema>;
 export type RecipientResult = z.output<typeof recipientResultSchema>;
 export type SentMessage = z.output<typeof sentMessageSchema>;
@@ -98,7 +108,7 @@ export const resendMessageRoute = defineRoute({
   path: '/owners/:ownerId/messages/:messageId/resend',
   summary: 'Send again to those of the given clients whose status is failed or unknown',
   params: messageParamsSchema,
-  body: z.object({ clientIds: z.array(clientIdSchema).max(MAX_RECIPIENTS) }),
+  body: resendRequestSchema,
   maxBodyBytes: MAX_REQUEST_BYTES,
   response: sendResponseSchema,
 });

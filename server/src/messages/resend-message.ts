@@ -1,4 +1,5 @@
 import { ApiError } from '@regulars/core/api/api-error.ts';
+import type { ResendRequest } from '@regulars/core/messages/message-routes.ts';
 import { inArray, sql } from 'drizzle-orm';
 import { lockOwner } from '../accounts/owners.ts';
 import type { ServerContext } from '../context.ts';
@@ -8,7 +9,11 @@ import { markMessageChanged, matchRecipients } from './message-store.ts';
 import { recipients, type Message } from './tables.ts';
 
 /** Charges and queues again those of `clientIds` whose status is `failed` or `unknown`. */
-export async function resendMessage(context: ServerContext, message: Message, clientIds: string[]): Promise<void> {
+export async function resendMessage(
+  context: ServerContext,
+  message: Message,
+  { clientIds, addresses }: ResendRequest,
+): Promise<void> {
   const { ownerId, id: messageId, channel, expiresAt } = message;
   const key = { ownerId, messageId };
   const now = context.clock.now();
@@ -27,8 +32,12 @@ export async function resendMessage(context: ServerContext, message: Message, cl
           key,
           inArray(recipients.status, ['failed', 'unknown']),
           inArray(recipients.clientId, clientIds),
+          ...(addresses ? [inArray(recipients.address, addresses)] : []),
         ),
       );
+    if (!cost && addresses) {
+      throw new ApiError('conflict', 'There is nobody to retry. If you changed their details, write a new message.');
+    }
     if (!cost) return;
     await reserveCost(context, tx, { ...charge, owner, messageId, channel, cost });
     await markMessageChanged(tx, key, now);

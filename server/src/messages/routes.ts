@@ -53,7 +53,7 @@ export function registerMessageRoutes(app: FastifyInstance, context: ServerConte
 
   registerRoute(app, resendMessageRoute, async ({ params, body }) => {
     const message = await getMessage(db, params);
-    await resendMessage(context, message, body.clientIds);
+    await resendMessage(context, message, body);
     notifyDeliveryWorkers(context, message.channel);
     return waitForResults(db, params);
   });

@@ -1,5 +1,5 @@
 /** In the composer, adds clients to the recipients by their full names. */
-export async function chooseRecipients(phone, fullNames) {
+async function chooseRecipients(phone, fullNames) {
   await phone.tap(/^To: /);
   for (const fullName of fullNames) {
     await phone.fill('Search name or phone', fullName);

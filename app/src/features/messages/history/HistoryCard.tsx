@@ -46,7 +46,7 @@ function CardLayout({ icon, iconTone, title, time, onPress, children }: CardLayo
           <Text variant="strong" numberOfLines={2} style={styles.title}>
             {title}
           </Text>
-          <Text variant="small" color="softText">
+          <Text variant="small" color="softText" style={styles.time}>
             {formatShortTime(time)}
           </Text>
         </Row>
@@ -126,6 +126,7 @@ export function HistoryCard({ item, isOnClientPage }: HistoryCardProps): ReactEl
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', padding: spacing.md },
   title: { flex: 1 },
+  time: { flexShrink: 0 },
   badges: { marginTop: spacing.xs },
   note: { marginLeft: spacing.xs, flexShrink: 1 },
 });
