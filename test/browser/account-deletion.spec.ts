@@ -2,6 +2,7 @@ import { TEST_PASSWORD } from '../support/backend.ts';
 import { buyProduct, signIn, signUp } from './support/account-steps.ts';
 import { addClient } from './support/client-steps.ts';
 import { expect, test } from './support/fixtures.ts';
+import { composeMessage, sendDraft } from './support/message-steps.ts';
 import { addGalleryPhotos, readSharedPhoto } from './support/photo-steps.ts';
 
 async function deleteAccount(phone) {
@@ -61,4 +62,19 @@ test('a phone that finds its account deleted uploads the whole book to its next 
   await signIn(phone, newEmail);
   await phone.openTab('Clients');
   await expect(phone.getByText('Ana Ruiz')).toBeVisible();
+});
+
+test('a STOP that only the server knows about outlives the account', async ({ phone, backend }) => {
+  const clientPhone = '+12025550197';
+  await addClient(phone, 'Ana Ruiz', { Phone: clientPhone });
+  await signUp(phone);
+  await buyProduct(phone, '100 texts');
+  await composeMessage(phone, { channel: 'Text', to: ['Ana Ruiz'] });
+  await sendDraft(phone);
+  await backend.twilio.replyAsClient({ from: clientPhone, body: 'STOP' });
+  await deleteAccount(phone);
+
+  await openClient(phone);
+  await phone.tap('Edit');
+  await expect(phone.getByRole('switch', 'Opted out of texts')).toBeChecked();
 });

@@ -3,9 +3,10 @@ import { sendMessageRoute } from '@regulars/core/messages/message-routes.ts';
 import { sql } from 'drizzle-orm';
 import { retry } from 'es-toolkit';
 import { createApiClient, createTestOwner, startTestBackend, TEST_PASSWORD } from '../../../test/support/backend.ts';
+import { openTestBook } from '../../../test/support/book.ts';
 import { purchaseProduct } from '../../../test/support/store.ts';
-import { getOwnerDirectory } from '../files/file-store.ts';
-import { websiteSlugs } from '../website/tables.ts';
+import { addUploadedPhoto, createWebsiteOwner, fetchText, postBookingForm, publishSite } from '../../../test/support/website.ts';
+import { getPhotoFilePath } from '../photos/photo-files.ts';
 
 let backend;
 beforeAll(async () => {
@@ -37,23 +38,24 @@ async function listTablesContaining(text) {
   return tableNames;
 }
 
-async function createOwnerWithData(slug) {
-  const { files, jobs } = backend.server.context;
-  const owner = await createTestOwner(backend);
-  const { ownerId, email, api, params } = owner;
+/** Creates an owner with a cloud copy, a photo, a site, a booking request, a message, a pack and queued mail. */
+async function createOwnerWithData() {
+  const owner = await createWebsiteOwner(backend, await openTestBook());
+  const { ownerId, email, api, params, slug } = owner;
   const clientEmail = `client@${slug}.example`;
-  const filePath = `${getOwnerDirectory(ownerId)}/photos/photo/original`;
 
+  const { clientId, photoId } = await addUploadedPhoto(owner);
+  const siteUrl = await publishSite(owner);
+  await postBookingForm(siteUrl, { email: clientEmail });
+  const body = { channel: 'email', subject: 'Hello', body: 'Hello', recipients: [{ clientId, to: clientEmail }] };
+  await api.request(sendMessageRoute, { params, body });
+  await purchaseProduct(backend, owner, 'website_monthly');
   const transactionId = await purchaseProduct(backend, owner, 'texts_100');
-  const recipients = [{ clientId: 'client', to: clientEmail }];
-  await api.request(sendMessageRoute, {
-    params,
-    body: { channel: 'email', subject: 'Hello', body: 'Hello', recipients },
-  });
-  await backend.db.insert(websiteSlugs).values({ slug, ownerId });
-  await files.writeFile(filePath, new Uint8Array([1]));
-  await jobs.send('owner-mail', { ownerId, to: email, subject: 'Reply', text: clientEmail }, { startAfter: 3600 });
-  return { ...owner, slug, clientEmail, filePath, transactionId };
+  const mail = { ownerId, to: email, subject: 'Reply', text: clientEmail };
+  await backend.server.context.jobs.send('owner-mail', mail, { startAfter: 3600 });
+
+  const filePath = getPhotoFilePath(ownerId, photoId, 'original');
+  return { ...owner, clientId, clientEmail, siteUrl, filePath, transactionId };
 }
 
 test('every table cascades from owners, except those that must outlive an account', async () => {
@@ -84,8 +86,10 @@ describe('after a deletion', () => {
   let deletedOwner;
   let otherOwner;
   beforeAll(async () => {
-    deletedOwner = await createOwnerWithData('deleted-studio');
-    otherOwner = await createOwnerWithData('other-studio');
+    deletedOwner = await createOwnerWithData();
+    otherOwner = await createOwnerWithData();
+    // This request puts the page in the server's cache.
+    await fetchText(deletedOwner.siteUrl);
     await deleteAccount(deletedOwner);
   });
 
@@ -95,11 +99,16 @@ describe('after a deletion', () => {
 
   test.each([
     ['email', []],
+    ['clientId', []],
     ['clientEmail', []],
     ['transactionId', ['pack_transactions']],
     ['slug', ['website_slugs']],
   ])('%s remains only in the tables %j', async (field, expectedTables) => {
     expect(await listTablesContaining(deletedOwner[field])).toEqual(expectedTables);
+  });
+
+  test('the website is offline', async () => {
+    expect((await fetch(deletedOwner.siteUrl)).status).toBe(404);
   });
 
   test('the queued mail of another owner remains', async () => {
