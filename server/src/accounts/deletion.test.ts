@@ -5,7 +5,13 @@ import { retry } from 'es-toolkit';
 import { createApiClient, createTestOwner, startTestBackend, TEST_PASSWORD } from '../../../test/support/backend.ts';
 import { openTestBook } from '../../../test/support/book.ts';
 import { purchaseProduct } from '../../../test/support/store.ts';
-import { addUploadedPhoto, createWebsiteOwner, fetchText, postBookingForm, publishSite } from '../../../test/support/website.ts';
+import {
+  addUploadedPhoto,
+  createWebsiteOwner,
+  fetchText,
+  postBookingForm,
+  publishSite,
+} from '../../../test/support/website.ts';
 import { getPhotoFilePath } from '../photos/photo-files.ts';
 
 let backend;

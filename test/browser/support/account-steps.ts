@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { waitForCode } from '../../support/account-codes.ts';
 import { TEST_PASSWORD } from '../../support/backend.ts';
 
-function createOwnerEmail() {
+export function createOwnerEmail() {
   return `owner-${randomUUID().slice(0, 8)}@example.com`;
 }
 
