@@ -8,6 +8,7 @@ import { useProfile } from '../../state/ProfileProvider.tsx';
 import { IconButton } from '../../ui/Button.tsx';
 import { Card, ListCard } from '../../ui/Card.tsx';
 import { DetailRow } from '../../ui/DetailRow.tsx';
+import { Column, Row } from '../../ui/layout.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { Notice } from '../../ui/Notice.tsx';
 import { Screen } from '../../ui/screen/Screen.tsx';
@@ -26,6 +27,7 @@ function VisitSummary({ details: { appointment, client } }: { details: VisitDeta
   const navigation = useAppNavigation();
   const { formatter } = useProfile();
   const { formatDay, formatTimeRange, formatPrice } = useVisitFormatter();
+  const { service, durationMin, repeatWeeks, price } = appointment;
   return (
     <ListCard>
       {client ? (
@@ -43,14 +45,15 @@ function VisitSummary({ details: { appointment, client } }: { details: VisitDeta
         subtitle={formatTimeRange(appointment)}
         trailing={<StatusBadge visit={appointment} />}
       />
-      <ListRow
-        title={appointment.service || 'Visit'}
-        subtitle={joinDetails(
-          formatDuration(appointment.durationMin),
-          appointment.repeatWeeks !== null && formatRepeat(appointment.repeatWeeks),
-        )}
-        trailing={<Text variant="title">{formatPrice(appointment.price)}</Text>}
-      />
+      <Row gap="md" style={{ paddingVertical: spacing.md }}>
+        <Column fill>
+          <Text variant="strong">{service || 'Visit'}</Text>
+          <Text variant="caption" color="softText">
+            {joinDetails(formatDuration(durationMin), repeatWeeks !== null && formatRepeat(repeatWeeks))}
+          </Text>
+        </Column>
+        <Text variant="title">{formatPrice(price)}</Text>
+      </Row>
     </ListCard>
   );
 }

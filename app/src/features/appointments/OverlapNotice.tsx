@@ -1,5 +1,6 @@
 import { findOverlaps } from '@regulars/book/appointments/schedule-queries.ts';
 import type { ScheduledItem } from '@regulars/core/appointments/intervals.ts';
+import { isAllDayBlock } from '@regulars/core/appointments/time-block.ts';
 import type { ReactElement } from 'react';
 import { useProfile } from '../../state/ProfileProvider.tsx';
 import { useBookQuery } from '../../state/use-book-query.ts';
@@ -10,6 +11,8 @@ interface OverlapNoticeProps {
   items: ScheduledItem[];
   /** The stored rows that `items` will replace. */
   excludedIds?: string[];
+  /** Set when `items` are blocks themselves. */
+  ignoresBlocks?: boolean;
   /** The verb in "You can still save." */
   actionName?: string;
 }
@@ -20,17 +23,19 @@ export function OverlapNotice({
   excludedIds = [],
   actionName = 'save',
 }: OverlapNoticeProps): ReactElement | null {
-  const { formatter, today } = useProfile();
+  const { profile, formatter, today } = useProfile();
   const { formatTimeRange } = useVisitFormatter();
-  const [first, ...others] = useBookQuery(findOverlaps, items, excludedIds) ?? [];
+  const overlaps = useBookQuery(findOverlaps, items, excludedIds) ?? [];
+  const [first, ...others] = ignoresBlocks ? overlaps.filter(({ kind }) => kind === 'visit') : overlaps;
   if (!first) return null;
 
   const dateText = formatter.formatNearbyDate(first.localStart, today);
+  const timeText = isAllDayBlock(first, profile.timezone) ? 'all day' : formatTimeRange(first);
   const othersText = others.length > 0 ? `, and ${others.length} more` : '';
   return (
     <Notice
       icon="calendar-alert-outline"
-      message={`Overlaps ${formatEntryTitle(first)} on ${dateText}, ${formatTimeRange(first)}${othersText}. You can still ${actionName}.`}
+      message={`Overlaps ${formatEntryTitle(first)} on ${dateText}, ${timeText}${othersText}. You can still ${actionName}.`}
     />
   );
 }

@@ -10,6 +10,7 @@ import { useAppNavigation } from '../../navigation/routes.ts';
 import { useBook } from '../../state/BookProvider.tsx';
 import { useProfile } from '../../state/ProfileProvider.tsx';
 import { DOUBLE_TAP_INTERVAL_MS, useAction, useBookAction } from '../../state/use-action.ts';
+import { ActionTile } from '../../ui/ActionTile.tsx';
 import { Button } from '../../ui/Button.tsx';
 import { useFeedback } from '../../ui/feedback/feedback.ts';
 import { Column, Row } from '../../ui/layout.tsx';
@@ -36,17 +37,16 @@ function BookedActions({
 
   return (
     <>
-      <Row gap="sm">
-        <Button
-          fill
-          isCompact
-          variant="outline"
-          label="Reschedule"
-          isDisabled={!client}
-          onPress={() => navigation.navigate('Reschedule', params)}
-        />
-        <Button fill isCompact variant="outline" label="No-show" onPress={() => onSetStatus('noShow')} />
-        <Button fill isCompact variant="outline" label="Cancel visit" onPress={cancelVisit} />
+      <Row gap="sm" align="stretch">
+        {client && (
+          <ActionTile
+            icon="calendar-arrow-right"
+            label="Reschedule"
+            onPress={() => navigation.navigate('Reschedule', params)}
+          />
+        )}
+        <ActionTile icon="account-off-outline" label="No-show" onPress={() => onSetStatus('noShow')} />
+        <ActionTile icon="calendar-remove-outline" label="Cancel visit" onPress={cancelVisit} />
       </Row>
       <Row gap="sm">
         <Button fill variant="tonal" label="Mark done" onPress={() => onSetStatus('done')} />

@@ -42,22 +42,20 @@ function TimeRangeFields({ form, values }: FieldsProps): ReactElement {
 
 function BlockRepeatFields({ form: { control }, values }: FieldsProps): ReactElement {
   return (
-    <Row gap="md" align="flex-start">
+    <>
       <FormField
         control={control}
         name="repeat"
-        render={(field) => <SelectField {...field} fill label="Repeat" options={REPEAT_OPTIONS} />}
+        render={(field) => <SelectField {...field} label="Repeat" options={REPEAT_OPTIONS} />}
       />
       {values.repeat !== null && (
         <FormField
           control={control}
           name="repeatUntil"
-          render={(field) => (
-            <DateField {...field} fill label="Until" value={field.value ?? getRepeatLimit(values.date)} />
-          )}
+          render={(field) => <DateField {...field} label="Until" value={field.value ?? getRepeatLimit(values.date)} />}
         />
       )}
-    </Row>
+    </>
   );
 }
 

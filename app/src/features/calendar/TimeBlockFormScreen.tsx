@@ -83,10 +83,7 @@ function TimeBlockForm({ date, times, details }: TimeBlockFormProps): ReactEleme
   );
   const footer = (
     <>
-      <OverlapNotice
-        items={dates.map((blockDate) => scheduleBlock(blockDate, schedule, timezone))}
-        excludedIds={movedOccurrences?.map(({ id }) => id)}
-      />
+      <OverlapNotice items={dates.map((blockDate) => scheduleBlock(blockDate, schedule, timezone))} ignoresBlocks />
       {laterCount > 0 && (
         <FormField
           control={form.control}

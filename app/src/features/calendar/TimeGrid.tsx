@@ -5,6 +5,7 @@ import { memo, useEffectEvent, useLayoutEffect, useRef, type ComponentRef, type 
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useProfile } from '../../state/ProfileProvider.tsx';
 import { useServices } from '../../state/use-services.ts';
+import { Badge } from '../../ui/Badge.tsx';
 import { FAB_CLEARANCE } from '../../ui/screen/Screen.tsx';
 import { spacing } from '../../ui/theme/tokens.ts';
 import { DayColumn } from './DayColumn.tsx';
@@ -22,6 +23,7 @@ export const TimeGrid = memo(function TimeGrid({ days }: { days: CalendarDay[] }
   const segments = days.flatMap((day) => day.segments);
   const view: CalendarView = days.length === 1 ? 'day' : 'week';
   const grid = { ...getVisibleSpan(profile.workingHours, segments), view };
+  const isEmpty = segments.length === 0 && days.every(({ allDayBlocks }) => allDayBlocks.length === 0);
   const firstDate = days[0]?.date;
   const firstBusyMinute = getFirstBusyMinute(profile.workingHours, segments);
 
@@ -35,19 +37,36 @@ export const TimeGrid = memo(function TimeGrid({ days }: { days: CalendarDay[] }
   useLayoutEffect(() => handleDatesChange(), [firstDate, firstBusyMinute]);
 
   return (
-    <ScrollView ref={scrollRef} onContentSizeChange={scrollToStart} contentContainerStyle={styles.content}>
-      <View style={styles.columns}>
-        <GridBackground days={days} grid={grid} />
-        {/* Keyed by index, so that moving to another date reuses the views of the slots. */}
-        {days.map((day, index) => (
-          <DayColumn key={index} day={day} grid={grid} />
-        ))}
-      </View>
-    </ScrollView>
+    <View style={styles.container}>
+      <ScrollView ref={scrollRef} onContentSizeChange={scrollToStart} contentContainerStyle={styles.content}>
+        <View style={styles.columns}>
+          <GridBackground days={days} grid={grid} />
+          {/* Keyed by index, so that moving to another date reuses the views of the slots. */}
+          {days.map((day, index) => (
+            <DayColumn key={index} day={day} grid={grid} />
+          ))}
+        </View>
+      </ScrollView>
+      {isEmpty && (
+        <View style={styles.hint}>
+          <Badge tone="neutral" label="Nothing booked. Tap a time to book." />
+        </View>
+      )}
+    </View>
   );
 });
 
 const styles = StyleSheet.create({
+  container: { flex: 1 },
+  hint: {
+    ...COLUMN_INSETS,
+    position: 'absolute',
+    top: spacing.xxl,
+    left: 0,
+    right: 0,
+    alignItems: 'center',
+    pointerEvents: 'none',
+  },
   content: { paddingTop: spacing.md, paddingBottom: FAB_CLEARANCE },
   columns: { ...COLUMN_INSETS, flexDirection: 'row' },
 });

@@ -29,7 +29,7 @@ export function TimeBox({ label, error, value, onChange }: FieldProps<LocalTime>
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <Sheet title={`${label}: ${valueText}`} onClose={() => setIsOpen(false)}>
+        <Sheet title={label} onClose={() => setIsOpen(false)}>
           <FieldFrame label="Hour">
             <OptionGrid
               label="Hour"
