@@ -21,6 +21,7 @@ interface OverlapNoticeProps {
 export function OverlapNotice({
   items,
   excludedIds = [],
+  ignoresBlocks,
   actionName = 'save',
 }: OverlapNoticeProps): ReactElement | null {
   const { profile, formatter, today } = useProfile();

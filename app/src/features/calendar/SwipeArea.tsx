@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -14,6 +14,7 @@ export function SwipeArea({
   onSwipe,
   children,
 }: PropsWithChildren<{ onSwipe: (direction: number) => void }>): ReactElement {
+  const [isSwiping, setIsSwiping] = useState(false);
   const offsetX = useSharedValue(0);
   const animatedStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offsetX.get() }] }));
 
@@ -21,8 +22,10 @@ export function SwipeArea({
     runOnJS: true,
     activeOffsetX: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
     failOffsetY: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
+    onActivate: () => setIsSwiping(true),
     onUpdate: ({ translationX }) => offsetX.set(translationX * DRAG_RATIO),
     onDeactivate: ({ translationX, canceled }) => {
+      setIsSwiping(false);
       if (!canceled && Math.abs(translationX) >= SWIPE_DISTANCE) {
         onSwipe(-Math.sign(translationX));
         // The new content enters from the opposite side.
@@ -35,7 +38,11 @@ export function SwipeArea({
   return (
     <View style={styles.viewport}>
       <GestureDetector gesture={gesture} touchAction="pan-y">
-        <Animated.View style={[styles.content, animatedStyle]}>{children}</Animated.View>
+        <Animated.View style={[styles.content, animatedStyle]}>
+          {children}
+          {/* Covers the controls, so that the end of a swipe does not press one. */}
+          {isSwiping && <View style={StyleSheet.absoluteFill} />}
+        </Animated.View>
       </GestureDetector>
     </View>
   );
