@@ -35,7 +35,7 @@ export function DevPage({ config }: { config: DevConfig }): ReactElement {
             </button>
           </header>
           <MailPanel />
-          {config.serverUrl !== null && <TextsPanel />}
+          <TextsPanel canReply={config.serverUrl !== null} />
           <NotificationsPanel />
           {config.serverUrl !== null && <PurchasesPanel />}
         </div>

@@ -12,14 +12,10 @@ async function postReply(text: CarrierText, form: FormData): Promise<string> {
   return response?.ok ? `Replied: ${body}` : 'The reply didn’t reach the server.';
 }
 
-function TextItem({ text }: { text: CarrierText }): ReactElement {
+function ReplyForm({ text }: { text: CarrierText }): ReactElement {
   const [replyStatus, submitReply] = useActionState((_status: string, form: FormData) => postReply(text, form), '');
   return (
-    <article>
-      <p className="meta">
-        To {text.to} · From {text.from}
-      </p>
-      <p className="body">{text.body}</p>
+    <>
       <form className="reply" action={submitReply}>
         <input name="body" aria-label="Reply" placeholder="An answer, STOP or START" autoComplete="off" required />
         <button>Reply as a client</button>
@@ -27,18 +23,25 @@ function TextItem({ text }: { text: CarrierText }): ReactElement {
       <p className="meta" role="status">
         {replyStatus}
       </p>
-    </article>
+    </>
   );
 }
 
-export function TextsPanel(): ReactElement {
+/** Replies need the server's webhook, so `canReply` is false on the local stand-ins. */
+export function TextsPanel({ canReply }: { canReply: boolean }): ReactElement {
   const texts = usePolledList<CarrierText>('/dev/texts');
   return (
     <section className="panel" aria-label="Texts">
       <h2>Texts</h2>
-      {texts.length === 0 && <p className="meta">Texts that the server sends show here, and you can reply to them.</p>}
+      {texts.length === 0 && <p className="meta">Texts that go out show here.</p>}
       {texts.map((text) => (
-        <TextItem key={text.sid} text={text} />
+        <article key={text.sid}>
+          <p className="meta">
+            To {text.to} · From {text.from}
+          </p>
+          <p className="body">{text.body}</p>
+          {canReply && <ReplyForm text={text} />}
+        </article>
       ))}
     </section>
   );
