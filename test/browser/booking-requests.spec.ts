@@ -90,6 +90,7 @@ test('two requests for one time both wait, and accepting the second warns', asyn
   await phone.tap(/^2 booking requests/);
   await phone.getByRole('group', 'Mia').getByRole('button', { name: 'Accept' }).click();
   await expect(phone.getByRole('group', 'Mia')).toBeHidden();
+  await expect(phone.getByRole('group', 'Leo')).toContainText('Overlaps Mia');
   await phone.tap('Accept');
   await expect(phone.getByRole('dialog', 'This time is already taken')).toContainText('It overlaps Mia');
   await phone.tap('Accept anyway');

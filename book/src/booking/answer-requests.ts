@@ -43,7 +43,7 @@ export async function refreshBookingRequests(source: RequestSource): Promise<Boo
   return pendingRequests;
 }
 
-interface AcceptOptions {
+export interface AcceptOptions {
   request: BookingRequest;
   visit: RequestedVisit;
   /** If omitted, the visitor is added as a new client. */

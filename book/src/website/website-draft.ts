@@ -66,14 +66,14 @@ export async function buildWebsiteSnapshot(reader: BookReader, locale: string): 
   };
 }
 
-/** Returns the gallery photos of all clients, newest first. */
-export function listPhotoChoices({ db }: BookReader, _criteria: null, limit: number): Promise<PhotoChoice[]> {
+/** Returns the gallery photos of all clients: those in `chosenIds` first, and then the newest. */
+export function listPhotoChoices({ db }: BookReader, chosenIds: string[], limit: number): Promise<PhotoChoice[]> {
   return db
     .select({ id: photos.id, firstName: clients.firstName, lastName: clients.lastName })
     .from(photos)
     .innerJoin(clients, eq(clients.id, photos.clientId))
     .where(eq(photos.kind, 'gallery'))
-    .orderBy(desc(photos.takenAt), desc(photos.stamp))
+    .orderBy(desc(isInList(photos.id, chosenIds)), desc(photos.takenAt), desc(photos.stamp))
     .limit(limit);
 }
 

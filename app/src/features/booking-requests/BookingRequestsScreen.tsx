@@ -9,6 +9,7 @@ import { ScreenList } from '../../ui/screen/ScreenList.tsx';
 import { spacing } from '../../ui/theme/tokens.ts';
 import { DeclineSheet } from './DeclineSheet.tsx';
 import { RequestCard } from './RequestCard.tsx';
+import { useAcceptRequest } from './use-accept-request.ts';
 import { useBookingRequests } from './use-booking-requests.ts';
 
 function EmptyRequests({ query }: { query: ReturnType<typeof useBookingRequests> }): ReactElement {
@@ -35,6 +36,7 @@ function EmptyRequests({ query }: { query: ReturnType<typeof useBookingRequests>
 
 export function BookingRequestsScreen(): ReactElement {
   const query = useBookingRequests();
+  const accept = useAcceptRequest();
   // The sheet outlives the card, which leaves the list as soon as the request is declined.
   const [requestToDecline, setRequestToDecline] = useState<BookingRequest | null>(null);
   const requests = query.data ?? [];
@@ -50,7 +52,7 @@ export function BookingRequestsScreen(): ReactElement {
         renderItem={({ item }) => (
           <View style={{ paddingVertical: spacing.xs }}>
             {/* The key resets the card's state when the list recycles the row. */}
-            <RequestCard key={item.id} request={item} onDecline={() => setRequestToDecline(item)} />
+            <RequestCard key={item.id} request={item} accept={accept} onDecline={() => setRequestToDecline(item)} />
           </View>
         )}
         ListEmptyComponent={<EmptyRequests query={query} />}

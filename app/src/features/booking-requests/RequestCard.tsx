@@ -3,6 +3,7 @@ import {
   createRequestedVisit,
   deriveAppointmentId,
   type BookingRequest,
+  type RequestedVisit,
 } from '@regulars/core/booking/booking-request.ts';
 import { findMatchingClient } from '@regulars/core/booking/client-match.ts';
 import { formatClientName } from '@regulars/core/clients/client-name.ts';
@@ -22,16 +23,18 @@ import { OverlapNotice } from '../appointments/OverlapNotice.tsx';
 import { joinDetails, useVisitFormatter } from '../appointments/visit-text.ts';
 import { ClientChoice } from './ClientChoice.tsx';
 import { RequestTimeSheet } from './RequestTimeSheet.tsx';
-import { useAcceptRequest } from './use-accept-request.ts';
+import type { AcceptAction } from './use-accept-request.ts';
 
 function VisitorDetails({ request, isNewClient }: { request: BookingRequest; isNewClient: boolean }): ReactElement {
   const { formatter } = useProfile();
   return (
     <Column gap="xs">
       <Row gap="sm" justify="space-between">
-        <Text variant="heading" numberOfLines={2} style={{ flex: 1 }}>
-          {formatClientName(request)}
-        </Text>
+        <Column fill>
+          <Text variant="heading" numberOfLines={4}>
+            {formatClientName(request)}
+          </Text>
+        </Column>
         <Badge label={isNewClient ? 'New client' : 'In your book'} tone={isNewClient ? 'neutral' : 'accent'} />
       </Row>
       <Text selectable variant="caption" color="softText">
@@ -60,7 +63,13 @@ function VisitDetails({ request, onChange }: { request: BookingRequest; onChange
   );
 }
 
-export function RequestCard({ request, onDecline }: { request: BookingRequest; onDecline: () => void }): ReactElement {
+interface RequestCardProps {
+  request: BookingRequest;
+  accept: AcceptAction;
+  onDecline: () => void;
+}
+
+export function RequestCard({ request, accept, onDecline }: RequestCardProps): ReactElement {
   const utcNow = useLocalNow('UTC');
   const candidates = useBookQuery(listClientCandidates, request);
   /** `undefined` until the owner chooses, and null for a new client. */
@@ -69,7 +78,8 @@ export function RequestCard({ request, onDecline }: { request: BookingRequest; o
 
   const matchingClient = findMatchingClient(request, candidates ?? []);
   const client = chosenClientId === undefined ? matchingClient : candidates?.find(({ id }) => id === chosenClientId);
-  const accept = useAcceptRequest(request, client);
+  const isAccepting = accept.pendingRequestId === request.id;
+  const acceptVisit = (chosenVisit: RequestedVisit): void => accept.run({ request, client, visit: chosenVisit });
   const { service, startAt, note } = request;
   const visit = startAt && startAt > utcNow ? createRequestedVisit(service, startAt) : null;
 
@@ -95,13 +105,18 @@ export function RequestCard({ request, onDecline }: { request: BookingRequest; o
           fill
           isCompact
           label="Accept"
-          isDisabled={!candidates}
-          isPending={accept.isPending}
-          onPress={() => (visit ? accept.run(visit) : setIsTimeSheetOpen(true))}
+          isDisabled={!candidates || accept.pendingRequestId !== null}
+          isPending={isAccepting}
+          onPress={() => (visit ? acceptVisit(visit) : setIsTimeSheetOpen(true))}
         />
       </Row>
       {isTimeSheetOpen && (
-        <RequestTimeSheet request={request} accept={accept} onClose={() => setIsTimeSheetOpen(false)} />
+        <RequestTimeSheet
+          request={request}
+          isPending={isAccepting}
+          onAccept={acceptVisit}
+          onClose={() => setIsTimeSheetOpen(false)}
+        />
       )}
     </Card>
   );

@@ -10,7 +10,6 @@ import { addDays, isSkippedTime, toInstant, toLocalDateTime } from '@regulars/co
 import { unionBy } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
 import { useProfile } from '../../state/ProfileProvider.tsx';
-import type { Action } from '../../state/use-action.ts';
 import { useBookQuery } from '../../state/use-book-query.ts';
 import { useLocalNow } from '../../state/use-local-now.ts';
 import { Button } from '../../ui/Button.tsx';
@@ -23,12 +22,13 @@ import { StartField } from '../appointments/StartField.tsx';
 
 interface RequestTimeSheetProps {
   request: BookingRequest;
-  accept: Action<[RequestedVisit]>;
+  isPending: boolean;
+  onAccept: (visit: RequestedVisit) => void;
   onClose: () => void;
 }
 
 /** Accepts a request with a service and a time that the owner chooses. */
-export function RequestTimeSheet({ request, accept, onClose }: RequestTimeSheetProps): ReactElement {
+export function RequestTimeSheet({ request, isPending, onAccept, onClose }: RequestTimeSheetProps): ReactElement {
   const { profile, today } = useProfile();
   const { timezone, workingHours } = profile;
   const localNow = useLocalNow(timezone);
@@ -61,8 +61,8 @@ export function RequestTimeSheet({ request, accept, onClose }: RequestTimeSheetP
       <Button
         label="Accept"
         isDisabled={isPast || isSkippedTime(localStart, timezone)}
-        isPending={accept.isPending}
-        onPress={() => accept.run(visit)}
+        isPending={isPending}
+        onPress={() => onAccept(visit)}
       />
     </Sheet>
   );

@@ -30,7 +30,7 @@ function PhotosForm({ savedIds }: { savedIds: string[] }): ReactElement {
   const book = useBook();
   const navigation = useAppNavigation();
   const { confirm } = useFeedback();
-  const { items: photos, loadMore } = usePagedBookQuery(listPhotoChoices, null);
+  const { items: photos, loadMore } = usePagedBookQuery(listPhotoChoices, savedIds);
   const [photoIds, setPhotoIds] = useState(savedIds);
   const disableLeaveGuard = useLeaveGuard(!isEqual(photoIds, savedIds));
 
