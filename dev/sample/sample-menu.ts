@@ -1,7 +1,8 @@
 import type { ProcessingGap } from '@regulars/core/appointments/appointment.ts';
+import { combineServices, type ServiceSelection } from '@regulars/core/appointments/service-selection.ts';
 import { deriveId } from '@regulars/core/ids/derive-id.ts';
 
-export interface SampleService {
+interface SampleService {
   id: string;
   name: string;
   durationMin: number;
@@ -56,3 +57,24 @@ export const SAMPLE_SERVICES: SampleService[] = services.map((service) => ({
   ...service,
   id: deriveId('sample-service', service.name),
 }));
+
+/** What one client has done at each visit. */
+export interface SampleTreatment extends Pick<SampleService, 'intervalWeeks' | 'tag' | 'formulas'> {
+  selection: ServiceSelection;
+}
+
+/** The first of `serviceNames` decides the interval, the tag and the formulas. */
+export function getSampleTreatment(serviceNames: readonly string[]): SampleTreatment {
+  const selectedServices = serviceNames.flatMap((name) => SAMPLE_SERVICES.filter((service) => service.name === name));
+  const [mainService] = selectedServices;
+  if (!mainService) throw new Error(`No sample service matches serviceNames "${serviceNames.join()}"`);
+  return { ...mainService, selection: combineServices(selectedServices) };
+}
+
+/** Cuts are listed twice, which makes them more frequent. */
+export const SAMPLE_TREATMENTS = [
+  ...SAMPLE_SERVICES.map(({ name }) => [name]),
+  ['Cut'],
+  ['Cut and finish'],
+  ['Gloss', 'Cut'],
+].map(getSampleTreatment);

@@ -1,11 +1,23 @@
-import type { LocalDateTime } from '@regulars/core/time/local-time.ts';
+import type { Figure } from '@regulars/book/insights/figure-clients.ts';
+import type { GapSearch } from '@regulars/book/insights/gap-queries.ts';
 import type { ScreenDefinitions } from '../../navigation/routes.ts';
+import { FigureClientsScreen } from './FigureClientsScreen.tsx';
+import { FillGapScreen } from './gaps/FillGapScreen.tsx';
+import { InsightsScreen } from './InsightsScreen.tsx';
+import { RhythmsScreen } from './rhythms/RhythmsScreen.tsx';
 
 declare module '../../navigation/routes.ts' {
   interface ScreenParams {
     Insights: undefined;
-    FillGap: { localStart: LocalDateTime; durationMin: number; excludedClientId?: string };
+    FigureClients: { figure: Figure };
+    Rhythms: undefined;
+    FillGap: GapSearch;
   }
 }
 
-export const insightScreens: ScreenDefinitions = {};
+export const insightScreens: ScreenDefinitions = {
+  Insights: { component: InsightsScreen },
+  FigureClients: { component: FigureClientsScreen },
+  Rhythms: { component: RhythmsScreen },
+  FillGap: { component: FillGapScreen },
+};
