@@ -67,6 +67,7 @@ CREATE TABLE `clients` (
 	`avatar_photo_id` text,
 	`created_at` text,
 	`client_since` text,
+	`distinct_from_ids` text DEFAULT '[]' NOT NULL,
 	`merged_into` text,
 	`folded_name` text DEFAULT '' NOT NULL,
 	`last_visit_on` text,

@@ -9,7 +9,14 @@ import type { BookTransaction, Patch } from '@regulars/book/store/transaction.ts
 import { createBirthday } from '@regulars/core/clients/birthday.ts';
 import { DEFAULT_RETURN_INTERVAL_DAYS } from '@regulars/core/clients/due.ts';
 import { deriveId } from '@regulars/core/ids/derive-id.ts';
-import { addDays, addMinutes, getDatePart, MINUTES_PER_DAY, toInstant, toLocalDate } from '@regulars/core/time/local-time.ts';
+import {
+  addDays,
+  addMinutes,
+  getDatePart,
+  MINUTES_PER_DAY,
+  toInstant,
+  toLocalDate,
+} from '@regulars/core/time/local-time.ts';
 import { chunk } from 'es-toolkit';
 import { createRandom, type Random } from './random.ts';
 import { SAMPLE_SERVICES } from './sample-menu.ts';
@@ -92,7 +99,9 @@ function createVisits(
       ? addMinutes(previousStartAt, durationMin)
       : addMinutes(startAt, -random.pickInteger(2, MAX_NOTICE_DAYS) * MINUTES_PER_DAY);
     const isMissed = startAt < todayStartAt && random.pickBoolean(6);
-    const outcome = isMissed ? { status: random.pickItem(['cancelled', 'noShow'] as const) } : createOutcome(price, formula, random);
+    const outcome = isMissed
+      ? { status: random.pickItem(['cancelled', 'noShow'] as const) }
+      : createOutcome(price, formula, random);
     return {
       id: deriveId(clientId, String(index)),
       clientId,
@@ -137,7 +146,9 @@ export async function loadSampleBook(book: Book, size: SampleSize, seed = 1): Pr
     const visits = clients.flatMap(({ schedule, fields }) => createVisits(fields.id, schedule, tx, random));
     for (const batch of chunk(visits, 5000)) await tx.insertMany(appointmentCollection, batch);
 
-    const invitedClientIds = new Set(clients.filter(({ schedule }) => !schedule.isRebooker).map(({ fields }) => fields.id));
+    const invitedClientIds = new Set(
+      clients.filter(({ schedule }) => !schedule.isRebooker).map(({ fields }) => fields.id),
+    );
     const invitations = visits
       .filter(({ clientId = '' }) => invitedClientIds.has(clientId) && random.pickBoolean(20))
       .map(({ id, clientId, createdAt }) => ({

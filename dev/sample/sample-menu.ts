@@ -68,7 +68,8 @@ export function getSampleTreatment(serviceNames: readonly string[]): SampleTreat
   const selectedServices = serviceNames.flatMap((name) => SAMPLE_SERVICES.filter((service) => service.name === name));
   const [mainService] = selectedServices;
   if (!mainService) throw new Error(`No sample service matches serviceNames "${serviceNames.join()}"`);
-  return { ...mainService, selection: combineServices(selectedServices) };
+  const selection = combineServices(selectedServices.map((service) => ({ processingGap: null, ...service })));
+  return { ...mainService, selection };
 }
 
 /** Cuts are listed twice, which makes them more frequent. */

@@ -1,5 +1,13 @@
 import { DEFAULT_WORKING_HOURS } from '@regulars/core/profile/working-hours.ts';
-import { addDays, getWeekday, toLocalTime, toMinuteOfDay, type LocalDate, type LocalDateTime, type LocalTime } from '@regulars/core/time/local-time.ts';
+import {
+  addDays,
+  getWeekday,
+  toLocalTime,
+  toMinuteOfDay,
+  type LocalDate,
+  type LocalDateTime,
+  type LocalTime,
+} from '@regulars/core/time/local-time.ts';
 import { range, remove, sumBy } from 'es-toolkit';
 import type { Random } from './random.ts';
 import { getSampleTreatment, SAMPLE_TREATMENTS, type SampleTreatment } from './sample-menu.ts';
@@ -93,10 +101,18 @@ function fillDay(activeSchedules: ClientSchedule[], date: LocalDate, dayOffset: 
 }
 
 /** Generates visits backwards in time. When a client's history is complete, a former client takes the slot. */
-export function generateSchedules(clientCount: number, visitCount: number, today: LocalDate, random: Random): ClientSchedule[] {
+export function generateSchedules(
+  clientCount: number,
+  visitCount: number,
+  today: LocalDate,
+  random: Random,
+): ClientSchedule[] {
   const todaySchedules = createTodaySchedules(today);
   const remainingVisitCount = visitCount - sumBy(todaySchedules, (schedule) => schedule.visitCount);
-  const schedules = [...todaySchedules, ...createSchedules(clientCount - todaySchedules.length, remainingVisitCount, random)];
+  const schedules = [
+    ...todaySchedules,
+    ...createSchedules(clientCount - todaySchedules.length, remainingVisitCount, random),
+  ];
   const chairCount = Math.ceil(visitCount / VISITS_PER_CHAIR);
   const formerSchedules = [...schedules];
   const activeSchedules = formerSchedules.splice(0, chairCount * ACTIVE_CLIENTS_PER_CHAIR);

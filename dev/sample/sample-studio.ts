@@ -29,16 +29,29 @@ async function addLunchBlocks(tx: BookTransaction, today: LocalDate): Promise<vo
   const blocks = range(-LUNCH_RANGE_DAYS, LUNCH_RANGE_DAYS + 1)
     .map((dayOffset) => addDays(today, dayOffset))
     .filter((date) => date === today || DEFAULT_WORKING_HOURS.some(({ weekday }) => weekday === getWeekday(date)))
-    .map((date) => ({ id: deriveId(seriesId, date), seriesId, title: 'Lunch', ...scheduleBlock(date, times, tx.timezone) }));
+    .map((date) => ({
+      id: deriveId(seriesId, date),
+      seriesId,
+      title: 'Lunch',
+      ...scheduleBlock(date, times, tx.timezone),
+    }));
   await tx.insertMany(timeBlockCollection, blocks);
 }
 
-async function archiveFormerClients(tx: BookTransaction, sampleClientIds: Set<string>, today: LocalDate): Promise<void> {
+async function archiveFormerClients(
+  tx: BookTransaction,
+  sampleClientIds: Set<string>,
+  today: LocalDate,
+): Promise<void> {
   const dueClients = await listDueClients(tx, today, NO_LIMIT);
   const sampleClients = dueClients.filter(({ id }) => sampleClientIds.has(id));
   const [lapsedClients, recentClients] = partition(sampleClients, ({ isLapsed }) => isLapsed);
   const formerClients = [...recentClients.slice(DUE_CLIENT_COUNT), ...lapsedClients.slice(LAPSED_CLIENT_COUNT)];
-  await setClientsArchived(tx, formerClients.map(({ id }) => id), true);
+  await setClientsArchived(
+    tx,
+    formerClients.map(({ id }) => id),
+    true,
+  );
 }
 
 /** Needs its own transaction, because due dates are derived when the visits commit. */

@@ -3,6 +3,7 @@ import { appointmentScreens } from '../features/appointments/routes.ts';
 import { archiveScreens } from '../features/archive/routes.ts';
 import { calendarScreens } from '../features/calendar/routes.ts';
 import { clientScreens } from '../features/clients/routes.ts';
+import { duplicateScreens } from '../features/duplicates/routes.ts';
 import { homeScreens } from '../features/home/routes.ts';
 import { importScreens } from '../features/import/routes.ts';
 import { insightScreens } from '../features/insights/routes.ts';
@@ -24,6 +25,7 @@ export const SCREENS: ScreenDefinitions = {
   ...archiveScreens,
   ...calendarScreens,
   ...clientScreens,
+  ...duplicateScreens,
   ...homeScreens,
   ...importScreens,
   ...insightScreens,

@@ -29,6 +29,8 @@ export const clients = sqliteTable(
     createdAt: text(),
     /** Decides "new this month". Null for an imported client whose file gave no date. */
     clientSince: text(),
+    /** The clients that the owner marked as different people, although they look like duplicates. */
+    distinctFromIds: text({ mode: 'json' }).$type<string[]>().notNull().default([]),
     /** On the tombstone of a duplicate, the client that replaced it. */
     mergedInto: text(),
 
@@ -61,7 +63,7 @@ export const clients = sqliteTable(
 export const clientCollection = defineCollection({
   name: 'clients',
   table: clients,
-  setFields: ['tags'],
+  setFields: ['tags', 'distinctFromIds'],
   freeTextFields: ['notes', 'alert'],
   derivedColumns: ['foldedName', 'lastVisitOn', 'lastBookedOn', 'dueOn'],
   deriveColumns: ({ firstName, lastName }) => ({ foldedName: foldText(`${firstName} ${lastName}`.trim()) }),

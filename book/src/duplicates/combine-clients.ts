@@ -21,7 +21,11 @@ function combineBirthdays(primary: string | null, secondary: string | null): str
 }
 
 /** Returns a line of notes for each detail of `secondary` that `combined` has no field left for. */
-function listDisplacedDetails(secondary: ClientFields, combined: Omit<ClientFields, 'notes'>, region: string): string[] {
+function listDisplacedDetails(
+  secondary: ClientFields,
+  combined: Omit<ClientFields, 'notes'>,
+  region: string,
+): string[] {
   const { phone, email, birthday } = secondary;
   const name = formatClientName(secondary);
   const isNameKept = [formatClientName(combined), combined.firstName].map(foldText).includes(foldText(name));
@@ -36,7 +40,8 @@ function listDisplacedDetails(secondary: ClientFields, combined: Omit<ClientFiel
 /** Where a field holds one value and both clients have one, that of `primary` is kept. */
 export function combineClients(primary: ClientFields, secondary: ClientFields, region: string): ClientFields {
   const hasOwnInterval = primary.returnIntervalDays !== DEFAULT_RETURN_INTERVAL_DAYS;
-  const hasLastName = primary.lastName !== '' || foldText(primary.firstName).endsWith(foldText(` ${secondary.lastName}`));
+  const hasLastName =
+    primary.lastName !== '' || foldText(primary.firstName).endsWith(foldText(` ${secondary.lastName}`));
   const combined = {
     firstName: primary.firstName,
     lastName: hasLastName ? primary.lastName : secondary.lastName,

@@ -21,7 +21,9 @@ export interface DuplicatePair {
 
 /** Makes common spelling variants equal: "Anna" and "Ana", "Sarah" and "Sara". */
 function normalizeSpelling(firstName: string): string {
-  return foldText(firstName).replace(/([aeiou])h/g, '$1').replace(/(.)\1/g, '$1');
+  return foldText(firstName)
+    .replace(/([aeiou])h/g, '$1')
+    .replace(/(.)\1/g, '$1');
 }
 
 function isShortForm(shortName: string, fullName: string): boolean {
@@ -63,7 +65,8 @@ export async function listDuplicatePairs(reader: BookReader): Promise<DuplicateP
 
   function addPairIfLikely(first: Identity, second: Identity, reason: MatchReason): void {
     const clientIds: [string, string] = [first.id, second.id];
-    const isNameMatch = reason === 'name' || areSimilarNames(getSpelling(first.firstName), getSpelling(second.firstName));
+    const isNameMatch =
+      reason === 'name' || areSimilarNames(getSpelling(first.firstName), getSpelling(second.firstName));
     if (isNameMatch && !areKnownToDiffer(first, second) && !pairsByIds.has(clientIds.join()))
       pairsByIds.set(clientIds.join(), { clientIds, reason });
   }

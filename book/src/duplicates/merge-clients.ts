@@ -35,7 +35,11 @@ async function keepOwnOptOuts(reader: BookReader, clientIds: string[], fields: C
 }
 
 /** Returns `null` unless the ids name two different live clients. */
-export async function previewMerge(reader: BookReader, primaryId: string, secondaryId: string): Promise<MergePreview | null> {
+export async function previewMerge(
+  reader: BookReader,
+  primaryId: string,
+  secondaryId: string,
+): Promise<MergePreview | null> {
   const [primary, secondary] = await Promise.all([findClient(reader, primaryId), findClient(reader, secondaryId)]);
   if (!primary || !secondary || primaryId === secondaryId) return null;
 
@@ -68,7 +72,11 @@ export async function mergeClients(tx: BookTransaction, primaryId: string, secon
 }
 
 /** Records, or withdraws, the owner's answer that two clients are different people. */
-export async function setClientsDistinct(tx: BookTransaction, [clientId, otherId]: [string, string], areDistinct: boolean): Promise<void> {
+export async function setClientsDistinct(
+  tx: BookTransaction,
+  [clientId, otherId]: [string, string],
+  areDistinct: boolean,
+): Promise<void> {
   const remainingIds = (await findClient(tx, clientId))?.distinctFromIds.filter((id) => id !== otherId) ?? [];
   await updateClient(tx, clientId, { distinctFromIds: areDistinct ? [...remainingIds, otherId] : remainingIds });
 }

@@ -3,12 +3,24 @@ import { sql, type SQL } from 'drizzle-orm';
 import type { Client } from '../clients/tables.ts';
 import { getProfile } from '../profile/profile.ts';
 import { isInList, type BookReader } from '../store/database.ts';
-import { HAS_REBOOKED, IS_DONE, IS_FIRST_VISIT, IS_NO_SHOW, IS_REBOOKABLE, isInRange, isWonBack, PAID_AMOUNT } from './visit-sql.ts';
+import {
+  HAS_REBOOKED,
+  IS_DONE,
+  IS_FIRST_VISIT,
+  IS_NO_SHOW,
+  IS_REBOOKABLE,
+  isInRange,
+  isWonBack,
+  PAID_AMOUNT,
+} from './visit-sql.ts';
 
-export type FigureKind = 'takings' | 'tips' | 'unpaid' | 'seen' | 'new' | 'returning' | 'rebooked' | 'notRebooked' | 'noShow' | 'wonBack';
+export type FigureKind =
+  'takings' | 'tips' | 'unpaid' | 'seen' | 'new' | 'returning' | 'rebooked' | 'notRebooked' | 'noShow' | 'wonBack';
 
 /** Identifies the visits that a number or a bar in Insights counts. */
-export type Figure = { range: DateRange } & ({ kind: FigureKind } | { kind: 'service'; name: string; groupKeys: string[] });
+export type Figure = { range: DateRange } & (
+  { kind: FigureKind } | { kind: 'service'; name: string; groupKeys: string[] }
+);
 
 interface VisitTotal {
   visitCount: number;
@@ -82,7 +94,14 @@ export async function listFigureClients(reader: BookReader, figure: Figure, limi
     select id, first_name, last_name, avatar_photo_id, visit_count, amount
     from ${selectClientTotals(figure, timezone)} cross join clients on id = client_id
     where not deleted order by amount desc, visit_count desc, folded_name limit ${limit}`);
-  return rows.map(([id, firstName, lastName, avatarPhotoId, visitCount, amount]) => ({ id, firstName, lastName, avatarPhotoId, visitCount, amount }));
+  return rows.map(([id, firstName, lastName, avatarPhotoId, visitCount, amount]) => ({
+    id,
+    firstName,
+    lastName,
+    avatarPhotoId,
+    visitCount,
+    amount,
+  }));
 }
 
 export async function getFigureSummary(reader: BookReader, figure: Figure): Promise<FigureSummary> {
@@ -92,6 +111,12 @@ export async function getFigureSummary(reader: BookReader, figure: Figure): Prom
       total(visit_count), total(amount),
       total(visit_count) filter (where id is null), total(amount) filter (where id is null)
     from ${selectClientTotals(figure, timezone)} left join clients on id = client_id and not deleted`);
-  const [clientCount = 0, idsJson = '[]', visitCount = 0, amount = 0, unnamedVisitCount = 0, unnamedAmount = 0] = row ?? [];
-  return { clientCount, recipientIds: JSON.parse(idsJson) as string[], total: { visitCount, amount }, unnamed: { visitCount: unnamedVisitCount, amount: unnamedAmount } };
+  const [clientCount = 0, idsJson = '[]', visitCount = 0, amount = 0, unnamedVisitCount = 0, unnamedAmount = 0] =
+    row ?? [];
+  return {
+    clientCount,
+    recipientIds: JSON.parse(idsJson) as string[],
+    total: { visitCount, amount },
+    unnamed: { visitCount: unnamedVisitCount, amount: unnamedAmount },
+  };
 }

@@ -1,5 +1,21 @@
-import { findGapFit, joinSlots, MIN_GAP_DURATION_MIN, NEARLY_DUE_DAYS, SLOT_DURATION_MIN, type Gap, type GapFit, type PastVisit } from '@regulars/core/insights/gaps.ts';
-import { addDays, addMonths, getDatePart, type Instant, type LocalDate, type LocalDateTime } from '@regulars/core/time/local-time.ts';
+import {
+  findGapFit,
+  joinSlots,
+  MIN_GAP_DURATION_MIN,
+  NEARLY_DUE_DAYS,
+  SLOT_DURATION_MIN,
+  type Gap,
+  type GapFit,
+  type PastVisit,
+} from '@regulars/core/insights/gaps.ts';
+import {
+  addDays,
+  addMonths,
+  getDatePart,
+  type Instant,
+  type LocalDate,
+  type LocalDateTime,
+} from '@regulars/core/time/local-time.ts';
 import { desc, sql, type SQL } from 'drizzle-orm';
 import { orderBy } from 'es-toolkit';
 import { listOpenTimes } from '../appointments/open-times.ts';
@@ -45,7 +61,11 @@ function isCandidate({ localStart, excludedClientId = '' }: GapSearch, today: Lo
 }
 
 /** Sorts clients who usually come at the gap's time first, then those who come on its weekday, then by latest due date. */
-export async function listGapCandidates({ db }: BookReader, search: GapSearch, today: LocalDate): Promise<GapCandidate[]> {
+export async function listGapCandidates(
+  { db }: BookReader,
+  search: GapSearch,
+  today: LocalDate,
+): Promise<GapCandidate[]> {
   const rows = await db
     .select({
       id: clients.id,

@@ -4,7 +4,16 @@ import { sql, type SQL } from 'drizzle-orm';
 import { sumBy } from 'es-toolkit';
 import { getProfile } from '../profile/profile.ts';
 import type { BookReader } from '../store/database.ts';
-import { HAS_REBOOKED, IS_DONE, IS_NO_SHOW, IS_REBOOKABLE, isInvitedInRange, isWonBack, joinPeriodVisits, PAID_AMOUNT } from './visit-sql.ts';
+import {
+  HAS_REBOOKED,
+  IS_DONE,
+  IS_NO_SHOW,
+  IS_REBOOKABLE,
+  isInvitedInRange,
+  isWonBack,
+  joinPeriodVisits,
+  PAID_AMOUNT,
+} from './visit-sql.ts';
 
 /** `matchCount` out of `visitCount` visits. */
 export interface Rate {
@@ -33,7 +42,12 @@ interface LoyaltyView {
   wonBack: WonBack;
 }
 
-async function getRateSeries({ db }: BookReader, periods: readonly DateRange[], isCounted: SQL, isMatch: SQL): Promise<RateSeries> {
+async function getRateSeries(
+  { db }: BookReader,
+  periods: readonly DateRange[],
+  isCounted: SQL,
+  isMatch: SQL,
+): Promise<RateSeries> {
   const rows = await db.values<[number, number, number]>(sql`
     select period.key, count(*) filter (where ${isMatch}), count(*) from ${joinPeriodVisits(periods)}
     where ${isCounted} group by period.key`);

@@ -46,7 +46,12 @@ export async function getTakingsView(reader: BookReader, periods: readonly DateR
     select period.key, payment_method, sum(price), sum(tip), count(*) from ${joinPeriodVisits(periods)}
     where ${IS_DONE} group by period.key, payment_method`);
   const subtotals = rows.map(([periodIndex, paymentMethod, price, tip, visitCount]) => ({
-    status: 'done' as const, periodIndex, paymentMethod, price, tip, visitCount,
+    status: 'done' as const,
+    periodIndex,
+    paymentMethod,
+    price,
+    tip,
+    visitCount,
   }));
 
   function sumSubtotals(range: DateRange, items: typeof subtotals): RangeTakings {
@@ -55,7 +60,12 @@ export async function getTakingsView(reader: BookReader, periods: readonly DateR
 
   const totalRange = getTotalRange(periods);
   return {
-    periods: periods.map((range, index) => sumSubtotals(range, subtotals.filter(({ periodIndex }) => periodIndex === index))),
+    periods: periods.map((range, index) =>
+      sumSubtotals(
+        range,
+        subtotals.filter(({ periodIndex }) => periodIndex === index),
+      ),
+    ),
     total: sumSubtotals(totalRange, subtotals),
     services: await listServiceTotals(reader, totalRange),
   };

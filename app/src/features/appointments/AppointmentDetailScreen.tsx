@@ -15,6 +15,7 @@ import { Screen } from '../../ui/screen/Screen.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { spacing } from '../../ui/theme/tokens.ts';
 import { ClientAvatar } from '../clients/ClientAvatar.tsx';
+import { CancelledVisitGapLink } from '../insights/gaps/GapLinks.tsx';
 import { VisitPhotos } from '../photos/VisitPhotos.tsx';
 import { OutboxNotice } from '../visit-reminders/ReminderNotices.tsx';
 import { DeleteButton } from './DeleteButton.tsx';
@@ -112,6 +113,7 @@ function AppointmentDetail({ details }: { details: VisitDetails }): ReactElement
     <Screen title="Appointment" actions={headerActions} footer={<VisitActions details={details} />}>
       {client?.alert ? <Notice message={client.alert} /> : null}
       <VisitSummary details={details} />
+      {appointment.status === 'cancelled' && <CancelledVisitGapLink appointment={appointment} />}
       <OutboxNotice appointmentId={appointmentId} />
       {formula ? <TextCard label="Formula" text={formula} /> : null}
       {!formula && lastFormula && (

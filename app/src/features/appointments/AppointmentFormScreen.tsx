@@ -14,6 +14,7 @@ import { useLocalNow } from '../../state/use-local-now.ts';
 import { IconButton } from '../../ui/Button.tsx';
 import { FormField, FormTextField } from '../../ui/forms/FormField.tsx';
 import { Screen } from '../../ui/screen/Screen.tsx';
+import { FreeSlotGapLink } from '../insights/gaps/GapLinks.tsx';
 import { AppointmentFormFooter } from './AppointmentFormFooter.tsx';
 import { ClientField } from './ClientField.tsx';
 import { RepeatFields } from './RepeatFields.tsx';
@@ -35,7 +36,7 @@ function AppointmentEditor({ draft, details }: { draft: AppointmentDraft; detail
   const { form, save } = useAppointmentForm(draft);
   const { control } = form;
   const [prefilledServices, setPrefilledServices] = useState<ServiceSelection>(draft);
-  const canBlockTime = !draft.clientId && !form.formState.isDirty;
+  const isBlankSlot = !draft.clientId && !form.formState.isDirty;
 
   const prefillUsualServices = useAction(async (clientId: string) => {
     const { service, durationMin, price } = toServiceInput(prefilledServices, currency);
@@ -54,7 +55,7 @@ function AppointmentEditor({ draft, details }: { draft: AppointmentDraft; detail
     <Screen
       title={details ? 'Edit appointment' : 'New appointment'}
       actions={
-        canBlockTime && (
+        isBlankSlot && (
           <IconButton
             icon="calendar-lock-outline"
             label="Block this time instead"
@@ -62,7 +63,12 @@ function AppointmentEditor({ draft, details }: { draft: AppointmentDraft; detail
           />
         )
       }
-      footer={<AppointmentFormFooter form={form} details={details} onSave={save.run} />}
+      footer={
+        <>
+          {isBlankSlot && <FreeSlotGapLink localStart={draft.localStart} />}
+          <AppointmentFormFooter form={form} details={details} onSave={save.run} />
+        </>
+      }
     >
       <FormField
         control={control}

@@ -69,7 +69,10 @@ export function CalendarScreen({ navigation, route }: ScreenProps<'Calendar'>): 
       }}
     >
       <DateNavigator date={date} view={view} onSelect={selectDate} onStep={stepDate}>
-        <CalendarMenu onBlockTime={() => navigation.navigate('TimeBlockForm', { localStart: getSuggestedStart() })} />
+        <CalendarMenu
+          date={date}
+          onBlockTime={() => navigation.navigate('TimeBlockForm', { localStart: getSuggestedStart() })}
+        />
       </DateNavigator>
       <SwipeArea onSwipe={stepDate}>
         <WeekStrip

@@ -8,6 +8,7 @@ import { Screen } from '../../ui/screen/Screen.tsx';
 import { Tabs } from '../../ui/Tabs.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { ClientVisits } from '../appointments/ClientVisits.tsx';
+import { ClientRhythm } from '../insights/rhythms/ClientRhythm.tsx';
 import { ClientMessages, ClientOptOuts } from '../messages/ClientMessages.tsx';
 import { GalleryList } from '../photos/GalleryList.tsx';
 import { ClientActions } from './ClientActions.tsx';
@@ -34,6 +35,7 @@ function ClientDetail({ client }: { client: Client }): ReactElement {
             <Text role="heading" variant="display" maxFontSizeMultiplier={1.3}>
               {formatClientName(client)}
             </Text>
+            <ClientRhythm client={client} />
           </Column>
         </Row>
         <ClientActions client={client} />

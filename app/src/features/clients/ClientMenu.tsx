@@ -39,6 +39,11 @@ export function ClientMenu({ client }: { client: Client }): ReactElement {
       icon: 'archive-outline',
       onPress: () => setArchived.run([client.id], !client.archived),
     },
+    {
+      label: 'Merge with…',
+      icon: 'call-merge',
+      onPress: () => navigation.navigate('MergeWith', { clientId: client.id }),
+    },
     { label: 'Delete', icon: 'trash-can-outline', isDestructive: true, onPress: confirmDeletion.run },
   ];
 

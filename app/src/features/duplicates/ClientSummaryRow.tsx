@@ -22,5 +22,12 @@ export function ClientSummaryRow({ clientId, ...rowProps }: ClientSummaryRowProp
     client.email,
     client.lastVisitOn ? `Last visit ${formatter.formatNearbyDate(client.lastVisitOn, today)}` : 'No visits yet',
   ];
-  return <ListRow title={formatClientName(client)} subtitle={lines.filter(Boolean).join('\n')} leading={<ClientAvatar client={client} />} {...rowProps} />;
+  return (
+    <ListRow
+      title={formatClientName(client)}
+      subtitle={lines.filter(Boolean).join('\n')}
+      leading={<ClientAvatar client={client} />}
+      {...rowProps}
+    />
+  );
 }

@@ -20,16 +20,34 @@ import { ClientSummaryRow } from './ClientSummaryRow.tsx';
 
 const REASON_LABELS: Record<MatchReason, string> = { phone: 'Same phone', email: 'Same email', name: 'Same name' };
 
-function PairCard({ pair: { clientIds, reason }, onDismiss }: { pair: DuplicatePair; onDismiss: () => void }): ReactElement {
+function PairCard({
+  pair: { clientIds, reason },
+  onDismiss,
+}: {
+  pair: DuplicatePair;
+  onDismiss: () => void;
+}): ReactElement {
   const navigation = useAppNavigation();
   return (
     <Card style={{ gap: 0, marginVertical: spacing.xs }}>
-      <Row><Badge tone="neutral" label={REASON_LABELS[reason]} /></Row>
+      <Row>
+        <Badge tone="neutral" label={REASON_LABELS[reason]} />
+      </Row>
       {clientIds.map((clientId) => (
-        <ClientSummaryRow key={clientId} clientId={clientId} onPress={() => navigation.navigate('ClientDetail', { clientId })} />
+        <ClientSummaryRow
+          key={clientId}
+          clientId={clientId}
+          onPress={() => navigation.navigate('ClientDetail', { clientId })}
+        />
       ))}
       <Row gap="sm">
-        <Button fill isCompact variant="tonal" label="Merge…" onPress={() => navigation.navigate('MergeClients', { clientIds, returnTo: 'Duplicates' })} />
+        <Button
+          fill
+          isCompact
+          variant="tonal"
+          label="Merge…"
+          onPress={() => navigation.navigate('MergeClients', { clientIds, returnTo: 'Duplicates' })}
+        />
         <Button fill isCompact variant="outline" label="Not the same person" onPress={onDismiss} />
       </Row>
     </Card>
@@ -49,12 +67,22 @@ export function DuplicatesScreen(): ReactElement {
   });
 
   return (
-    <Screen title="Duplicate clients" subtitle={pairs?.length ? `${formatCount(pairs.length, 'pair')} to check` : undefined} isScrollable={false}>
+    <Screen
+      title="Duplicate clients"
+      subtitle={pairs?.length ? `${formatCount(pairs.length, 'pair')} to check` : undefined}
+      isScrollable={false}
+    >
       <ScreenList
         data={pairs}
         keyExtractor={({ clientIds }) => clientIds.join()}
         renderItem={({ item }) => <PairCard pair={item} onDismiss={() => dismissPair.run(item)} />}
-        ListEmptyComponent={<EmptyState icon="check" title="No duplicates found" message="If you know of one, open that client and choose “Merge with…” from their menu." />}
+        ListEmptyComponent={
+          <EmptyState
+            icon="check"
+            title="No duplicates found"
+            message="If you know of one, open that client and choose “Merge with…” from their menu."
+          />
+        }
       />
     </Screen>
   );

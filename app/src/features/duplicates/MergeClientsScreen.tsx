@@ -35,7 +35,9 @@ function MergedDetails({ preview: { fields, visitCount, photoCount } }: { previe
   };
   return (
     <ListCard>
-      {Object.entries(valuesByLabel).map(([label, value]) => value ? <DetailRow key={label} label={label} value={value} /> : null)}
+      {Object.entries(valuesByLabel).map(([label, value]) =>
+        value ? <DetailRow key={label} label={label} value={value} /> : null,
+      )}
     </ListCard>
   );
 }
@@ -59,13 +61,23 @@ export function MergeClientsScreen({ navigation, route }: ScreenProps<'MergeClie
   if (!preview) {
     return (
       <Screen title="Merge clients">
-        {preview === null && <EmptyState icon="account-off-outline" title="Nothing to merge" message="One of these clients has already been merged or deleted." />}
+        {preview === null && (
+          <EmptyState
+            icon="account-off-outline"
+            title="Nothing to merge"
+            message="One of these clients has already been merged or deleted."
+          />
+        )}
       </Screen>
     );
   }
-  const footer = preview.problem ? <Notice message={preview.problem} /> : (
+  const footer = preview.problem ? (
+    <Notice message={preview.problem} />
+  ) : (
     <>
-      <Text variant="caption" color="softText" isCentered>All visits, photos and notes are kept. A merge can’t be undone.</Text>
+      <Text variant="caption" color="softText" isCentered>
+        All visits, photos and notes are kept. A merge can’t be undone.
+      </Text>
       <Button label="Merge into one client" isPending={merge.isPending} onPress={merge.run} />
     </>
   );
@@ -74,7 +86,12 @@ export function MergeClientsScreen({ navigation, route }: ScreenProps<'MergeClie
       <Section title="Whose details come first?">
         <ListCard>
           {clientIds.map((clientId) => (
-            <ClientSummaryRow key={clientId} clientId={clientId} isChecked={clientId === primaryId} onPress={() => setPrimaryId(clientId)} />
+            <ClientSummaryRow
+              key={clientId}
+              clientId={clientId}
+              isChecked={clientId === primaryId}
+              onPress={() => setPrimaryId(clientId)}
+            />
           ))}
         </ListCard>
       </Section>

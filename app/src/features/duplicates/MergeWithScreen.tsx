@@ -32,7 +32,13 @@ export function MergeWithScreen({ navigation, route }: ScreenProps<'MergeWith'>)
         keyExtractor={({ id }) => id}
         onEndReached={loadMore}
         renderItem={({ item }) => <ClientRow client={item} onPress={openPreview} />}
-        ListEmptyComponent={<EmptyState icon="account-search-outline" title="Nobody else matches" message="To merge an archived client, start from that client’s page." />}
+        ListEmptyComponent={
+          <EmptyState
+            icon="account-search-outline"
+            title="Nobody else matches"
+            message="To merge an archived client, start from that client’s page."
+          />
+        }
       />
     </Screen>
   );

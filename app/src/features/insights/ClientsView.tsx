@@ -11,7 +11,10 @@ import { ChartCard } from './charts/ChartCard.tsx';
 import { RankingChart } from './charts/RankingChart.tsx';
 import { useOpenFigure } from './use-open-figure.ts';
 
-const SERIES = [{ label: 'Returning', color: 'accent' }, { label: 'New', color: 'attention' }] as const;
+const SERIES = [
+  { label: 'Returning', color: 'accent' },
+  { label: 'New', color: 'attention' },
+] as const;
 
 export function ClientsView({ periods }: { periods: DateRange[] }): ReactElement | null {
   const navigation = useAppNavigation();
@@ -34,13 +37,30 @@ export function ClientsView({ periods }: { periods: DateRange[] }): ReactElement
 
   return (
     <>
-      <ChartCard kind="seen" title="Clients seen" headline={(newCount + returningCount).toLocaleString('en')} series={SERIES} bars={bars} />
+      <ChartCard
+        kind="seen"
+        title="Clients seen"
+        headline={(newCount + returningCount).toLocaleString('en')}
+        series={SERIES}
+        bars={bars}
+      />
       <Row gap="sm" align="stretch">
-        <FigureCard label="Returning" figure={returningCount.toLocaleString('en')} onPress={() => openFigure({ kind: 'returning', range })} />
-        <FigureCard label="New" figure={newCount.toLocaleString('en')} onPress={() => openFigure({ kind: 'new', range })} />
+        <FigureCard
+          label="Returning"
+          figure={returningCount.toLocaleString('en')}
+          onPress={() => openFigure({ kind: 'returning', range })}
+        />
+        <FigureCard
+          label="New"
+          figure={newCount.toLocaleString('en')}
+          onPress={() => openFigure({ kind: 'new', range })}
+        />
       </Row>
       {topClients.length > 0 && (
-        <Section title="Top clients" action={{ label: 'See all', onPress: () => openFigure({ kind: 'takings', range }) }}>
+        <Section
+          title="Top clients"
+          action={{ label: 'See all', onPress: () => openFigure({ kind: 'takings', range }) }}
+        >
           <RankingChart items={topClients} />
         </Section>
       )}

@@ -1,4 +1,9 @@
-import { getFigureSummary, listFigureClients, type FigureClient, type FigureKind } from '@regulars/book/insights/figure-clients.ts';
+import {
+  getFigureSummary,
+  listFigureClients,
+  type FigureClient,
+  type FigureKind,
+} from '@regulars/book/insights/figure-clients.ts';
 import { formatClientName } from '@regulars/core/clients/client-name.ts';
 import { formatCount } from '@regulars/core/text/format-count.ts';
 import type { ReactElement } from 'react';
@@ -29,7 +34,11 @@ const FIGURE_LABELS: Record<FigureKind, string> = {
 };
 
 /** The figures of one chart. The list can switch between them. */
-const RELATED_KINDS: FigureKind[][] = [['takings', 'tips', 'unpaid'], ['seen', 'returning', 'new'], ['rebooked', 'notRebooked']];
+const RELATED_KINDS: FigureKind[][] = [
+  ['takings', 'tips', 'unpaid'],
+  ['seen', 'returning', 'new'],
+  ['rebooked', 'notRebooked'],
+];
 
 function Amount({ amount }: { amount: number }): ReactElement | null {
   const { formatter } = useProfile();
@@ -39,7 +48,13 @@ function Amount({ amount }: { amount: number }): ReactElement | null {
 function FigureClientRow({ client }: { client: FigureClient }): ReactElement {
   const navigation = useAppNavigation();
   return (
-    <ListRow title={formatClientName(client)} subtitle={formatCount(client.visitCount, 'visit')} leading={<ClientAvatar client={client} />} trailing={<Amount amount={client.amount} />} onPress={() => navigation.navigate('ClientDetail', { clientId: client.id })} />
+    <ListRow
+      title={formatClientName(client)}
+      subtitle={formatCount(client.visitCount, 'visit')}
+      leading={<ClientAvatar client={client} />}
+      trailing={<Amount amount={client.amount} />}
+      onPress={() => navigation.navigate('ClientDetail', { clientId: client.id })}
+    />
   );
 }
 
@@ -58,16 +73,30 @@ export function FigureClientsScreen({ navigation, route }: ScreenProps<'FigureCl
     <>
       <ChipScroller>
         {relatedKinds?.map((kind) => (
-          <Chip key={kind} role="radio" label={FIGURE_LABELS[kind]} isSelected={kind === figure.kind} onPress={() => navigation.setParams({ figure: { kind, range: figure.range } })} />
+          <Chip
+            key={kind}
+            role="radio"
+            label={FIGURE_LABELS[kind]}
+            isSelected={kind === figure.kind}
+            onPress={() => navigation.setParams({ figure: { kind, range: figure.range } })}
+          />
         ))}
       </ChipScroller>
       {total.visitCount > 0 && (
-        <ListRow title={formatCount(clientCount, 'client')} subtitle={formatCount(total.visitCount, 'visit')} trailing={total.amount > 0 && <Text variant="title">{formatter.formatMoney(total.amount)}</Text>} />
+        <ListRow
+          title={formatCount(clientCount, 'client')}
+          subtitle={formatCount(total.visitCount, 'visit')}
+          trailing={total.amount > 0 && <Text variant="title">{formatter.formatMoney(total.amount)}</Text>}
+        />
       )}
     </>
   );
   const messageButton = (
-    <Button icon="message-outline" label={`Message ${formatCount(recipientIds.length, recipientIds.length < clientCount ? 'active client' : 'client')}`} onPress={() => navigation.navigate('Composer', { clientIds: recipientIds })} />
+    <Button
+      icon="message-outline"
+      label={`Message ${formatCount(recipientIds.length, recipientIds.length < clientCount ? 'active client' : 'client')}`}
+      onPress={() => navigation.navigate('Composer', { clientIds: recipientIds })}
+    />
   );
 
   return (
@@ -78,10 +107,26 @@ export function FigureClientsScreen({ navigation, route }: ScreenProps<'FigureCl
         onEndReached={loadMore}
         renderItem={({ item }) => <FigureClientRow client={item} />}
         ListHeaderComponent={header}
-        ListFooterComponent={unnamed.visitCount > 0 ? (
-          <ListRow icon="account-off-outline" iconTone="neutral" title="Deleted clients" subtitle={formatCount(unnamed.visitCount, 'visit')} trailing={<Amount amount={unnamed.amount} />} />
-        ) : null}
-        ListEmptyComponent={total.visitCount === 0 ? <EmptyState icon="account-search-outline" title="Nobody here" message="Go back to try another week or month." /> : null}
+        ListFooterComponent={
+          unnamed.visitCount > 0 ? (
+            <ListRow
+              icon="account-off-outline"
+              iconTone="neutral"
+              title="Deleted clients"
+              subtitle={formatCount(unnamed.visitCount, 'visit')}
+              trailing={<Amount amount={unnamed.amount} />}
+            />
+          ) : null
+        }
+        ListEmptyComponent={
+          total.visitCount === 0 ? (
+            <EmptyState
+              icon="account-search-outline"
+              title="Nobody here"
+              message="Go back to try another week or month."
+            />
+          ) : null
+        }
       />
     </Screen>
   );

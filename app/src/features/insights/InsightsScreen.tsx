@@ -38,19 +38,46 @@ export function InsightsScreen({ navigation }: ScreenProps<'Insights'>): ReactEl
   if (historyStart === null) {
     return (
       <Screen title="Insights">
-        <EmptyState icon="chart-box-outline" title="Your numbers start here" message="Finish a visit, or import your past appointments, to see your takings, top services and who comes back.">
+        <EmptyState
+          icon="chart-box-outline"
+          title="Your numbers start here"
+          message="Finish a visit, or import your past appointments, to see your takings, top services and who comes back."
+        >
           <Button label="Import appointments" onPress={() => navigation.navigate('Import')} />
         </EmptyState>
       </Screen>
     );
   }
   return (
-    <Screen title="Insights" actions={<SegmentedControl label="Period" options={PERIOD_UNITS} optionLabels={UNIT_LABELS} value={unit} onChange={selectUnit} />}>
+    <Screen
+      title="Insights"
+      actions={
+        <SegmentedControl
+          label="Period"
+          options={PERIOD_UNITS}
+          optionLabels={UNIT_LABELS}
+          value={unit}
+          onChange={selectUnit}
+        />
+      }
+    >
       <Tabs labels={TAB_LABELS} selectedLabel={selectedTab} onSelect={setSelectedTab} />
       <Row style={{ margin: -spacing.sm }}>
-        <IconButton icon="chevron-left" label="Earlier" isDisabled={range.start <= historyStart} onPress={() => setPageIndex(pageIndex + 1)} />
-        <Text aria-live="polite" variant="label" isCentered style={{ flex: 1 }}>{formatRange(range, formatter, today)}</Text>
-        <IconButton icon="chevron-right" label="Later" isDisabled={pageIndex === 0} onPress={() => setPageIndex(pageIndex - 1)} />
+        <IconButton
+          icon="chevron-left"
+          label="Earlier"
+          isDisabled={range.start <= historyStart}
+          onPress={() => setPageIndex(pageIndex + 1)}
+        />
+        <Text aria-live="polite" variant="label" isCentered style={{ flex: 1 }}>
+          {formatRange(range, formatter, today)}
+        </Text>
+        <IconButton
+          icon="chevron-right"
+          label="Later"
+          isDisabled={pageIndex === 0}
+          onPress={() => setPageIndex(pageIndex - 1)}
+        />
       </Row>
       {selectedTab === 'Takings' && <TakingsView periods={periods} />}
       {selectedTab === 'Clients' && <ClientsView periods={periods} />}

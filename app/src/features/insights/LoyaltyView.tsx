@@ -39,7 +39,9 @@ interface RateCardProps {
 
 function RateCard({ kind, title, outcome, color, rates }: RateCardProps): ReactElement {
   const describeRate = ({ matchCount, visitCount }: Rate): string =>
-    visitCount === 0 ? 'No visits to count' : `${matchCount.toLocaleString('en')} of ${formatCount(visitCount, 'visit')} ${outcome}`;
+    visitCount === 0
+      ? 'No visits to count'
+      : `${matchCount.toLocaleString('en')} of ${formatCount(visitCount, 'visit')} ${outcome}`;
   const bars = rates.periods.map((rate) => ({
     range: rate.range,
     values: [getPercent(rate)],
@@ -47,7 +49,15 @@ function RateCard({ kind, title, outcome, color, rates }: RateCardProps): ReactE
     description: describeRate(rate),
   }));
   return (
-    <ChartCard kind={kind} title={title} headline={formatPercent(rates.total)} caption={describeRate(rates.total)} series={[{ label: title, color }]} bars={bars} barHeight={RATE_BAR_HEIGHT} />
+    <ChartCard
+      kind={kind}
+      title={title}
+      headline={formatPercent(rates.total)}
+      caption={describeRate(rates.total)}
+      series={[{ label: title, color }]}
+      bars={bars}
+      barHeight={RATE_BAR_HEIGHT}
+    />
   );
 }
 
@@ -57,9 +67,14 @@ function WonBackCard({ wonBack }: { wonBack: WonBack }): ReactElement {
   const openFigure = useOpenFigure();
   const { range, invitedCount, clientCount, paid, bookedValue } = wonBack;
   return (
-    <Card onPress={() => openFigure({ kind: 'wonBack', range })} style={{ flexDirection: 'row', alignItems: 'center', backgroundColor: accent, borderColor: accent }}>
+    <Card
+      onPress={() => openFigure({ kind: 'wonBack', range })}
+      style={{ flexDirection: 'row', alignItems: 'center', backgroundColor: accent, borderColor: accent }}
+    >
       <Column fill>
-        <Text variant="label" color="onAccent">Won back</Text>
+        <Text variant="label" color="onAccent">
+          Won back
+        </Text>
         <Text variant="title" color="onAccent">
           {joinDetails(formatCount(clientCount, 'client'), paid > 0 && formatter.formatMoney(paid))}
         </Text>
@@ -83,11 +98,27 @@ export function LoyaltyView({ periods }: { periods: DateRange[] }): ReactElement
       {hasInvitations && <WonBackCard wonBack={view.wonBack} />}
       <ListCard>
         {!hasInvitations && (
-          <ListRow icon="account-heart-outline" title="Win clients back" subtitle="Invite those who are due, and see here who booked" onPress={() => navigation.navigate('ReturnReminders')} />
+          <ListRow
+            icon="account-heart-outline"
+            title="Win clients back"
+            subtitle="Invite those who are due, and see here who booked"
+            onPress={() => navigation.navigate('ReturnReminders')}
+          />
         )}
-        <ListRow icon="metronome" title="Client rhythms" subtitle="Remind each at their own pace" onPress={() => navigation.navigate('Rhythms')} />
+        <ListRow
+          icon="metronome"
+          title="Client rhythms"
+          subtitle="Remind each at their own pace"
+          onPress={() => navigation.navigate('Rhythms')}
+        />
       </ListCard>
-      <RateCard kind="rebooked" title="Rebooking rate" outcome="ended with the next one booked" color="accent" rates={view.rebooking} />
+      <RateCard
+        kind="rebooked"
+        title="Rebooking rate"
+        outcome="ended with the next one booked"
+        color="accent"
+        rates={view.rebooking}
+      />
       <RateCard kind="noShow" title="No-show rate" outcome="missed" color="attention" rates={view.noShows} />
     </>
   );

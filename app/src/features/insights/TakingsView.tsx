@@ -15,19 +15,24 @@ import { useOpenFigure } from './use-open-figure.ts';
 
 const COLLAPSED_SERVICE_COUNT = 5;
 const EXPANDED_SERVICE_COUNT = 50;
-const SERIES = [{ label: 'Takings', color: 'accent' }, { label: 'Tips', color: 'outline' }] as const;
+const SERIES = [
+  { label: 'Takings', color: 'accent' },
+  { label: 'Tips', color: 'outline' },
+] as const;
 
 function TopServices({ services, range }: { services: ServiceTotal[]; range: DateRange }): ReactElement {
   const openFigure = useOpenFigure();
   const [isExpanded, setIsExpanded] = useState(false);
   const toggle = { label: isExpanded ? 'Show fewer' : 'Show more', onPress: () => setIsExpanded(!isExpanded) };
-  const items = services.slice(0, isExpanded ? EXPANDED_SERVICE_COUNT : COLLAPSED_SERVICE_COUNT).map(({ name, visitCount, paid, groupKeys }) => ({
-    key: name,
-    name,
-    visitCount,
-    amount: paid,
-    onPress: () => openFigure({ kind: 'service', name, groupKeys, range }),
-  }));
+  const items = services
+    .slice(0, isExpanded ? EXPANDED_SERVICE_COUNT : COLLAPSED_SERVICE_COUNT)
+    .map(({ name, visitCount, paid, groupKeys }) => ({
+      key: name,
+      name,
+      visitCount,
+      amount: paid,
+      onPress: () => openFigure({ kind: 'service', name, groupKeys, range }),
+    }));
   return (
     <Section title="Top services" action={services.length > COLLAPSED_SERVICE_COUNT ? toggle : undefined}>
       <RankingChart items={items} />
@@ -50,13 +55,32 @@ export function TakingsView({ periods }: { periods: DateRange[] }): ReactElement
 
   return (
     <>
-      <ChartCard kind="takings" title="Takings" headline={formatter.formatMoney(paid)} caption={visitCount === 0 ? 'No finished visits in this time' : undefined} series={SERIES} bars={bars} />
+      <ChartCard
+        kind="takings"
+        title="Takings"
+        headline={formatter.formatMoney(paid)}
+        caption={visitCount === 0 ? 'No finished visits in this time' : undefined}
+        series={SERIES}
+        bars={bars}
+      />
       <Row gap="sm" align="stretch">
-        <FigureCard label="Tips" figure={formatter.formatMoney(tips)} onPress={() => openFigure({ kind: 'tips', range })} />
-        <FigureCard label="Visits" figure={visitCount.toLocaleString('en')} onPress={() => openFigure({ kind: 'takings', range })} />
+        <FigureCard
+          label="Tips"
+          figure={formatter.formatMoney(tips)}
+          onPress={() => openFigure({ kind: 'tips', range })}
+        />
+        <FigureCard
+          label="Visits"
+          figure={visitCount.toLocaleString('en')}
+          onPress={() => openFigure({ kind: 'takings', range })}
+        />
       </Row>
       {unpaid > 0 && (
-        <Notice icon="cash-clock" message={`${formatter.formatMoney(unpaid)} still unpaid`} action={{ label: 'See who owes', onPress: () => openFigure({ kind: 'unpaid', range }) }} />
+        <Notice
+          icon="cash-clock"
+          message={`${formatter.formatMoney(unpaid)} still unpaid`}
+          action={{ label: 'See who owes', onPress: () => openFigure({ kind: 'unpaid', range }) }}
+        />
       )}
       {view.services.length > 0 && <TopServices services={view.services} range={range} />}
     </>

@@ -39,6 +39,11 @@ export function MoreScreen({ navigation }: ScreenProps<'More'>): ReactElement {
             subtitle="Back up, or restore from a file"
             onPress={() => navigation.navigate('Export')}
           />
+          <ListRow
+            icon="account-multiple-check-outline"
+            title="Duplicate clients"
+            onPress={() => navigation.navigate('Duplicates')}
+          />
           <ListRow icon="cog-outline" title="Settings" onPress={() => navigation.navigate('Settings')} />
         </ListCard>
       </Section>

@@ -14,7 +14,7 @@ import { findInstant } from '../values/times.ts';
 import { readPerson } from './read-person.ts';
 import type { Cell, RowContext, RowReader } from './row-reader.ts';
 
-export type ImportedClient = Omit<ClientFields, 'avatarPhotoId' | 'mergedInto'>;
+export type ImportedClient = Omit<ClientFields, 'avatarPhotoId' | 'distinctFromIds' | 'mergedInto'>;
 
 function parseDateCell({ text, column }: Cell, { today, timezone }: RowContext): LocalDate | undefined {
   const date = parseDate(text, column.dateOrder, today);

@@ -32,7 +32,9 @@ function Legend({ series }: Pick<ChartCardProps, 'series'>): ReactElement {
       {series.map(({ label, color }) => (
         <Row key={label} gap="xs">
           <View style={[styles.swatch, { backgroundColor: colors[color] }]} />
-          <Text variant="small" color="softText">{label}</Text>
+          <Text variant="small" color="softText">
+            {label}
+          </Text>
         </Row>
       ))}
     </Row>
@@ -40,7 +42,16 @@ function Legend({ series }: Pick<ChartCardProps, 'series'>): ReactElement {
 }
 
 /** A total above a bar chart of its periods. */
-export function ChartCard({ kind, title, headline, caption, series, bars, barHeight = 124, children }: ChartCardProps): ReactElement {
+export function ChartCard({
+  kind,
+  title,
+  headline,
+  caption,
+  series,
+  bars,
+  barHeight = 124,
+  children,
+}: ChartCardProps): ReactElement {
   const openFigure = useOpenFigure();
   const maxValue = Math.max(1, ...bars.map(({ values }) => sum(values)));
   const totalRange = getTotalRange(bars.map(({ range }) => range));
@@ -48,15 +59,27 @@ export function ChartCard({ kind, title, headline, caption, series, bars, barHei
     <Card role="group" aria-label={title}>
       <Touchable onPress={() => openFigure({ kind, range: totalRange })} style={styles.header}>
         <Column fill>
-          <Text variant="label" color="softText">{title}</Text>
+          <Text variant="label" color="softText">
+            {title}
+          </Text>
           <Text variant="display">{headline}</Text>
-          {caption ? <Text variant="caption" color="softText">{caption}</Text> : null}
+          {caption ? (
+            <Text variant="caption" color="softText">
+              {caption}
+            </Text>
+          ) : null}
         </Column>
         <Icon name="chevron-right" color="softText" />
       </Touchable>
       <Row align="stretch" style={styles.chart}>
         {bars.map((bar) => (
-          <ChartColumn key={bar.range.start} bar={bar} series={series} scale={barHeight / maxValue} onPress={() => openFigure({ kind, range: bar.range })} />
+          <ChartColumn
+            key={bar.range.start}
+            bar={bar}
+            series={series}
+            scale={barHeight / maxValue}
+            onPress={() => openFigure({ kind, range: bar.range })}
+          />
         ))}
       </Row>
       {series.length > 1 && <Legend series={series} />}

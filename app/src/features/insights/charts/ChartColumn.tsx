@@ -38,15 +38,26 @@ export function ChartColumn({ bar, series, scale, onPress }: ChartColumnProps): 
   const { formatter, today } = useProfile();
   const { range, values, valueLabel, description } = bar;
   const isCurrent = today >= range.start && today < range.end;
-  const segments = series.map(({ color }, index) => ({ color, value: values[index] ?? 0 })).filter(({ value }) => value > 0);
+  const segments = series
+    .map(({ color }, index) => ({ color, value: values[index] ?? 0 }))
+    .filter(({ value }) => value > 0);
 
   return (
-    <Touchable aria-label={`${formatRange(range, formatter, today)}: ${description}`} onPress={onPress} style={styles.column}>
+    <Touchable
+      aria-label={`${formatRange(range, formatter, today)}: ${description}`}
+      onPress={onPress}
+      style={styles.column}
+    >
       <View style={[styles.plot, { borderColor: colors.line }]}>
-        <Text variant="smallStrong" {...LABEL_PROPS}>{valueLabel}</Text>
+        <Text variant="smallStrong" {...LABEL_PROPS}>
+          {valueLabel}
+        </Text>
         <View style={styles.stack}>
           {segments.map(({ color, value }) => (
-            <View key={color} style={{ height: Math.max(value * scale, MIN_SEGMENT_HEIGHT), backgroundColor: colors[color] }} />
+            <View
+              key={color}
+              style={{ height: Math.max(value * scale, MIN_SEGMENT_HEIGHT), backgroundColor: colors[color] }}
+            />
           ))}
         </View>
       </View>

@@ -27,8 +27,12 @@ export function RankingChart({ items }: { items: RankingItem[] }): ReactElement 
       {items.map(({ key, name, visitCount, amount, onPress }) => (
         <Touchable key={key} onPress={onPress} style={styles.item}>
           <Row gap="sm" align="baseline">
-            <Text variant="strong" numberOfLines={2} style={styles.name}>{name}</Text>
-            <Text variant="small" color="softText">{formatCount(visitCount, 'visit')}</Text>
+            <Text variant="strong" numberOfLines={2} style={styles.name}>
+              {name}
+            </Text>
+            <Text variant="small" color="softText">
+              {formatCount(visitCount, 'visit')}
+            </Text>
             <Text variant="label">{formatter.formatMoney(amount)}</Text>
           </Row>
           <View style={[styles.bar, { backgroundColor: colors.neutralTint }]}>

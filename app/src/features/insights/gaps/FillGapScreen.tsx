@@ -40,25 +40,49 @@ export function FillGapScreen({ navigation, route: { params } }: ScreenProps<'Fi
     <Button
       label={clientIds.length > 0 ? `Invite ${formatCount(clientIds.length, 'client')}` : 'Choose who to invite'}
       isDisabled={clientIds.length === 0}
-      onPress={() => navigation.navigate('Composer', { clientIds, kind: 'returnInvite', ...createInvitationText(localStart, formatter) })}
+      onPress={() =>
+        navigation.navigate('Composer', {
+          clientIds,
+          kind: 'returnInvite',
+          ...createInvitationText(localStart, formatter),
+        })
+      }
     />
   );
 
   return (
-    <Screen title="Fill a gap" subtitle={joinDetails(formatStart(localStart), formatDuration(durationMin))} isScrollable={false} footer={candidates?.length ? inviteButton : null}>
+    <Screen
+      title="Fill a gap"
+      subtitle={joinDetails(formatStart(localStart), formatDuration(durationMin))}
+      isScrollable={false}
+      footer={candidates?.length ? inviteButton : null}
+    >
       <ScreenList
         data={candidates}
         extraData={clientIds}
         keyExtractor={({ id }) => id}
         renderItem={({ item, index }) => (
           <Column gap="sm" style={{ paddingVertical: spacing.xs }}>
-            {item.isUsualTime !== candidates?.[index - 1]?.isUsualTime && <Section title={item.isUsualTime ? 'Best matches' : 'Worth asking'} />}
+            {item.isUsualTime !== candidates?.[index - 1]?.isUsualTime && (
+              <Section title={item.isUsualTime ? 'Best matches' : 'Worth asking'} />
+            )}
             <ListCard>
-              <GapCandidateRow candidate={item} weekday={weekday} isChecked={clientIds.includes(item.id)} onPress={() => setClientIds(xor(clientIds, [item.id]))} />
+              <GapCandidateRow
+                candidate={item}
+                weekday={weekday}
+                isChecked={clientIds.includes(item.id)}
+                onPress={() => setClientIds(xor(clientIds, [item.id]))}
+              />
             </ListCard>
           </Column>
         )}
-        ListEmptyComponent={<EmptyState icon="calendar-search" title="Nobody fits this gap" message="No client who is due, or nearly due, usually has a service that fits. Try a longer gap or a later day." />}
+        ListEmptyComponent={
+          <EmptyState
+            icon="calendar-search"
+            title="Nobody fits this gap"
+            message="No client who is due, or nearly due, usually has a service that fits. Try a longer gap or a later day."
+          />
+        }
       />
     </Screen>
   );

@@ -33,5 +33,12 @@ export function GapCandidateRow({ candidate, weekday, isChecked, onPress }: GapC
       invitedOn && `Invited ${invitedOn === today ? 'today' : formatter.formatNearbyDate(invitedOn, today)}`,
     ),
   ];
-  return <ListRow title={formatClientName(candidate)} subtitle={lines.filter(Boolean).join('\n')} isChecked={isChecked} onPress={onPress} />;
+  return (
+    <ListRow
+      title={formatClientName(candidate)}
+      subtitle={lines.filter(Boolean).join('\n')}
+      isChecked={isChecked}
+      onPress={onPress}
+    />
+  );
 }

@@ -9,16 +9,9 @@ import { useAppNavigation } from '../../../navigation/routes.ts';
 import { useProfile } from '../../../state/ProfileProvider.tsx';
 import { useBookQuery } from '../../../state/use-book-query.ts';
 import { useLocalNow } from '../../../state/use-local-now.ts';
+import { Button } from '../../../ui/Button.tsx';
 import { ListCard } from '../../../ui/Card.tsx';
 import { ListRow } from '../../../ui/ListRow.tsx';
-
-function GapLink({ durationMin, onPress }: { durationMin: number; onPress: () => void }): ReactElement {
-  return (
-    <ListCard>
-      <ListRow icon="account-search-outline" title="Fill this gap" subtitle={`See who is due and fits ${formatDuration(durationMin)}`} onPress={onPress} />
-    </ListCard>
-  );
-}
 
 /** Renders nothing once the time of the cancelled visit has passed or is taken. */
 export function CancelledVisitGapLink({ appointment }: { appointment: Appointment }): ReactElement | null {
@@ -27,7 +20,16 @@ export function CancelledVisitGapLink({ appointment }: { appointment: Appointmen
   const localNow = useLocalNow(useProfile().profile.timezone);
   const overlaps = useBookQuery(findOverlaps, [{ startAt, durationMin }]);
   if (localStart <= localNow || overlaps?.length !== 0) return null;
-  return <GapLink durationMin={durationMin} onPress={() => navigation.navigate('FillGap', { localStart, durationMin, excludedClientId: clientId })} />;
+  return (
+    <ListCard>
+      <ListRow
+        icon="account-search-outline"
+        title="Fill this gap"
+        subtitle={`See who is due and fits ${formatDuration(durationMin)}`}
+        onPress={() => navigation.navigate('FillGap', { localStart, durationMin, excludedClientId: clientId })}
+      />
+    </ListCard>
+  );
 }
 
 /** Replaces the current screen. Renders nothing unless the calendar is free from `localStart`. */
@@ -35,5 +37,13 @@ export function FreeSlotGapLink({ localStart }: { localStart: LocalDateTime }): 
   const navigation = useAppNavigation();
   const gap = useBookQuery(listGaps, localStart)?.[0];
   if (gap?.localStart !== localStart) return null;
-  return <GapLink durationMin={gap.durationMin} onPress={() => navigation.replace('FillGap', gap)} />;
+  return (
+    <Button
+      isCompact
+      variant="tonal"
+      icon="account-search-outline"
+      label="Fill this gap"
+      onPress={() => navigation.replace('FillGap', gap)}
+    />
+  );
 }

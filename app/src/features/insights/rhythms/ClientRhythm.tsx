@@ -22,7 +22,11 @@ export function ClientRhythm({ client }: { client: Client }): ReactElement | nul
   return (
     <>
       <Text variant="caption" color="softText">
-        {joinDetails(formatCount(visitCount, 'visit'), rhythmDays !== null && `about ${formatFrequency(rhythmDays)}`, paid > 0 && formatter.formatMoney(paid))}
+        {joinDetails(
+          formatCount(visitCount, 'visit'),
+          rhythmDays !== null && `about ${formatFrequency(rhythmDays)}`,
+          paid > 0 && formatter.formatMoney(paid),
+        )}
       </Text>
       {rhythmDays !== null && toReturnInterval(rhythmDays) !== client.returnIntervalDays && (
         <Touchable onPress={() => applyRhythms.run([{ ...client, rhythmDays }])} style={styles.action}>
@@ -34,5 +38,10 @@ export function ClientRhythm({ client }: { client: Client }): ReactElement | nul
 }
 
 const styles = StyleSheet.create({
-  action: { minHeight: MIN_TARGET_SIZE, marginVertical: -spacing.sm, alignSelf: 'flex-start', justifyContent: 'center' },
+  action: {
+    minHeight: MIN_TARGET_SIZE,
+    marginVertical: -spacing.sm,
+    alignSelf: 'flex-start',
+    justifyContent: 'center',
+  },
 });

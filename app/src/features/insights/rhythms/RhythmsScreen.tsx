@@ -15,7 +15,8 @@ import { ScreenList } from '../../../ui/screen/ScreenList.tsx';
 import { ClientAvatar } from '../../clients/ClientAvatar.tsx';
 import { useApplyRhythms } from './use-apply-rhythms.ts';
 
-const EXPLANATION = 'These clients come at a different pace than their return interval. Use their rhythms, and they’ll be due at the right time.';
+const EXPLANATION =
+  'These clients come at a different pace than their return interval. Use their rhythms, and they’ll be due at the right time.';
 
 export function RhythmsScreen({ navigation }: ScreenProps<'Rhythms'>): ReactElement {
   const suggestions = useBookQuery(listRhythmSuggestions, useProfile().today);
@@ -24,18 +25,37 @@ export function RhythmsScreen({ navigation }: ScreenProps<'Rhythms'>): ReactElem
     <Screen
       title="Client rhythms"
       isScrollable={false}
-      footer={suggestions?.length ? (
-        <Button label={`Use ${formatCount(suggestions.length, 'rhythm')}`} isPending={applyRhythms.isPending} onPress={() => applyRhythms.run(suggestions)} />
-      ) : null}
+      footer={
+        suggestions?.length ? (
+          <Button
+            label={`Use ${formatCount(suggestions.length, 'rhythm')}`}
+            isPending={applyRhythms.isPending}
+            onPress={() => applyRhythms.run(suggestions)}
+          />
+        ) : null
+      }
     >
       <ScreenList
         data={suggestions}
         keyExtractor={({ id }) => id}
-        ListHeaderComponent={suggestions?.length ? <Notice tone="accent" icon="metronome" message={EXPLANATION} /> : null}
+        ListHeaderComponent={
+          suggestions?.length ? <Notice tone="accent" icon="metronome" message={EXPLANATION} /> : null
+        }
         renderItem={({ item }) => (
-          <ListRow title={formatClientName(item)} subtitle={`Comes about ${formatFrequency(item.rhythmDays)}\nNow due ${formatFrequency(item.returnIntervalDays)}`} leading={<ClientAvatar client={item} />} onPress={() => navigation.navigate('ClientDetail', { clientId: item.id })} />
+          <ListRow
+            title={formatClientName(item)}
+            subtitle={`Comes about ${formatFrequency(item.rhythmDays)}\nNow due ${formatFrequency(item.returnIntervalDays)}`}
+            leading={<ClientAvatar client={item} />}
+            onPress={() => navigation.navigate('ClientDetail', { clientId: item.id })}
+          />
         )}
-        ListEmptyComponent={<EmptyState icon="check" title="Nothing to adjust" message={`After ${MIN_RHYTHM_VISIT_COUNT} visits, a client shows here if they come at a different pace than their return interval.`} />}
+        ListEmptyComponent={
+          <EmptyState
+            icon="check"
+            title="Nothing to adjust"
+            message={`After ${MIN_RHYTHM_VISIT_COUNT} visits, a client shows here if they come at a different pace than their return interval.`}
+          />
+        }
       />
     </Screen>
   );

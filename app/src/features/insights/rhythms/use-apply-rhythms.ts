@@ -11,6 +11,9 @@ export function useApplyRhythms(): Action<[RhythmSuggestion[]]> {
   const undo = useBookAction(restoreIntervals);
   return useAction(async (suggestions: RhythmSuggestion[]) => {
     await book.write((tx) => applyRhythms(tx, suggestions));
-    showToast(`${formatCount(suggestions.length, 'return interval')} updated`, { label: 'Undo', onPress: () => undo.run(suggestions) });
+    showToast(`${formatCount(suggestions.length, 'return interval')} updated`, {
+      label: 'Undo',
+      onPress: () => undo.run(suggestions),
+    });
   });
 }
