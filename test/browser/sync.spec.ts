@@ -76,7 +76,7 @@ test('a photo waits for Wi-Fi until the owner allows mobile data', async ({ phon
   await addClient(phone, 'Ana Ruiz');
   await addGalleryPhotos(phone);
   await phone.openTab('More');
-  await phone.tap(/^Cloud sync Photos are waiting for Wi-Fi Last sync: Today.* 1 photo waiting/);
+  await phone.tap(/^Cloud sync Photos are waiting for Wi-Fi Synced: Today.* 1 photo waiting/);
 
   await phone.tap('Photos over mobile data', 'switch');
   await expect(phone.getByRole('heading', 'Up to date')).toBeVisible();

@@ -5,7 +5,7 @@ import { deferInvariants, resumeInvariants } from './deferred-invariants.ts';
 import { applyRecords } from './apply-records.ts';
 import { commitResponse, requireRunState, type SyncRun } from './sync-run.ts';
 
-export type PullRoute = typeof pullChangesRoute | typeof pullBackupRoute;
+type PullRoute = typeof pullChangesRoute | typeof pullBackupRoute;
 
 interface FeedPosition {
   cursor?: string;

@@ -53,7 +53,7 @@ function SyncDetails({ condition, summary, lastSyncText, pendingText }: SyncOver
         {condition === 'paused' && <RestoreFromCloudRow />}
         <SwitchField
           label="Photos over mobile data"
-          hint="When off, photos wait for Wi-Fi."
+          hint="Otherwise they need Wi-Fi."
           value={summary.usesMobileDataForPhotos}
           onChange={setUsesMobileData.run}
         />

@@ -7,7 +7,7 @@ import { useSyncOverview, type SyncOverview } from './use-sync-overview.ts';
 
 function formatSubtitle({ condition, lastSyncText, pendingText }: SyncOverview): string {
   if (condition === 'signedOut') return 'Back up your book and use it on another phone';
-  const lines = [SYNC_CONDITIONS[condition].title, lastSyncText && `Last sync: ${lastSyncText}`];
+  const lines = [SYNC_CONDITIONS[condition].title, lastSyncText && `Synced: ${lastSyncText}`];
   // Without a first sync, the whole book is pending and a count says nothing.
   return compact([...lines, lastSyncText && pendingText && `${pendingText} waiting`]).join('\n');
 }

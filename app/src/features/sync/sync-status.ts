@@ -1,7 +1,7 @@
 import { SyncCancelledError, type SyncProgress } from '@regulars/book/sync/sync-run.ts';
 import { hasErrorCode } from '@regulars/core/api/api-error.ts';
 
-export type SyncProblem = 'paused' | 'unreachable' | 'failed';
+type SyncProblem = 'paused' | 'unreachable' | 'failed';
 
 export interface SyncStatus {
   /** Why the latest sync failed, or null if it succeeded. */
