@@ -46,6 +46,7 @@ test('stale reminder: offline, the app says that it is not yet withdrawn', async
   await phone.tap(/^Ana Ruiz/);
   await phone.tap(/Jan 15/);
   await phone.tap('Cancel visit');
+  await expect(phone.getByText('1 reminder is not yet withdrawn')).toBeVisible();
   await phone.restart();
   await expect(phone.getByText('1 reminder is not yet withdrawn')).toBeVisible();
 

@@ -94,7 +94,8 @@ function deriveStamp({ entry, visit, client }: StaleEntry, profile: Profile): St
   return stamps.reduce((latest, stamp) => (stamp > latest ? stamp : latest), entry.stamp);
 }
 
-async function refreshBatch(tx: BookTransaction, locale: string): Promise<void> {
+/** Returns the number of entries refreshed. */
+async function refreshBatch(tx: BookTransaction, locale: string): Promise<number> {
   const profile = await getProfile(tx);
   const untrackedIds = await listUntrackedVisitIds(tx, profile, tx.now);
   const newEntries = untrackedIds.map((appointmentId) => ({ appointmentId, kind: 'reminder' as const }));
@@ -107,7 +108,7 @@ async function refreshBatch(tx: BookTransaction, locale: string): Promise<void> 
     const isUnchanged = stamp === entry.stamp && isEqual(message, entry.message);
     return { ...entry, sourceVersion, stamp, message, acknowledgedBy: isUnchanged ? entry.acknowledgedBy : null };
   });
-  if (rows.length === 0) return;
+  if (rows.length === 0) return 0;
   await tx.db
     .insert(reminderOutbox)
     .values(rows)
@@ -120,6 +121,7 @@ async function refreshBatch(tx: BookTransaction, locale: string): Promise<void> 
         acknowledgedBy: sql`excluded.acknowledged_by`,
       },
     });
+  return rows.length;
 }
 
 async function needsRefresh(book: Book): Promise<boolean> {
@@ -133,5 +135,7 @@ async function needsRefresh(book: Book): Promise<boolean> {
  * imports, restores, pulled changes and a commit after which the app was killed.
  */
 export async function refreshOutbox(book: Book, locale: string): Promise<void> {
-  while (await needsRefresh(book)) await book.write((tx) => refreshBatch(tx, locale));
+  // Checked outside a transaction, because every commit makes the visible screen query again.
+  let hasMore = await needsRefresh(book);
+  while (hasMore) hasMore = (await book.write((tx) => refreshBatch(tx, locale))) === BATCH_SIZE;
 }

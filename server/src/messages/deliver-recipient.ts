@@ -1,9 +1,8 @@
 import { describeClientOptOut } from '@regulars/core/messages/recipients.ts';
 import { retry } from 'es-toolkit';
 import type { ServerContext } from '../context.ts';
-import { isOptedOut } from '../opt-outs/opt-out-store.ts';
 import type { DeliveryOutcome } from './delivery-outcome.ts';
-import { advanceStatus, deferRecipient, settleRecipient } from './recipient-status.ts';
+import { advanceStatus, deferRecipient, settleRecipient, type ClaimedRecipient } from './recipient-status.ts';
 import type { Message, Recipient } from './tables.ts';
 
 export const LAST_ROUND = 12;
@@ -21,14 +20,9 @@ export interface Delivery {
 }
 
 /** Repeats the checks whose result can change while a recipient is queued. */
-async function findSkipOutcome(
-  { db, clock }: ServerContext,
-  { channel, expiresAt }: Message,
-  recipient: Recipient,
-): Promise<DeliveryOutcome | undefined> {
-  if (expiresAt && expiresAt <= clock.now()) return { status: 'skipped', error: 'The visit changed or had begun' };
-  if (await isOptedOut(db, recipient)) return { status: 'skipped', error: describeClientOptOut(channel) };
-  return undefined;
+function findSkipOutcome({ channel, expiresAt }: Message, recipient: ClaimedRecipient, now: Date): DeliveryOutcome | undefined {
+  if (expiresAt && expiresAt <= now) return { status: 'skipped', error: 'The visit changed or had begun' };
+  return recipient.isOptedOut ? { status: 'skipped', error: describeClientOptOut(channel) } : undefined;
 }
 
 async function recordOutcome(
@@ -49,12 +43,8 @@ async function recordOutcome(
 }
 
 /** Sends to a recipient that the caller has claimed, and records the outcome. */
-export async function deliverRecipient(
-  context: ServerContext,
-  delivery: Delivery,
-  recipient: Recipient,
-): Promise<void> {
-  const skipOutcome = await retry(() => findSkipOutcome(context, delivery.message, recipient), DATABASE_RETRY_OPTIONS);
+export async function deliverRecipient(context: ServerContext, delivery: Delivery, recipient: ClaimedRecipient): Promise<void> {
+  const skipOutcome = findSkipOutcome(delivery.message, recipient, context.clock.now());
   const outcome = skipOutcome ?? (await delivery.sendToRecipient(recipient));
   await retry(() => recordOutcome(context, delivery, recipient, outcome), DATABASE_RETRY_OPTIONS);
 }

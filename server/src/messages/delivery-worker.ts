@@ -6,14 +6,14 @@ import { createTextSender } from '../texts/text-sender.ts';
 import { deliverRecipient } from './deliver-recipient.ts';
 import { DELIVERY_QUEUE_NAMES, enqueueContinuation, type DeliveryJob } from './delivery-queue.ts';
 import { findMessage, markMessageChanged } from './message-store.ts';
-import { claimNextRecipient, findNextRound, markClaimsUnknown } from './recipient-status.ts';
+import { findNextRound, markClaimsUnknown, prepareRecipientClaim } from './recipient-status.ts';
 import type { Message } from './tables.ts';
 
 const WORKERS_PER_QUEUE = 4;
 /** A job stops claiming after this time and queues a continuation, so large sends share the workers. */
 const TIME_SLICE_MS = 2000;
 /** The sends beyond the SMTP pool's size keep its connections busy while others wait for the database. */
-const EXTRA_CONCURRENCY = 2;
+const SENDS_PER_CONNECTION = 1.5;
 
 const QUEUE_OPTIONS = {
   heartbeatSeconds: 10,
@@ -27,17 +27,18 @@ const QUEUE_OPTIONS = {
 async function deliverTimeSlice(context: ServerContext, job: DeliveryJob, message: Message): Promise<void> {
   const createSender = message.channel === 'email' ? createEmailSender : createTextSender;
   const delivery = { message, round: job.round, sendToRecipient: await createSender(context, message) };
+  const claimNextRecipient = prepareRecipientClaim(context.db, job);
   const deadline = AbortSignal.timeout(TIME_SLICE_MS);
 
   async function deliverUntilDeadline(): Promise<void> {
     while (!deadline.aborted) {
-      const recipient = await claimNextRecipient(context.db, job);
+      const recipient = await claimNextRecipient();
       if (!recipient) return;
       await deliverRecipient(context, delivery, recipient);
     }
   }
 
-  const concurrency = Math.min(message.recipientCount, context.settings.SMTP_POOL_SIZE + EXTRA_CONCURRENCY);
+  const concurrency = Math.min(message.recipientCount, Math.ceil(context.settings.SMTP_POOL_SIZE * SENDS_PER_CONNECTION));
   const loops = Array.from({ length: concurrency }, deliverUntilDeadline);
   // A retry of the job treats every claim as abandoned, so all loops must end before an error is thrown.
   await Promise.allSettled(loops);

@@ -1,5 +1,5 @@
 import type { Channel, RecipientStatus } from '@regulars/core/messages/message.ts';
-import { eq, inArray, lte, sql, type SQL } from 'drizzle-orm';
+import { eq, getTableColumns, inArray, lte, sql, type SQL } from 'drizzle-orm';
 import { lockOwner } from '../accounts/owners.ts';
 import type { ServerContext } from '../context.ts';
 import type { Database } from '../database/connection.ts';
@@ -8,6 +8,13 @@ import { UNKNOWN_OUTCOME } from './delivery-outcome.ts';
 import type { DeliveryJob } from './delivery-queue.ts';
 import { markMessageChanged, matchRecipients, type MessageKey } from './message-store.ts';
 import { recipients, type Recipient } from './tables.ts';
+
+/** A named statement would keep the plan that PostgreSQL chose while the table was small. */
+const UNNAMED_STATEMENT = '';
+
+export interface ClaimedRecipient extends Recipient {
+  isOptedOut: boolean;
+}
 
 export interface StatusChange {
   status: Exclude<RecipientStatus, 'sending'>;
@@ -35,8 +42,11 @@ function matchCurrentSend(recipient: Recipient, statuses: RecipientStatus[]): SQ
   );
 }
 
-/** Commits the claim before the provider is called, so no two workers ever send to one recipient. */
-export async function claimNextRecipient(db: Database, job: DeliveryJob): Promise<Recipient | undefined> {
+/**
+ * Returns a function that claims the next recipient. The claim commits before the provider is called, so
+ * no two workers send to one recipient. The query is built once and reads the opt-out in the same round trip.
+ */
+export function prepareRecipientClaim(db: Database, job: DeliveryJob): () => Promise<ClaimedRecipient | undefined> {
   const nextIndex = db
     .select({ index: recipients.index })
     .from(recipients)
@@ -44,12 +54,15 @@ export async function claimNextRecipient(db: Database, job: DeliveryJob): Promis
     .orderBy(recipients.nextRound, recipients.index)
     .limit(1)
     .for('update', { skipLocked: true });
-  const [recipient] = await db
+  const isOptedOut = sql<boolean>`exists (
+    select from opt_outs where opt_outs.owner_id = ${job.ownerId} and opt_outs.address = message_recipients.address)`;
+  const query = db
     .update(recipients)
     .set({ isClaimed: true })
     .where(matchRecipients(job, eq(recipients.index, nextIndex)))
-    .returning();
-  return recipient;
+    .returning({ ...getTableColumns(recipients), isOptedOut })
+    .prepare(UNNAMED_STATEMENT);
+  return async () => (await query.execute())[0];
 }
 
 /** A claim without an outcome means that a worker stopped, possibly after the provider accepted the message. */
