@@ -20,7 +20,11 @@ export interface Delivery {
 }
 
 /** Repeats the checks whose result can change while a recipient is queued. */
-function findSkipOutcome({ channel, expiresAt }: Message, recipient: ClaimedRecipient, now: Date): DeliveryOutcome | undefined {
+function findSkipOutcome(
+  { channel, expiresAt }: Message,
+  recipient: ClaimedRecipient,
+  now: Date,
+): DeliveryOutcome | undefined {
   if (expiresAt && expiresAt <= now) return { status: 'skipped', error: 'The visit changed or had begun' };
   return recipient.isOptedOut ? { status: 'skipped', error: describeClientOptOut(channel) } : undefined;
 }
@@ -43,7 +47,11 @@ async function recordOutcome(
 }
 
 /** Sends to a recipient that the caller has claimed, and records the outcome. */
-export async function deliverRecipient(context: ServerContext, delivery: Delivery, recipient: ClaimedRecipient): Promise<void> {
+export async function deliverRecipient(
+  context: ServerContext,
+  delivery: Delivery,
+  recipient: ClaimedRecipient,
+): Promise<void> {
   const skipOutcome = findSkipOutcome(delivery.message, recipient, context.clock.now());
   const outcome = skipOutcome ?? (await delivery.sendToRecipient(recipient));
   await retry(() => recordOutcome(context, delivery, recipient, outcome), DATABASE_RETRY_OPTIONS);

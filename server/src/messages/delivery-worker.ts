@@ -38,7 +38,10 @@ async function deliverTimeSlice(context: ServerContext, job: DeliveryJob, messag
     }
   }
 
-  const concurrency = Math.min(message.recipientCount, Math.ceil(context.settings.SMTP_POOL_SIZE * SENDS_PER_CONNECTION));
+  const concurrency = Math.min(
+    message.recipientCount,
+    Math.ceil(context.settings.SMTP_POOL_SIZE * SENDS_PER_CONNECTION),
+  );
   const loops = Array.from({ length: concurrency }, deliverUntilDeadline);
   // A retry of the job treats every claim as abandoned, so all loops must end before an error is thrown.
   await Promise.allSettled(loops);
