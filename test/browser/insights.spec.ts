@@ -20,6 +20,14 @@ test('a cancelled visit leads to an invitation that names its time', async ({ ph
   await expect(phone.getByRole('textbox', 'Message')).toHaveValue(/Thursday, January 7 at 4:30\sPM/);
 });
 
+test('a free slot leads to Fill a gap', async ({ phone }) => {
+  await phone.openTab('Calendar');
+  await phone.tap(/^Next/);
+  await phone.tap('Book');
+  await phone.tap('Fill this gap');
+  await expect(phone.getByText(/^Tomorrow, 9:00\sAM · 9 h$/)).toBeVisible();
+});
+
 test('Merge with… ends on the merged client', async ({ phone }) => {
   await addClient(phone, 'Robert Cho', { Email: 'robert@example.com' });
   await addClient(phone, 'Bob Cho', { Email: 'bob@example.com' });

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { addClientWithVisits, createVisits } from '../support/insights.ts';
 import { pressControl, renderApp } from './render-app.tsx';
 
@@ -28,6 +28,15 @@ test('all rhythms can be applied at once', async () => {
   await pressControl(/Client rhythms/);
   await pressControl('Use 1 rhythm');
   expect(await screen.findByText('Nothing to adjust')).toBeOnTheScreen();
+});
+
+test('applying one client’s rhythm can be undone', async () => {
+  await openTab('Clients');
+  await pressControl(/Ana/);
+  await pressControl('Remind me every 5 weeks');
+  await waitFor(() => expect(screen.queryByText('Remind me every 5 weeks')).toBeNull());
+  await pressControl('Undo');
+  expect(await screen.findByText('Remind me every 5 weeks')).toBeOnTheScreen();
 });
 
 test('a gap in the calendar menu lists a due client with the reason', async () => {

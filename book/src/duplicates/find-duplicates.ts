@@ -15,6 +15,7 @@ export type MatchReason = (typeof MATCH_REASONS)[number];
 type Identity = Pick<Client, 'id' | 'firstName' | 'foldedName' | 'phone' | 'email' | 'birthday' | 'distinctFromIds'>;
 
 export interface DuplicatePair {
+  /** The client who was seen more recently is first. */
   clientIds: [string, string];
   reason: MatchReason;
 }
@@ -52,7 +53,8 @@ async function listIdentities({ db }: BookReader): Promise<Identity[]> {
   // One JSON value crosses the driver faster than thousands of rows.
   const [row] = await db.values<[string]>(sql`
     select json_group_array(json_object('id', id, 'firstName', first_name, 'foldedName', folded_name,
-      'phone', phone, 'email', email, 'birthday', birthday, 'distinctFromIds', json(distinct_from_ids)))
+      'phone', phone, 'email', email, 'birthday', birthday, 'distinctFromIds', json(distinct_from_ids))
+      order by last_visit_on desc)
     from clients where not deleted`);
   return JSON.parse(row?.[0] ?? '[]') as Identity[];
 }

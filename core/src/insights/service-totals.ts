@@ -5,7 +5,7 @@ import { foldText } from '../text/normalize.ts';
 type PricedService = Pick<ServiceItem, 'name' | 'price'>;
 
 /** Done visits that have the same `service` and `serviceItems`. */
-export interface VisitGroup {
+interface VisitGroup {
   key: string;
   service: string;
   serviceItems: PricedService[];

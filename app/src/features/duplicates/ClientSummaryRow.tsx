@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { useProfile } from '../../state/ProfileProvider.tsx';
 import { useBookQuery } from '../../state/use-book-query.ts';
 import { ListRow } from '../../ui/ListRow.tsx';
-import { ClientAvatar } from '../clients/ClientAvatar.tsx';
 
 interface ClientSummaryRowProps {
   clientId: string;
@@ -26,7 +25,7 @@ export function ClientSummaryRow({ clientId, ...rowProps }: ClientSummaryRowProp
     <ListRow
       title={formatClientName(client)}
       subtitle={lines.filter(Boolean).join('\n')}
-      leading={<ClientAvatar client={client} />}
+
       {...rowProps}
     />
   );

@@ -76,7 +76,7 @@ export function MergeClientsScreen({ navigation, route }: ScreenProps<'MergeClie
   ) : (
     <>
       <Text variant="caption" color="softText" isCentered>
-        All visits, photos and notes are kept. A merge can’t be undone.
+        Nothing is lost, but it can’t be undone.
       </Text>
       <Button label="Merge into one client" isPending={merge.isPending} onPress={merge.run} />
     </>

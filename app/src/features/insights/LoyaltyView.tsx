@@ -108,17 +108,11 @@ export function LoyaltyView({ periods }: { periods: DateRange[] }): ReactElement
         <ListRow
           icon="metronome"
           title="Client rhythms"
-          subtitle="Remind each at their own pace"
+          subtitle="How often each comes"
           onPress={() => navigation.navigate('Rhythms')}
         />
       </ListCard>
-      <RateCard
-        kind="rebooked"
-        title="Rebooking rate"
-        outcome="ended with the next one booked"
-        color="accent"
-        rates={view.rebooking}
-      />
+      <RateCard kind="rebooked" title="Rebooking rate" outcome="rebooked" color="accent" rates={view.rebooking} />
       <RateCard kind="noShow" title="No-show rate" outcome="missed" color="attention" rates={view.noShows} />
     </>
   );

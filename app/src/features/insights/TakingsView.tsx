@@ -1,13 +1,15 @@
 import { getTakingsView } from '@regulars/book/insights/takings-view.ts';
 import type { ServiceTotal } from '@regulars/core/insights/service-totals.ts';
+import { formatCount } from '@regulars/core/text/format-count.ts';
 import type { DateRange } from '@regulars/core/time/local-time.ts';
 import { useState, type ReactElement } from 'react';
 import { useProfile } from '../../state/ProfileProvider.tsx';
 import { useBookQuery } from '../../state/use-book-query.ts';
-import { FigureCard } from '../../ui/FigureCard.tsx';
-import { Row } from '../../ui/layout.tsx';
+import { ListCard } from '../../ui/Card.tsx';
+import { ListRow } from '../../ui/ListRow.tsx';
 import { Notice } from '../../ui/Notice.tsx';
 import { Section } from '../../ui/Section.tsx';
+import { Text } from '../../ui/Text.tsx';
 import { ChartCard } from './charts/ChartCard.tsx';
 import { RankingChart } from './charts/RankingChart.tsx';
 import { formatCompactAmount } from './figure-text.ts';
@@ -17,7 +19,7 @@ const COLLAPSED_SERVICE_COUNT = 5;
 const EXPANDED_SERVICE_COUNT = 50;
 const SERIES = [
   { label: 'Takings', color: 'accent' },
-  { label: 'Tips', color: 'outline' },
+  { label: 'Tips', color: 'attention' },
 ] as const;
 
 function TopServices({ services, range }: { services: ServiceTotal[]; range: DateRange }): ReactElement {
@@ -59,22 +61,20 @@ export function TakingsView({ periods }: { periods: DateRange[] }): ReactElement
         kind="takings"
         title="Takings"
         headline={formatter.formatMoney(paid)}
-        caption={visitCount === 0 ? 'No finished visits in this time' : undefined}
+        caption={visitCount === 0 ? 'No finished visits in this time' : `From ${formatCount(visitCount, 'visit')}`}
         series={SERIES}
         bars={bars}
       />
-      <Row gap="sm" align="stretch">
-        <FigureCard
-          label="Tips"
-          figure={formatter.formatMoney(tips)}
+      <ListCard>
+        <ListRow
+          icon="hand-coin-outline"
+          iconTone="attention"
+          title="Tips"
+          subtitle="On top of takings"
+          trailing={<Text variant="title">{formatter.formatMoney(tips)}</Text>}
           onPress={() => openFigure({ kind: 'tips', range })}
         />
-        <FigureCard
-          label="Visits"
-          figure={visitCount.toLocaleString('en')}
-          onPress={() => openFigure({ kind: 'takings', range })}
-        />
-      </Row>
+      </ListCard>
       {unpaid > 0 && (
         <Notice
           icon="cash-clock"

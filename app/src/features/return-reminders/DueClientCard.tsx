@@ -20,7 +20,7 @@ interface DueClientCardProps {
   onSnooze: (client: DueClient) => void;
 }
 
-function InvitedLabel({ invitedAt }: { invitedAt: Instant }): ReactElement {
+export function InvitedLabel({ invitedAt }: { invitedAt: Instant }): ReactElement {
   const { profile, formatter, today } = useProfile();
   const invitedOn = toLocalDate(invitedAt, profile.timezone);
   return (

@@ -1,7 +1,7 @@
 import type { FigureKind } from '@regulars/book/insights/figure-clients.ts';
 import { getTotalRange } from '@regulars/core/insights/periods.ts';
 import { sum } from 'es-toolkit';
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../ui/Card.tsx';
 import { Icon } from '../../../ui/Icon.tsx';
@@ -13,7 +13,7 @@ import { Touchable } from '../../../ui/Touchable.tsx';
 import { useOpenFigure } from '../use-open-figure.ts';
 import { ChartColumn, type ChartBar, type ChartSeries } from './ChartColumn.tsx';
 
-interface ChartCardProps extends PropsWithChildren {
+interface ChartCardProps {
   /** The figure that the headline and each bar open. */
   kind: FigureKind;
   title: string;
@@ -50,7 +50,6 @@ export function ChartCard({
   series,
   bars,
   barHeight = 124,
-  children,
 }: ChartCardProps): ReactElement {
   const openFigure = useOpenFigure();
   const maxValue = Math.max(1, ...bars.map(({ values }) => sum(values)));
@@ -83,7 +82,6 @@ export function ChartCard({
         ))}
       </Row>
       {series.length > 1 && <Legend series={series} />}
-      {children}
     </Card>
   );
 }

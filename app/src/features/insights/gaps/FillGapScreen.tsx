@@ -9,7 +9,6 @@ import type { ScreenProps } from '../../../navigation/routes.ts';
 import { useProfile } from '../../../state/ProfileProvider.tsx';
 import { useBookQuery } from '../../../state/use-book-query.ts';
 import { Button } from '../../../ui/Button.tsx';
-import { ListCard } from '../../../ui/Card.tsx';
 import { EmptyState } from '../../../ui/EmptyState.tsx';
 import { Column } from '../../../ui/layout.tsx';
 import { Screen } from '../../../ui/screen/Screen.tsx';
@@ -17,7 +16,7 @@ import { ScreenList } from '../../../ui/screen/ScreenList.tsx';
 import { Section } from '../../../ui/Section.tsx';
 import { spacing } from '../../../ui/theme/tokens.ts';
 import { joinDetails, useVisitFormatter } from '../../appointments/visit-text.ts';
-import { GapCandidateRow } from './GapCandidateRow.tsx';
+import { GapCandidateCard } from './GapCandidateCard.tsx';
 
 /** Names the date in full, because a queued message can be sent on a later day. */
 function createInvitationText(localStart: LocalDateTime, formatter: Formatter): MessageText {
@@ -66,14 +65,12 @@ export function FillGapScreen({ navigation, route: { params } }: ScreenProps<'Fi
             {item.isUsualTime !== candidates?.[index - 1]?.isUsualTime && (
               <Section title={item.isUsualTime ? 'Best matches' : 'Worth asking'} />
             )}
-            <ListCard>
-              <GapCandidateRow
-                candidate={item}
-                weekday={weekday}
-                isChecked={clientIds.includes(item.id)}
-                onPress={() => setClientIds(xor(clientIds, [item.id]))}
-              />
-            </ListCard>
+            <GapCandidateCard
+              candidate={item}
+              weekday={weekday}
+              isChecked={clientIds.includes(item.id)}
+              onPress={() => setClientIds(xor(clientIds, [item.id]))}
+            />
           </Column>
         )}
         ListEmptyComponent={

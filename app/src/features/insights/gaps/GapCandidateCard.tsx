@@ -2,13 +2,14 @@ import type { GapCandidate } from '@regulars/book/insights/gap-queries.ts';
 import { formatClientName } from '@regulars/core/clients/client-name.ts';
 import { formatOverdue } from '@regulars/core/clients/due.ts';
 import { formatDuration } from '@regulars/core/locale/formatter.ts';
-import { toLocalDate } from '@regulars/core/time/local-time.ts';
 import type { ReactElement } from 'react';
 import { useProfile } from '../../../state/ProfileProvider.tsx';
+import { Card } from '../../../ui/Card.tsx';
 import { ListRow } from '../../../ui/ListRow.tsx';
 import { joinDetails } from '../../appointments/visit-text.ts';
+import { InvitedLabel } from '../../return-reminders/DueClientCard.tsx';
 
-interface GapCandidateRowProps {
+interface GapCandidateCardProps {
   candidate: GapCandidate;
   /** The name of the gap's weekday. */
   weekday: string;
@@ -21,24 +22,23 @@ function describeHabit({ isUsualTime, isUsualWeekday }: GapCandidate, weekday: s
   return isUsualWeekday ? `Comes on ${weekday}s` : null;
 }
 
-export function GapCandidateRow({ candidate, weekday, isChecked, onPress }: GapCandidateRowProps): ReactElement {
-  const { profile, formatter, today } = useProfile();
+export function GapCandidateCard({ candidate, weekday, isChecked, onPress }: GapCandidateCardProps): ReactElement {
+  const { formatter, today } = useProfile();
   const { dueOn, usualVisit, lastInvitedAt } = candidate;
-  const invitedOn = lastInvitedAt && toLocalDate(lastInvitedAt, profile.timezone);
   const lines = [
     usualVisit ? joinDetails(usualVisit.service, formatDuration(usualVisit.durationMin)) : 'No usual service yet',
     describeHabit(candidate, weekday),
-    joinDetails(
-      dueOn > today ? `Due ${formatter.formatNearbyDate(dueOn, today)}` : formatOverdue(dueOn, today),
-      invitedOn && `Invited ${invitedOn === today ? 'today' : formatter.formatNearbyDate(invitedOn, today)}`,
-    ),
+    dueOn > today ? `Due ${formatter.formatNearbyDate(dueOn, today)}` : formatOverdue(dueOn, today),
   ];
   return (
-    <ListRow
-      title={formatClientName(candidate)}
-      subtitle={lines.filter(Boolean).join('\n')}
-      isChecked={isChecked}
-      onPress={onPress}
-    />
+    <Card style={{ gap: 0, paddingVertical: 0 }}>
+      <ListRow
+        title={formatClientName(candidate)}
+        subtitle={lines.filter(Boolean).join('\n')}
+        isChecked={isChecked}
+        onPress={onPress}
+      />
+      {lastInvitedAt ? <InvitedLabel invitedAt={lastInvitedAt} /> : null}
+    </Card>
   );
 }
