@@ -56,7 +56,7 @@ test('a due client is invited, asks for a time, is accepted, and gets one confir
 
   await test.step('the server sends the reminder while the phone is offline', async () => {
     await openScheduledMessages(phone);
-    await phone.getByText('Reminder for Hana').waitFor();
+    await phone.getByRole('button', 'Cancel reminder for Hana Weiss').waitFor();
     await phone.setNetwork('offline');
     backend.clock.setTime(REMINDER_TIME);
     await expect
