@@ -1,5 +1,7 @@
 import { findUsualServices } from '@regulars/book/appointments/client-visits.ts';
 import type { VisitDetails } from '@regulars/book/appointments/visit-details.ts';
+import { findClient } from '@regulars/book/clients/client-queries.ts';
+import type { Client } from '@regulars/book/clients/tables.ts';
 import type { ServiceSelection } from '@regulars/core/appointments/service-selection.ts';
 import { suggestStart } from '@regulars/core/appointments/suggested-starts.ts';
 import type { LocalDateTime } from '@regulars/core/time/local-time.ts';
@@ -29,7 +31,14 @@ import {
 } from './use-appointment-form.ts';
 import { WithVisit } from './WithVisit.tsx';
 
-function AppointmentEditor({ draft, details }: { draft: AppointmentDraft; details?: VisitDetails }): ReactElement {
+interface AppointmentEditorProps {
+  draft: AppointmentDraft;
+  client: Client | null;
+  /** Absent for a new visit. */
+  details?: VisitDetails;
+}
+
+function AppointmentEditor({ draft, client, details }: AppointmentEditorProps): ReactElement {
   const book = useBook();
   const navigation = useAppNavigation();
   const { currency } = useProfile().profile;
@@ -77,6 +86,7 @@ function AppointmentEditor({ draft, details }: { draft: AppointmentDraft; detail
           <ClientField
             {...field}
             label="Client"
+            initialClient={client}
             onChange={(clientId) => {
               field.onChange(clientId);
               prefillUsualServices.run(clientId);
@@ -102,7 +112,8 @@ function NewAppointment({
   const { profile, today } = useProfile();
   const localNow = useLocalNow(profile.timezone);
   const usualServices = useBookQuery(findUsualServices, clientId);
-  if (clientId && usualServices === undefined) return <Screen />;
+  const client = useBookQuery(findClient, clientId);
+  if (clientId && (usualServices === undefined || client === undefined)) return <Screen />;
 
   const draft = {
     ...(usualServices ?? NO_SERVICES),
@@ -111,7 +122,7 @@ function NewAppointment({
     note: '',
     repeatWeeks: null,
   };
-  return <AppointmentEditor draft={draft} />;
+  return <AppointmentEditor draft={draft} client={client ?? null} />;
 }
 
 export function AppointmentFormScreen({ route: { params = {} } }: ScreenProps<'AppointmentForm'>): ReactElement {
@@ -119,7 +130,7 @@ export function AppointmentFormScreen({ route: { params = {} } }: ScreenProps<'A
   return (
     <WithVisit
       appointmentId={params.appointmentId}
-      render={(details) => <AppointmentEditor draft={details.appointment} details={details} />}
+      render={(details) => <AppointmentEditor draft={details.appointment} client={details.client} details={details} />}
     />
   );
 }

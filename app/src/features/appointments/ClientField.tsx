@@ -1,4 +1,5 @@
 import { findClient } from '@regulars/book/clients/client-queries.ts';
+import type { Client } from '@regulars/book/clients/tables.ts';
 import { formatClientName } from '@regulars/core/clients/client-name.ts';
 import { useState, type ReactElement } from 'react';
 import { useBookQuery } from '../../state/use-book-query.ts';
@@ -6,10 +7,16 @@ import { FieldFrame, PickerButton, type FieldProps } from '../../ui/fields/Field
 import { Notice } from '../../ui/Notice.tsx';
 import { ClientPickerSheet } from './ClientPickerSheet.tsx';
 
+interface ClientFieldProps extends FieldProps<string> {
+  /** Shown until the query returns, so that a late alert does not shift the fields below. */
+  initialClient: Client | null;
+}
+
 /** `value` is a client id, or "" for none. The client's alert shows under the field. */
-export function ClientField({ value, onChange, ...frame }: FieldProps<string>): ReactElement {
+export function ClientField({ value, onChange, initialClient, ...frame }: ClientFieldProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
-  const client = useBookQuery(findClient, value);
+  const loadedClient = useBookQuery(findClient, value);
+  const client = loadedClient === undefined ? initialClient : loadedClient;
   return (
     <>
       <FieldFrame {...frame}>
