@@ -3,7 +3,7 @@ import type { Book } from '../book.ts';
 import { reminderOutbox } from './tables.ts';
 import { uploadFailedState } from './upload-outbox.ts';
 
-export interface OutboxStatus {
+interface OutboxStatus {
   /** Upcoming visits that were moved or cancelled while the server still holds their earlier message. */
   outdatedCount: number;
   /** Upcoming visits whose message the server does not hold yet. */

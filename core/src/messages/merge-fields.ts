@@ -1,4 +1,4 @@
-export const MERGE_FIELDS = ['first_name', 'business_name', 'booking_link', 'date', 'time', 'service'] as const;
+const MERGE_FIELDS = ['first_name', 'business_name', 'booking_link', 'date', 'time', 'service'] as const;
 export type MergeField = (typeof MERGE_FIELDS)[number];
 export type MergeValues = Partial<Record<MergeField, string | null>>;
 

@@ -13,7 +13,7 @@ const DATABASE_RETRY_OPTIONS = { retries: 4, delay: 500 };
 /** Calls the provider of one channel for one recipient. It reports provider errors as outcomes. */
 export type RecipientSender = (recipient: Recipient) => Promise<DeliveryOutcome>;
 
-export interface Delivery {
+interface Delivery {
   message: Message;
   round: number;
   sendToRecipient: RecipientSender;

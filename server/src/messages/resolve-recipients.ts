@@ -5,7 +5,7 @@ import type { Recipient } from './tables.ts';
 
 export type ResolvedRecipient = Pick<Recipient, 'index' | 'clientId' | 'address' | 'firstName' | 'status' | 'error'>;
 
-export interface RecipientPolicy {
+interface RecipientPolicy {
   region: string;
   optedOutAddresses: ReadonlySet<string>;
   textCountries: string[];
