@@ -95,5 +95,15 @@ export function createLocalMessageSender({ database, clock, createId, deliverMes
     },
     listReplies: (_ownerId, cursor) => Promise.resolve({ replies: [], cursor, hasMore: false }),
     listOptOuts: () => Promise.resolve([]),
+    async eraseHistory(ownerId, { clientIds }) {
+      await database.runTransaction((driver) =>
+        driver.executeStatement(
+          `update messages set message = json_set(message, '$.subject', null, '$.body', '')
+          where owner_id = ? and json_array_length(message, '$.perRecipient') = 1
+            and message ->> '$.perRecipient[0].clientId' in (select value from json_each(?))`,
+          [ownerId, JSON.stringify(clientIds)],
+        ),
+      );
+    },
   };
 }

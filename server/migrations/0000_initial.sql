@@ -77,6 +77,7 @@ CREATE TABLE "message_recipients" (
 	"client_id" text NOT NULL,
 	"address" text NOT NULL,
 	"first_name" text NOT NULL,
+	"is_erased" boolean DEFAULT false NOT NULL,
 	"status" text NOT NULL,
 	"error" text,
 	"token" uuid DEFAULT gen_random_uuid() NOT NULL,

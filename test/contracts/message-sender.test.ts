@@ -119,6 +119,12 @@ describe.each([
     expect(await sender.listReplies(ownerId, 7)).toEqual({ replies: [], cursor: 7, hasMore: false });
   });
 
+  test('erases the content of a message to one deleted client', async () => {
+    const { messageId } = await sender.sendMessage(ownerId, createRequest());
+    await sender.eraseHistory(ownerId, { clientIds: ['ana'], replyIds: [] });
+    expect(await sender.getMessage(ownerId, messageId)).toMatchObject({ subject: null, body: '', status: 'sent' });
+  });
+
   test('lists no opt-outs for a new account', async () => {
     expect(await sender.listOptOuts(ownerId)).toEqual([]);
   });

@@ -1,5 +1,6 @@
 import type { MessageSender } from '@regulars/book/messages/message-sender.ts';
 import type { ApiClient } from '@regulars/core/api/api-client.ts';
+import { eraseHistoryRoute } from '@regulars/core/messages/erasure-routes.ts';
 import {
   getMessageRoute,
   listMessagesRoute,
@@ -24,6 +25,9 @@ export function createMessageSender(api: ApiClient): MessageSender {
     async listOptOuts(ownerId) {
       const { optOuts } = await api.request(listOptOutsRoute, { params: { ownerId } });
       return optOuts;
+    },
+    async eraseHistory(ownerId, request) {
+      await api.request(eraseHistoryRoute, { params: { ownerId }, body: request });
     },
   };
 }

@@ -4,6 +4,7 @@ import { clients, type Client } from '../clients/tables.ts';
 import { isInList } from '../store/database.ts';
 import type { BookTransaction } from '../store/transaction.ts';
 import { deleteUnmatchedOptOuts } from './opt-outs.ts';
+import { addPendingErasures } from './pending-erasures.ts';
 import { messageRecipients, messages, replies } from './tables.ts';
 
 function listTombstones(tx: BookTransaction, ids: Iterable<string>): Promise<Pick<Client, 'id' | 'mergedInto'>[]> {
@@ -16,6 +17,16 @@ function listTombstones(tx: BookTransaction, ids: Iterable<string>): Promise<Pic
 async function moveHistory(tx: BookTransaction, sourceId: string, clientId: string): Promise<void> {
   await tx.db.update(messageRecipients).set({ clientId }).where(eq(messageRecipients.clientId, sourceId));
   await tx.db.update(replies).set({ clientId }).where(eq(replies.clientId, sourceId));
+}
+
+/** Returns those of `clientIds` that have messages, and the merged clients under whose ids the server may store them. */
+async function listRecipientIds(tx: BookTransaction, clientIds: string[]): Promise<string[]> {
+  const rows = await tx.db.values<[string]>(sql`
+    with recursive recipient_ids (id) as (
+      select client_id from ${messageRecipients} where ${isInList(messageRecipients.clientId, clientIds)}
+      union select clients.id from recipient_ids cross join clients on deleted = 1 and merged_into = recipient_ids.id)
+    select id from recipient_ids`);
+  return rows.flat();
 }
 
 /** The text of a message to one client can name them, so it is erased too. */
@@ -33,8 +44,15 @@ async function eraseHistory(tx: BookTransaction, clientIds: string[]): Promise<v
   const discardedIds = discarded.map(({ id }) => id);
   await tx.db.delete(messageRecipients).where(isInList(messageRecipients.messageId, discardedIds));
   await tx.db.update(messages).set({ subject: null, body: '' }).where(isToErasedClient);
-  await tx.db.delete(replies).where(isInList(replies.clientId, clientIds));
+  const erasedReplies = await tx.db
+    .delete(replies)
+    .where(isInList(replies.clientId, clientIds))
+    .returning({ id: replies.id });
   await deleteUnmatchedOptOuts(tx);
+  await addPendingErasures(tx, {
+    clientIds: await listRecipientIds(tx, clientIds),
+    replyIds: erasedReplies.map(({ id }) => id),
+  });
 }
 
 /** For the tombstones among `clientIds`, erases the history of deleted clients and moves that of merged ones. */

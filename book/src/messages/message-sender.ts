@@ -1,4 +1,5 @@
 import type { RouteResponse } from '@regulars/core/api/route.ts';
+import type { ErasureRequest } from '@regulars/core/messages/erasure-routes.ts';
 import type {
   listMessagesRoute,
   ResendRequest,
@@ -23,6 +24,8 @@ export interface MessageSender {
   listMessages(ownerId: string, cursor: number): Promise<RouteResponse<typeof listMessagesRoute>>;
   listReplies(ownerId: string, cursor: number): Promise<RouteResponse<typeof listRepliesRoute>>;
   listOptOuts(ownerId: string): Promise<OptOut[]>;
+  /** Erases deleted clients from the history. Repeating a request changes nothing. */
+  eraseHistory(ownerId: string, request: ErasureRequest): Promise<void>;
 }
 
 /** What the functions that call a `MessageSender` for the signed-in owner need. */

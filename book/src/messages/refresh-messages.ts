@@ -1,4 +1,5 @@
 import { hasErrorCode } from '@regulars/core/api/api-error.ts';
+import { MAX_ERASURE_ID_COUNT } from '@regulars/core/messages/erasure-routes.ts';
 import { accountLinkState } from '../account/account-link.ts';
 import { defineLocalState } from '../store/local-state.ts';
 import type { BookTransaction } from '../store/transaction.ts';
@@ -7,6 +8,7 @@ import type { SenderContext } from './message-sender.ts';
 import { countRecipients, storeAcceptedMessage, storeReply } from './message-storage.ts';
 import { areOptOutsCurrent, replaceOptOuts } from './opt-outs.ts';
 import { listMessagesByStatus } from './outbox.ts';
+import { pendingErasuresState, removePendingErasures } from './pending-erasures.ts';
 import type { Message } from './tables.ts';
 
 type RefreshContext = Omit<SenderContext, 'locale'>;
@@ -64,6 +66,18 @@ export async function refreshOptOuts(context: RefreshContext): Promise<void> {
   await writeIfLinked(context, (tx) => replaceOptOuts(tx, optOuts));
 }
 
+/** Uploads one batch. Any remaining ids follow with the next refresh. */
+async function uploadPendingErasures(context: RefreshContext): Promise<void> {
+  const { clientIds, replyIds } = await pendingErasuresState.read(context.book);
+  if (clientIds.length === 0 && replyIds.length === 0) return;
+  const batch = {
+    clientIds: clientIds.slice(0, MAX_ERASURE_ID_COUNT),
+    replyIds: replyIds.slice(0, MAX_ERASURE_ID_COUNT),
+  };
+  await context.sender.eraseHistory(context.ownerId, batch);
+  await writeIfLinked(context, (tx) => removePendingErasures(tx, batch));
+}
+
 /** Updates the cached history, replies and opt-outs. It commits nothing unless something changed. */
 export async function refreshMessages(context: RefreshContext): Promise<{ hasMessageChanges: boolean }> {
   const { book, sender, ownerId } = context;
@@ -85,5 +99,6 @@ export async function refreshMessages(context: RefreshContext): Promise<{ hasMes
     },
   });
   await refreshOptOuts(context);
+  await uploadPendingErasures(context);
   return { hasMessageChanges };
 }

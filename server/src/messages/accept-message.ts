@@ -8,7 +8,7 @@ import { lockOwner } from '../accounts/owners.ts';
 import type { Owner } from '../accounts/tables.ts';
 import type { ServerContext } from '../context.ts';
 import type { Transaction } from '../database/connection.ts';
-import { listOptedOutAddresses } from '../opt-outs/opt-out-store.ts';
+import { loadOptOutPredicate } from '../opt-outs/opt-out-store.ts';
 import { getSenderProfile } from '../profile/sender-profiles.ts';
 import { getCharge, reserveCost, type Charge } from '../quota/reserve-cost.ts';
 import { findBookingLink } from '../website/publications.ts';
@@ -42,7 +42,7 @@ async function prepareMessage(
   const profile = await getSenderProfile(tx, owner.id);
   const resolvedRecipients = resolveRecipients(request, {
     region: profile.region,
-    optedOutAddresses: await listOptedOutAddresses(tx, owner.id),
+    isOptedOut: await loadOptOutPredicate(tx, owner.id),
     textCountries: context.settings.TEXT_COUNTRIES,
   });
   const message = {

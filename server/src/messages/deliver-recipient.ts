@@ -25,6 +25,7 @@ function findSkipOutcome(
   recipient: ClaimedRecipient,
   now: Date,
 ): DeliveryOutcome | undefined {
+  if (recipient.isErased) return { status: 'skipped', error: 'Deleted from your book' };
   if (expiresAt && expiresAt <= now) return { status: 'skipped', error: 'The visit changed or had begun' };
   return recipient.isOptedOut ? { status: 'skipped', error: describeClientOptOut(channel) } : undefined;
 }

@@ -1,6 +1,6 @@
 import { ApiError } from '@regulars/core/api/api-error.ts';
 import type { ResendRequest } from '@regulars/core/messages/message-routes.ts';
-import { inArray, sql } from 'drizzle-orm';
+import { inArray, not, sql } from 'drizzle-orm';
 import { lockOwner } from '../accounts/owners.ts';
 import type { ServerContext } from '../context.ts';
 import { getCharge, reserveCost } from '../quota/reserve-cost.ts';
@@ -32,6 +32,7 @@ export async function resendMessage(
           key,
           inArray(recipients.status, ['failed', 'unknown']),
           inArray(recipients.clientId, clientIds),
+          not(recipients.isErased),
           ...(addresses ? [inArray(recipients.address, addresses)] : []),
         ),
       );

@@ -7,14 +7,14 @@ export type ResolvedRecipient = Pick<Recipient, 'index' | 'clientId' | 'address'
 
 interface RecipientPolicy {
   region: string;
-  optedOutAddresses: ReadonlySet<string>;
+  isOptedOut: (address: string) => boolean;
   textCountries: string[];
 }
 
 /** Normalizes the addresses, and gives each recipient the status `sending` or `skipped`. */
 export function resolveRecipients(
   { channel, recipients }: Pick<SendRequest, 'channel' | 'recipients'>,
-  { region, optedOutAddresses, textCountries }: RecipientPolicy,
+  { region, isOptedOut, textCountries }: RecipientPolicy,
 ): ResolvedRecipient[] {
   const acceptedKeys = new Set<string>();
 
@@ -28,7 +28,7 @@ export function resolveRecipients(
     const skipReason = findSkipReason(channel, {
       address,
       isOptedOutByOwner: optedOut,
-      isOptedOutByClient: optedOutAddresses.has(address),
+      isOptedOutByClient: isOptedOut(address),
     });
     if (skipReason) return { ...skippedRecipient, error: skipReason };
 

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { ApiError } from '@regulars/core/api/api-error.ts';
+import { eraseHistoryRoute } from '@regulars/core/messages/erasure-routes.ts';
 import {
   getMessageRoute,
   listMessagesRoute,
@@ -15,6 +16,7 @@ import type { Database } from '../database/connection.ts';
 import { registerRoute } from '../http/register-route.ts';
 import { acceptMessage } from './accept-message.ts';
 import { notifyDeliveryWorkers } from './delivery-queue.ts';
+import { eraseHistory } from './erase-history.ts';
 import { findMessage, listChangedMessages, listResults, toSentMessage, type MessageKey } from './message-store.ts';
 import { resendMessage } from './resend-message.ts';
 import type { Message } from './tables.ts';
@@ -56,6 +58,11 @@ export function registerMessageRoutes(app: FastifyInstance, context: ServerConte
     await resendMessage(context, message, body);
     notifyDeliveryWorkers(context, message.channel);
     return waitForResults(db, params);
+  });
+
+  registerRoute(app, eraseHistoryRoute, async ({ ownerId, body }) => {
+    await db.transaction((tx) => eraseHistory(tx, ownerId, body));
+    return {};
   });
 
   registerRoute(app, listMessagesRoute, ({ ownerId, query }) => listChangedMessages(db, ownerId, query.after));

@@ -53,9 +53,11 @@ export const recipients = pgTable(
     /** The index in the request's `recipients`. */
     index: integer().notNull(),
     clientId: text().notNull(),
-    /** Normalized. It is "" for a skipped recipient. */
+    /** Normalized. It is "" for a skipped recipient, and the result of `hashAddress` for an erased one. */
     address: text().notNull(),
     firstName: text().notNull(),
+    /** Whether the owner has deleted the client. */
+    isErased: boolean().notNull().default(false),
     status: text({ enum: RECIPIENT_STATUSES }).notNull(),
     error: text(),
     /** Identifies the recipient in the unsubscribe link and in the status callback URL. */

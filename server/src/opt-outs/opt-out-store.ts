@@ -1,6 +1,7 @@
 import type { OptOut } from '@regulars/core/messages/opt-out-routes.ts';
 import { and, eq, type SQL } from 'drizzle-orm';
 import type { Database } from '../database/connection.ts';
+import { hashAddress } from './address-hash.ts';
 import { optOuts } from './tables.ts';
 
 interface OptOutKey {
@@ -29,6 +30,8 @@ export async function listOptOuts(db: Database, ownerId: string): Promise<OptOut
   return rows.map(({ channel, address, createdAt }) => ({ channel, address, createdAt: createdAt.toISOString() }));
 }
 
-export async function listOptedOutAddresses(db: Database, ownerId: string): Promise<Set<string>> {
-  return new Set((await listOptOuts(db, ownerId)).map(({ address }) => address));
+/** Returns a function that tells whether a normalized address has opted out, before or after an erasure. */
+export async function loadOptOutPredicate(db: Database, ownerId: string): Promise<(address: string) => boolean> {
+  const addresses = new Set((await listOptOuts(db, ownerId)).map(({ address }) => address));
+  return (address) => addresses.has(address) || addresses.has(hashAddress(ownerId, address));
 }

@@ -7,7 +7,7 @@ export const optOuts = pgTable(
   'opt_outs',
   {
     ...ownerColumns,
-    /** A lowercase email address or an E.164 number. */
+    /** A lowercase email address, an E.164 number, or the result of `hashAddress`. */
     address: text().notNull(),
     channel: text({ enum: CHANNELS }).notNull(),
     createdAt: timestamp({ withTimezone: true }).notNull(),

@@ -6,7 +6,7 @@ import { and, eq, isNotNull, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { ServerContext } from '../context.ts';
 import type { Database } from '../database/connection.ts';
-import { listOptedOutAddresses } from '../opt-outs/opt-out-store.ts';
+import { loadOptOutPredicate } from '../opt-outs/opt-out-store.ts';
 import { reminders, type Reminder } from './tables.ts';
 
 /** A visit that is booked less than a day ahead would otherwise get both messages at once. */
@@ -39,7 +39,7 @@ export async function planDispatches(
   condition?: SQL,
 ): Promise<DispatchPlan[]> {
   const nowMs = clock.now().getTime();
-  const optedOutAddresses = await listOptedOutAddresses(db, ownerId);
+  const isOptedOut = await loadOptOutPredicate(db, ownerId);
   const rows = await db
     .select({ reminder: reminders, confirmedAt: confirmations.dispatchedAt, confirmationDueAt: confirmations.dueAt })
     .from(reminders)
@@ -63,7 +63,7 @@ export async function planDispatches(
         const sendAt = getSendTime(channel, new Date(earliestMs), message.timezone);
         return { kind, appointmentId, message, channel, to, sendAt };
       })
-      .filter(({ to, sendAt }) => !optedOutAddresses.has(to) && sendAt < new Date(message.startAt));
+      .filter(({ to, sendAt }) => !isOptedOut(to) && sendAt < new Date(message.startAt));
     // Without a carrier, a text is planned only as a last resort, so that the owner is told of its refusal.
     return plans.find(({ channel }) => channel === 'email' || textCarrier) ?? plans[0] ?? [];
   });
