@@ -67,12 +67,18 @@ const config: ExpoConfig = {
   },
   plugins: [
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 220, backgroundColor: ACCENT_COLOR }],
-    ['expo-notifications', { icon: './assets/notification-icon.png', color: ACCENT_COLOR }],
+    [
+      'expo-notifications',
+      { icon: './assets/notification-icon.png', color: ACCENT_COLOR, enableRemoteNotifications: false },
+    ],
+    // The text is English, so the layout is not mirrored on a right-to-left phone.
+    ['expo-localization', { supportsRTL: false }],
     [
       'expo-contacts',
       { contactsPermission: 'Regulars shows your contacts so that you can choose which to add as clients.' },
     ],
-    ['expo-secure-store', { faceIDPermission: false }],
+    // The plugin's backup rules include only preferences, so the book would not move to a new Android phone.
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     // The plugin uploads source maps, and fails the build if it has no token.
     ...(process.env.SENTRY_AUTH_TOKEN ? ['@sentry/react-native/expo'] : []),
   ],

@@ -14,20 +14,26 @@ import { ServicesContext } from './state/use-services.ts';
 import { FeedbackProvider } from './ui/feedback/FeedbackProvider.tsx';
 import { ThemeProvider } from './ui/theme/ThemeProvider.tsx';
 
-export function App({ services }: { services: Services }): ReactElement {
+interface AppProps {
+  services: Services;
+  /** Called when there is something to show: the first screen or the error screen. */
+  onReady?: () => void;
+}
+
+export function App({ services, onReady }: AppProps): ReactElement {
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <KeyboardProvider>
           <ServicesContext value={services}>
             <ThemeProvider>
-              <ErrorBoundary crashReporter={services.crashReporter}>
+              <ErrorBoundary crashReporter={services.crashReporter} onError={onReady}>
                 <BookProvider>
                   <ProfileProvider>
                     <BackendQueryProvider>
                       <SyncProvider>
                         <FeedbackProvider>
-                          <Navigation />
+                          <Navigation onReady={onReady} />
                           <BackgroundTasks />
                         </FeedbackProvider>
                       </SyncProvider>

@@ -1,9 +1,19 @@
 /* eslint-disable @typescript-eslint/require-await -- `async` turns the synchronous native errors into rejections. */
+import { OUTGOING_DIRECTORY } from '@regulars/book/archive/archive-state.ts';
 import type { FileReader, FileStore } from '@regulars/book/files/file-store.ts';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
-function resolveFile(path: string): File {
-  return new File(Paths.document, path);
+/** Exports are temporary and can be gigabytes, so they go in the cache, which device backups leave out. */
+export function isCachePath(path: string): boolean {
+  return path.startsWith(OUTGOING_DIRECTORY);
+}
+
+function getRootDirectory(path: string): Directory {
+  return isCachePath(path) ? Paths.cache : Paths.document;
+}
+
+export function resolveFile(path: string): File {
+  return new File(getRootDirectory(path), path);
 }
 
 function createEmptyFile(path: string): File {
@@ -36,7 +46,7 @@ export const fileStore: FileStore = {
   },
   hasFile: async (path) => resolveFile(path).exists,
   async listFiles(path) {
-    const directory = new Directory(Paths.document, path);
+    const directory = new Directory(getRootDirectory(path), path);
     const entries = directory.exists ? directory.list() : [];
     return entries.filter((entry) => entry instanceof File).map(({ name }) => name);
   },

@@ -10,6 +10,8 @@ function toNetworkType(state: NetInfoState): NetworkType {
 
 export function observeNetwork(): Observable<NetworkType> {
   const network = createObservable<NetworkType>('mobile');
+  // On iOS, NetInfo otherwise polls a Google address every minute for `isInternetReachable`, which is not used.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
   NetInfo.addEventListener((state) => network.setValue(toNetworkType(state)));
   return network;
 }

@@ -2,16 +2,19 @@ import { setStringAsync } from 'expo-clipboard';
 import { Directory, File, Paths } from 'expo-file-system';
 import Share from 'react-native-share';
 import type { Sharer } from '../services.ts';
+import { isCachePath, resolveFile } from './file-store.ts';
 
 /**
- * On Android, react-native-share's FileProvider exposes only the cache directory. The copy stays
+ * On Android, react-native-share's FileProvider exposes only the cache directory. A copy stays there
  * until the next share, because the receiving app may read it after the sheet has closed.
  */
-async function copyToCache(path: string): Promise<string> {
+async function getShareableUri(path: string): Promise<string> {
+  const source = resolveFile(path);
+  if (isCachePath(path)) return source.uri;
+
   const directory = new Directory(Paths.cache, 'share');
   if (directory.exists) directory.delete();
   directory.create();
-  const source = new File(Paths.document, path);
   const target = new File(directory, source.name);
   await source.copy(target);
   return target.uri;
@@ -20,7 +23,7 @@ async function copyToCache(path: string): Promise<string> {
 export const sharer: Sharer = {
   async share({ file, text }) {
     const { success } = await Share.open({
-      ...(file && { url: await copyToCache(file.path), type: file.mimeType }),
+      ...(file && { url: await getShareableUri(file.path), type: file.mimeType }),
       ...(text && { message: text }),
       failOnCancel: false,
     });

@@ -8,7 +8,7 @@ import { TabStack } from './TabStack.tsx';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
-export function Navigation(): ReactElement {
+export function Navigation({ onReady }: { onReady?: () => void }): ReactElement {
   const { background, card, text, line, accent } = useColors();
   const theme = useMemo(
     () => ({
@@ -18,7 +18,7 @@ export function Navigation(): ReactElement {
     [background, card, text, line, accent],
   );
   return (
-    <NavigationContainer ref={navigationRef} theme={theme} documentTitle={{ enabled: false }}>
+    <NavigationContainer ref={navigationRef} theme={theme} documentTitle={{ enabled: false }} onReady={onReady}>
       <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
         {TAB_ROOTS.map((root) => (
           <Tab.Screen key={root} name={`${root}Tab`}>

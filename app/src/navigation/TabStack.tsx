@@ -10,6 +10,9 @@ import { TAB_BAR_HEIGHT } from './TabBar.tsx';
 
 const Stack = createNativeStackNavigator();
 
+/** From iOS 26, a swipe anywhere goes back by default, which conflicts with the calendar's and the gallery's swipes. */
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 function ScreenContexts({ children }: PropsWithChildren): ReactElement {
   const navigation = useNavigation();
   const route = useRoute();
@@ -32,7 +35,7 @@ export function TabStack({ root }: { root: TabRoot }): ReactElement {
   return (
     <Stack.Navigator
       initialRouteName={root}
-      screenOptions={{ headerShown: false }}
+      screenOptions={SCREEN_OPTIONS}
       screenLayout={({ children }) => <ScreenContexts>{children}</ScreenContexts>}
     >
       {Object.entries(SCREENS).map(([name, { component }]) => (

@@ -5,12 +5,17 @@ import { Button } from '../../ui/Button.tsx';
 import { EmptyState } from '../../ui/EmptyState.tsx';
 import { Screen } from '../../ui/screen/Screen.tsx';
 
+interface ErrorBoundaryProps extends PropsWithChildren {
+  crashReporter: CrashReporter;
+  onError?: () => void;
+}
+
 interface ErrorBoundaryState {
   message: string | null;
 }
 
 /** Shows a recovery screen after a render error. "Try again" mounts the app afresh, on Home. */
-export class ErrorBoundary extends Component<PropsWithChildren<{ crashReporter: CrashReporter }>, ErrorBoundaryState> {
+export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundaryState> {
   override state: ErrorBoundaryState = { message: null };
 
   static getDerivedStateFromError(error: unknown): ErrorBoundaryState {
@@ -18,6 +23,7 @@ export class ErrorBoundary extends Component<PropsWithChildren<{ crashReporter: 
   }
 
   override componentDidCatch(error: unknown): void {
+    this.props.onError?.();
     if (!(error instanceof UserError)) this.props.crashReporter.reportError(error, 'render');
   }
 
