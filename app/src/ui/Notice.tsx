@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useAnnouncement } from './accessibility/use-announcement.ts';
 import { Icon, type IconName } from './Icon.tsx';
 import { Column, Row } from './layout.tsx';
 import { Text } from './Text.tsx';
@@ -19,8 +20,16 @@ export function Notice({ message, tone = 'attention', icon, action }: NoticeProp
   const { foreground, background } = tones[tone];
   const backgroundColor = useColors()[background];
   const isWarning = tone === 'attention';
+  useAnnouncement(isWarning ? message : undefined);
   return (
-    <Row role={isWarning ? 'alert' : 'status'} gap="md" align="flex-start" style={[styles.notice, { backgroundColor }]}>
+    <Row
+      role={isWarning ? 'alert' : 'status'}
+      aria-live="polite"
+      collapsable={false}
+      gap="md"
+      align="flex-start"
+      style={[styles.notice, { backgroundColor }]}
+    >
       <Icon name={icon ?? (isWarning ? 'alert-outline' : 'information-outline')} size={20} color={foreground} />
       <Column fill align="flex-start">
         <Text variant={isWarning ? 'label' : 'caption'} color={foreground}>

@@ -20,7 +20,7 @@ export function Progress({ label, fraction }: ProgressProps): ReactElement {
   );
   if (fraction === undefined) {
     return (
-      <Row role="progressbar" aria-label={label} gap="md" justify="center" style={{ padding: spacing.lg }}>
+      <Row accessible role="progressbar" aria-label={label} gap="md" justify="center" style={{ padding: spacing.lg }}>
         <ActivityIndicator aria-hidden color={colors.accent} />
         {caption}
       </Row>
@@ -29,6 +29,7 @@ export function Progress({ label, fraction }: ProgressProps): ReactElement {
   const percent = Math.round(fraction * 100);
   return (
     <Column
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

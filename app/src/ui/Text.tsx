@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { useColors } from './theme/ThemeProvider.tsx';
-import { typography, type ColorName, type TextVariant } from './theme/tokens.ts';
+import { MAX_FONT_SCALE, typography, type ColorName, type TextVariant } from './theme/tokens.ts';
 
 type TextProps = NativeTextProps & { variant?: TextVariant; color?: ColorName; isCentered?: boolean };
 
@@ -9,7 +9,7 @@ export function Text({ variant = 'body', color = 'text', isCentered, style, ...p
   const colors = useColors();
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...props}
       style={[typography[variant], { color: colors[color] }, isCentered && { textAlign: 'center' }, style]}
     />

@@ -17,12 +17,12 @@ import { spacing } from '../../ui/theme/tokens.ts';
 import { ClientAvatar } from '../clients/ClientAvatar.tsx';
 import { CancelledVisitGapLink } from '../insights/gaps/GapLinks.tsx';
 import { VisitPhotos } from '../photos/VisitPhotos.tsx';
+import { WithRecord } from '../records/WithRecord.tsx';
 import { OutboxNotice } from '../visit-reminders/ReminderNotices.tsx';
 import { DeleteButton } from './DeleteButton.tsx';
 import { StatusBadge } from './StatusBadge.tsx';
 import { formatVisitClient, joinDetails, PAYMENT_LABELS, useVisitFormatter } from './visit-text.ts';
 import { VisitActions } from './VisitActions.tsx';
-import { WithVisit } from './WithVisit.tsx';
 
 function VisitSummary({ details: { appointment, client } }: { details: VisitDetails }): ReactElement {
   const navigation = useAppNavigation();
@@ -130,5 +130,11 @@ function AppointmentDetail({ details }: { details: VisitDetails }): ReactElement
 }
 
 export function AppointmentDetailScreen({ route }: ScreenProps<'AppointmentDetail'>): ReactElement {
-  return <WithVisit {...route.params} render={(details) => <AppointmentDetail details={details} />} />;
+  return (
+    <WithRecord
+      kind="visit"
+      id={route.params.appointmentId}
+      render={(details) => <AppointmentDetail details={details} />}
+    />
+  );
 }

@@ -17,6 +17,7 @@ import { IconButton } from '../../ui/Button.tsx';
 import { FormField, FormTextField } from '../../ui/forms/FormField.tsx';
 import { Screen } from '../../ui/screen/Screen.tsx';
 import { FreeSlotGapLink } from '../insights/gaps/GapLinks.tsx';
+import { WithRecord } from '../records/WithRecord.tsx';
 import { AppointmentFormFooter } from './AppointmentFormFooter.tsx';
 import { ClientField } from './ClientField.tsx';
 import { RepeatFields } from './RepeatFields.tsx';
@@ -29,7 +30,6 @@ import {
   useAppointmentForm,
   type AppointmentDraft,
 } from './use-appointment-form.ts';
-import { WithVisit } from './WithVisit.tsx';
 
 interface AppointmentEditorProps {
   draft: AppointmentDraft;
@@ -128,8 +128,10 @@ function NewAppointment({
 export function AppointmentFormScreen({ route: { params = {} } }: ScreenProps<'AppointmentForm'>): ReactElement {
   if (!params.appointmentId) return <NewAppointment {...params} />;
   return (
-    <WithVisit
-      appointmentId={params.appointmentId}
+    <WithRecord
+      isForm
+      kind="visit"
+      id={params.appointmentId}
       render={(details) => <AppointmentEditor draft={details.appointment} client={details.client} details={details} />}
     />
   );

@@ -16,11 +16,11 @@ import { useEditForm } from '../../ui/forms/use-edit-form.ts';
 import { Notice } from '../../ui/Notice.tsx';
 import { Screen } from '../../ui/screen/Screen.tsx';
 import { VisitPhotos } from '../photos/VisitPhotos.tsx';
+import { WithRecord } from '../records/WithRecord.tsx';
 import { BookAgainField } from './BookAgainField.tsx';
 import { FormulaField } from './FormulaField.tsx';
 import { PaymentFields } from './PaymentFields.tsx';
 import { formatVisitClient, joinDetails } from './visit-text.ts';
-import { WithVisit } from './WithVisit.tsx';
 
 function FinishVisitForm({ details }: { details: VisitDetails }): ReactElement {
   const book = useBook();
@@ -78,5 +78,12 @@ function FinishVisitForm({ details }: { details: VisitDetails }): ReactElement {
 }
 
 export function FinishVisitScreen({ route }: ScreenProps<'FinishVisit'>): ReactElement {
-  return <WithVisit {...route.params} render={(details) => <FinishVisitForm details={details} />} />;
+  return (
+    <WithRecord
+      isForm
+      kind="visit"
+      id={route.params.appointmentId}
+      render={(details) => <FinishVisitForm details={details} />}
+    />
+  );
 }

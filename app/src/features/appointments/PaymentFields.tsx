@@ -16,7 +16,7 @@ export function PaymentFields({
   return (
     <>
       <Row gap="md" align="flex-start">
-        <FormTextField fill control={control} name="price" label="Price" kind="money" />
+        <FormTextField fill control={control} name="price" label="Price" kind="money" hasNextField />
         <FormTextField fill control={control} name="tip" label="Tip" kind="money" />
       </Row>
       <FieldFrame label="Payment">

@@ -41,10 +41,10 @@ export function QuickClientForm({ searchText, onAdded }: QuickClientFormProps): 
   return (
     <>
       <Row gap="md" align="flex-start">
-        <FormTextField fill control={control} name="firstName" label="First name" kind="name" autoFocus />
-        <FormTextField fill control={control} name="lastName" label="Last name" kind="name" />
+        <FormTextField fill control={control} name="firstName" label="First name" kind="name" hasNextField autoFocus />
+        <FormTextField fill control={control} name="lastName" label="Last name" kind="name" hasNextField />
       </Row>
-      <FormTextField control={control} name="phone" label="Phone" kind="phone" />
+      <FormTextField control={control} name="phone" label="Phone" kind="phone" hasNextField />
       <FormTextField control={control} name="email" label="Email" kind="email" />
       <Button label="Add client" onPress={save.run} />
     </>

@@ -6,11 +6,11 @@ import { ListCard } from '../../ui/Card.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { Notice } from '../../ui/Notice.tsx';
 import { Screen } from '../../ui/screen/Screen.tsx';
+import { WithRecord } from '../records/WithRecord.tsx';
 import { AppointmentFormFooter } from './AppointmentFormFooter.tsx';
 import { ScheduleFields } from './ScheduleFields.tsx';
 import { useAppointmentForm } from './use-appointment-form.ts';
 import { formatVisitClient, joinDetails, useVisitFormatter } from './visit-text.ts';
-import { WithVisit } from './WithVisit.tsx';
 
 function RescheduleForm({ details }: { details: VisitDetails }): ReactElement {
   const { appointment, client } = details;
@@ -36,5 +36,12 @@ function RescheduleForm({ details }: { details: VisitDetails }): ReactElement {
 }
 
 export function RescheduleScreen({ route }: ScreenProps<'Reschedule'>): ReactElement {
-  return <WithVisit {...route.params} render={(details) => <RescheduleForm details={details} />} />;
+  return (
+    <WithRecord
+      isForm
+      kind="visit"
+      id={route.params.appointmentId}
+      render={(details) => <RescheduleForm details={details} />}
+    />
+  );
 }

@@ -14,14 +14,22 @@ import { Column } from '../../ui/layout.tsx';
 import { Sheet } from '../../ui/Sheet.tsx';
 import { useAnswerSender } from './use-booking-requests.ts';
 
-/** Declines a request, and offers a message that the owner sends from their own phone or mail app. */
-export function DeclineSheet({ request, onClose }: { request: BookingRequest; onClose: () => void }): ReactElement {
+interface DeclineSheetProps {
+  request: BookingRequest;
+  onClose: () => void;
+}
+
+interface DeclineFormProps extends DeclineSheetProps {
+  isDeclined: boolean;
+  onDeclined: () => void;
+}
+
+function DeclineForm({ request, isDeclined, onDeclined, onClose }: DeclineFormProps): ReactElement {
   const { profile, formatter } = useProfile();
   const { launcher } = useServices();
   const sendAnswer = useAnswerSender();
   const bookingLink = useBookQuery(findBookingLink) ?? null;
   const [editedMessage, setEditedMessage] = useState<string>();
-  const [isDeclined, setIsDeclined] = useState(false);
 
   const { id: requestId, firstName, phone, email, startAt } = request;
   const startText = startAt && formatStart(formatter, startAt, profile.timezone);
@@ -34,13 +42,13 @@ export function DeclineSheet({ request, onClose }: { request: BookingRequest; on
       await sendAnswer(requestId, ({ api, ownerId }) =>
         api.request(declineBookingRequestRoute, { params: { ownerId, requestId } }),
       );
-      setIsDeclined(true);
+      onDeclined();
     }
     if ((await composeMessage?.()) !== false) onClose();
   });
 
   return (
-    <Sheet title={isDeclined ? 'Request declined' : `Decline ${firstName}’s request?`} onClose={onClose}>
+    <>
       <TextField
         label="Message"
         hint="It opens in your own messages or mail app, so it’s free."
@@ -62,6 +70,16 @@ export function DeclineSheet({ request, onClose }: { request: BookingRequest; on
         ) : null}
         <Button variant="text" label="Decline without a message" onPress={decline.run} />
       </Column>
+    </>
+  );
+}
+
+/** Declines a request, and offers a message that the owner sends from their own phone or mail app. */
+export function DeclineSheet({ request, onClose }: DeclineSheetProps): ReactElement {
+  const [isDeclined, setIsDeclined] = useState(false);
+  return (
+    <Sheet title={isDeclined ? 'Request declined' : `Decline ${request.firstName}’s request?`} onClose={onClose}>
+      <DeclineForm request={request} isDeclined={isDeclined} onDeclined={() => setIsDeclined(true)} onClose={onClose} />
     </Sheet>
   );
 }

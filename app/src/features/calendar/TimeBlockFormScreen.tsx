@@ -1,7 +1,6 @@
 import {
   addTimeBlocks,
   deleteTimeBlock,
-  findTimeBlock,
   moveOccurrences,
   updateTimeBlock,
   type TimeBlockDetails,
@@ -22,15 +21,14 @@ import { useWatch } from 'react-hook-form';
 import type { ScreenProps } from '../../navigation/routes.ts';
 import { useBook } from '../../state/BookProvider.tsx';
 import { useProfile } from '../../state/ProfileProvider.tsx';
-import { useBookQuery } from '../../state/use-book-query.ts';
 import { Button } from '../../ui/Button.tsx';
-import { EmptyState } from '../../ui/EmptyState.tsx';
 import { FormField } from '../../ui/forms/FormField.tsx';
 import { useEditForm } from '../../ui/forms/use-edit-form.ts';
 import { Screen } from '../../ui/screen/Screen.tsx';
 import { SegmentedControl } from '../../ui/SegmentedControl.tsx';
 import { DeleteButton } from '../appointments/DeleteButton.tsx';
 import { OverlapNotice } from '../appointments/OverlapNotice.tsx';
+import { WithRecord } from '../records/WithRecord.tsx';
 import { TimeBlockFields } from './TimeBlockFields.tsx';
 
 const SCOPE_LABELS = { single: 'This block', following: 'This and later' };
@@ -104,32 +102,25 @@ function TimeBlockForm({ date, times, details }: TimeBlockFormProps): ReactEleme
   );
 }
 
-function StoredTimeBlock({ blockId }: { blockId: string }): ReactElement {
+function StoredTimeBlock({ details }: { details: TimeBlockDetails }): ReactElement {
   const { timezone } = useProfile().profile;
-  const details = useBookQuery(findTimeBlock, blockId);
-  if (details)
-    return (
-      <TimeBlockForm
-        date={getDatePart(details.block.localStart)}
-        times={getBlockTimes(details.block, timezone)}
-        details={details}
-      />
-    );
+  const { block } = details;
   return (
-    <Screen>
-      {details === null && (
-        <EmptyState
-          icon="calendar-remove-outline"
-          title="Not in your calendar"
-          message="This blocked time has been deleted."
-        />
-      )}
-    </Screen>
+    <TimeBlockForm date={getDatePart(block.localStart)} times={getBlockTimes(block, timezone)} details={details} />
   );
 }
 
 export function TimeBlockFormScreen({ route: { params } }: ScreenProps<'TimeBlockForm'>): ReactElement {
-  if ('blockId' in params) return <StoredTimeBlock blockId={params.blockId} />;
+  if ('blockId' in params) {
+    return (
+      <WithRecord
+        isForm
+        kind="timeBlock"
+        id={params.blockId}
+        render={(details) => <StoredTimeBlock details={details} />}
+      />
+    );
+  }
   return (
     <TimeBlockForm date={getDatePart(params.localStart)} times={createBlockTimes(getTimePart(params.localStart))} />
   );

@@ -6,7 +6,7 @@ import { useBook } from '../../state/BookProvider.tsx';
 import { useProfile } from '../../state/ProfileProvider.tsx';
 import { Button } from '../../ui/Button.tsx';
 import { ListCard } from '../../ui/Card.tsx';
-import type { FieldProps } from '../../ui/fields/FieldFrame.tsx';
+import { FieldError, type FieldProps } from '../../ui/fields/FieldFrame.tsx';
 import { SwitchField } from '../../ui/fields/SwitchField.tsx';
 import { TimeBox } from '../../ui/fields/TimeField.tsx';
 import { FormField } from '../../ui/forms/FormField.tsx';
@@ -47,11 +47,7 @@ function WorkingDayField({ label, value, error, onChange }: FieldProps<WorkingDa
               />
             </Column>
           </Row>
-          {error ? (
-            <Text role="alert" variant="caption" color="attention">
-              {error}
-            </Text>
-          ) : null}
+          {error ? <FieldError message={error} /> : null}
         </Column>
       )}
     </Column>

@@ -32,6 +32,7 @@ export function BirthdayField({ value, onChange, ...frame }: FieldProps<Birthday
           kind="integer"
           maxLength={2}
           style={{ width: 64 }}
+          maxFontSizeMultiplier={1.2}
           value={value.day}
           onChange={(day) => onChange({ ...value, day })}
         />
@@ -41,6 +42,7 @@ export function BirthdayField({ value, onChange, ...frame }: FieldProps<Birthday
           kind="integer"
           maxLength={4}
           style={{ width: 76 }}
+          maxFontSizeMultiplier={1.2}
           value={value.year}
           onChange={(year) => onChange({ ...value, year })}
         />

@@ -11,11 +11,11 @@ import { ClientVisits } from '../appointments/ClientVisits.tsx';
 import { ClientRhythm } from '../insights/rhythms/ClientRhythm.tsx';
 import { ClientMessages, ClientOptOuts } from '../messages/ClientMessages.tsx';
 import { GalleryList } from '../photos/GalleryList.tsx';
+import { WithRecord } from '../records/WithRecord.tsx';
 import { ClientActions } from './ClientActions.tsx';
 import { ClientAvatar } from './ClientAvatar.tsx';
 import { ClientMenu } from './ClientMenu.tsx';
 import { ClientNotes } from './ClientNotes.tsx';
-import { WithClient } from './WithClient.tsx';
 
 const TAB_LABELS = ['Visits', 'Gallery', 'Notes', 'Messages'] as const;
 
@@ -58,5 +58,5 @@ function ClientDetail({ client }: { client: Client }): ReactElement {
 }
 
 export function ClientDetailScreen({ route }: ScreenProps<'ClientDetail'>): ReactElement {
-  return <WithClient clientId={route.params.clientId} render={(client) => <ClientDetail client={client} />} />;
+  return <WithRecord kind="client" id={route.params.clientId} render={(client) => <ClientDetail client={client} />} />;
 }

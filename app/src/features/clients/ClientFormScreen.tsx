@@ -21,8 +21,8 @@ import { useEditForm } from '../../ui/forms/use-edit-form.ts';
 import { Row } from '../../ui/layout.tsx';
 import { Screen } from '../../ui/screen/Screen.tsx';
 import { PictureField } from '../photos/PictureField.tsx';
+import { WithRecord } from '../records/WithRecord.tsx';
 import { BirthdayField } from './BirthdayField.tsx';
-import { WithClient } from './WithClient.tsx';
 
 function toFormInput(client: ClientFields, formatter: Formatter): ClientFormInput {
   const birthday = client.birthday ? parseBirthday(client.birthday) : undefined;
@@ -65,10 +65,18 @@ function ClientForm({ client }: { client?: Client }): ReactElement {
     <Screen title={client ? 'Edit client' : 'New client'} footer={<Button label="Save" onPress={save.run} />}>
       <FormField control={control} name="avatar" render={(field) => <PictureField {...field} kind="avatar" />} />
       <Row gap="md" align="flex-start">
-        <FormTextField fill control={control} name="firstName" label="First name" kind="name" autoFocus={!client} />
-        <FormTextField fill control={control} name="lastName" label="Last name" kind="name" />
+        <FormTextField
+          fill
+          control={control}
+          name="firstName"
+          label="First name"
+          kind="name"
+          hasNextField
+          autoFocus={!client}
+        />
+        <FormTextField fill control={control} name="lastName" label="Last name" kind="name" hasNextField />
       </Row>
-      <FormTextField control={control} name="phone" label="Phone" kind="phone" />
+      <FormTextField control={control} name="phone" label="Phone" kind="phone" hasNextField />
       <FormTextField control={control} name="email" label="Email" kind="email" />
       <FormField control={control} name="birthday" render={(field) => <BirthdayField {...field} label="Birthday" />} />
       <FormField
@@ -120,5 +128,7 @@ function ClientForm({ client }: { client?: Client }): ReactElement {
 
 export function ClientFormScreen({ route }: ScreenProps<'ClientForm'>): ReactElement {
   if (!route.params) return <ClientForm />;
-  return <WithClient clientId={route.params.clientId} render={(client) => <ClientForm client={client} />} />;
+  return (
+    <WithRecord isForm kind="client" id={route.params.clientId} render={(client) => <ClientForm client={client} />} />
+  );
 }

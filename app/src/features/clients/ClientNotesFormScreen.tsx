@@ -10,7 +10,7 @@ import { Button } from '../../ui/Button.tsx';
 import { FormTextField } from '../../ui/forms/FormField.tsx';
 import { useEditForm } from '../../ui/forms/use-edit-form.ts';
 import { Screen } from '../../ui/screen/Screen.tsx';
-import { WithClient } from './WithClient.tsx';
+import { WithRecord } from '../records/WithRecord.tsx';
 
 function ClientNotesForm({ client }: { client: Client }): ReactElement {
   const book = useBook();
@@ -35,5 +35,12 @@ function ClientNotesForm({ client }: { client: Client }): ReactElement {
 }
 
 export function ClientNotesFormScreen({ route }: ScreenProps<'ClientNotesForm'>): ReactElement {
-  return <WithClient clientId={route.params.clientId} render={(client) => <ClientNotesForm client={client} />} />;
+  return (
+    <WithRecord
+      isForm
+      kind="client"
+      id={route.params.clientId}
+      render={(client) => <ClientNotesForm client={client} />}
+    />
+  );
 }

@@ -41,6 +41,7 @@ export function BusinessProfileScreen({ navigation }: ScreenProps<'BusinessProfi
         name="businessName"
         label="Business name"
         kind="name"
+        hasNextField
         hint="Clients see this on every email and text."
       />
       <FormTextField
@@ -66,6 +67,7 @@ export function BusinessProfileScreen({ navigation }: ScreenProps<'BusinessProfi
             name="googleReviewLink"
             label="Google review link"
             kind="url"
+            hasNextField
             placeholder={REVIEW_LINK_EXAMPLES.google}
           />
           <FormTextField
@@ -73,6 +75,7 @@ export function BusinessProfileScreen({ navigation }: ScreenProps<'BusinessProfi
             name="facebookReviewLink"
             label="Facebook review link"
             kind="url"
+            hasNextField
             placeholder={REVIEW_LINK_EXAMPLES.facebook}
           />
           <FormTextField

@@ -15,10 +15,10 @@ import { useFeedback } from '../../ui/feedback/feedback.ts';
 import { Screen } from '../../ui/screen/Screen.tsx';
 import { ActionSheet, type SheetAction } from '../../ui/Sheet.tsx';
 import { spacing } from '../../ui/theme/tokens.ts';
+import { WithRecord } from '../records/WithRecord.tsx';
 import { AddItemBar } from './AddItemBar.tsx';
 import { ChecklistRow } from './ChecklistRow.tsx';
 import { useDeleteNote } from './use-delete-note.ts';
-import { WithNote } from './WithNote.tsx';
 
 function Checklist({ list }: { list: Note }): ReactElement {
   const book = useBook();
@@ -114,5 +114,5 @@ function Checklist({ list }: { list: Note }): ReactElement {
 }
 
 export function ChecklistScreen({ route }: ScreenProps<'Checklist'>): ReactElement {
-  return <WithNote noteId={route.params.noteId} render={(list) => <Checklist list={list} />} />;
+  return <WithRecord kind="list" id={route.params.noteId} render={(list) => <Checklist list={list} />} />;
 }

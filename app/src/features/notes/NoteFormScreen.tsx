@@ -8,8 +8,8 @@ import { Button, IconButton } from '../../ui/Button.tsx';
 import { FormTextField } from '../../ui/forms/FormField.tsx';
 import { useEditForm } from '../../ui/forms/use-edit-form.ts';
 import { Screen } from '../../ui/screen/Screen.tsx';
+import { WithRecord } from '../records/WithRecord.tsx';
 import { useDeleteNote } from './use-delete-note.ts';
-import { WithNote } from './WithNote.tsx';
 
 function NoteForm({ note }: { note?: Note }): ReactElement {
   const book = useBook();
@@ -33,7 +33,7 @@ function NoteForm({ note }: { note?: Note }): ReactElement {
       actions={note && <IconButton icon="trash-can-outline" label="Delete note" onPress={() => deleteWithUndo(note)} />}
       footer={<Button label="Save" onPress={save.run} />}
     >
-      <FormTextField control={form.control} name="title" label="Title" autoFocus={!note} />
+      <FormTextField control={form.control} name="title" label="Title" hasNextField autoFocus={!note} />
       <FormTextField control={form.control} name="body" label="Note" kind="multiline" style={{ minHeight: 280 }} />
     </Screen>
   );
@@ -41,5 +41,5 @@ function NoteForm({ note }: { note?: Note }): ReactElement {
 
 export function NoteFormScreen({ route }: ScreenProps<'NoteForm'>): ReactElement {
   if (!route.params) return <NoteForm />;
-  return <WithNote noteId={route.params.noteId} render={(note) => <NoteForm note={note} />} />;
+  return <WithRecord isForm kind="note" id={route.params.noteId} render={(note) => <NoteForm note={note} />} />;
 }

@@ -13,12 +13,12 @@ import { useBookQuery } from '../../state/use-book-query.ts';
 import { Button, IconButton } from '../../ui/Button.tsx';
 import { useFeedback } from '../../ui/feedback/feedback.ts';
 import { Screen } from '../../ui/screen/Screen.tsx';
+import { WithRecord } from '../records/WithRecord.tsx';
 import { useOriginalDownload } from '../sync/use-original-download.ts';
 import { WebsitePhotoSwitch } from '../website/WebsitePhotoSwitch.tsx';
 import { PhotoCaption } from './PhotoCaption.tsx';
 import { PhotoPager } from './PhotoPager.tsx';
 import { useSharePhoto } from './use-share-photo.ts';
-import { WithPhoto } from './WithPhoto.tsx';
 
 function DeletePhotoButton({ photoId }: { photoId: string }): ReactElement {
   const book = useBook();
@@ -69,8 +69,9 @@ function GalleryPhoto({ photo, onSelect }: { photo: Photo; onSelect: (photoId: s
 
 export function GalleryPhotoScreen({ navigation, route }: ScreenProps<'GalleryPhoto'>): ReactElement {
   return (
-    <WithPhoto
-      photoId={route.params.photoId}
+    <WithRecord
+      kind="photo"
+      id={route.params.photoId}
       render={(photo) => <GalleryPhoto photo={photo} onSelect={(photoId) => navigation.setParams({ photoId })} />}
     />
   );

@@ -12,8 +12,8 @@ import { FormField, FormTextField } from '../../ui/forms/FormField.tsx';
 import { useEditForm } from '../../ui/forms/use-edit-form.ts';
 import { Screen } from '../../ui/screen/Screen.tsx';
 import { radius } from '../../ui/theme/tokens.ts';
+import { WithRecord } from '../records/WithRecord.tsx';
 import { PhotoImage } from './PhotoImage.tsx';
-import { WithPhoto } from './WithPhoto.tsx';
 
 const PREVIEW_STYLE = { width: 120, height: 120, alignSelf: 'center', borderRadius: radius.card } as const;
 
@@ -46,5 +46,5 @@ function PhotoForm({ photo: { id, caption, tags } }: { photo: Photo }): ReactEle
 }
 
 export function PhotoFormScreen({ route }: ScreenProps<'PhotoForm'>): ReactElement {
-  return <WithPhoto photoId={route.params.photoId} render={(photo) => <PhotoForm photo={photo} />} />;
+  return <WithRecord isForm kind="photo" id={route.params.photoId} render={(photo) => <PhotoForm photo={photo} />} />;
 }

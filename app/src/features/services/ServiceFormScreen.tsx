@@ -59,9 +59,16 @@ export function ServiceFormScreen({ route }: ScreenProps<'ServiceForm'>): ReactE
       actions={deleteButton}
       footer={<Button label="Save" onPress={save.run} />}
     >
-      <FormTextField control={control} name="name" label="Name" autoFocus={!service} />
+      <FormTextField control={control} name="name" label="Name" hasNextField autoFocus={!service} />
       <Row gap="md" align="flex-start">
-        <FormTextField fill control={control} name="durationMin" label="Duration in minutes" kind="integer" />
+        <FormTextField
+          fill
+          control={control}
+          name="durationMin"
+          label="Duration in minutes"
+          kind="integer"
+          hasNextField
+        />
         <FormTextField fill control={control} name="price" label="Price" kind="money" />
       </Row>
       <ListCard>

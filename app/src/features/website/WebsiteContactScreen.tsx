@@ -31,8 +31,8 @@ function ContactForm({ draft }: { draft: WebsiteDraft }): ReactElement {
   return (
     <Screen title="Contact buttons" footer={<Button label="Save" onPress={save.run} />}>
       <Text color="softText">What you fill in here is public once you publish.</Text>
-      <FormTextField control={control} name="phone" label="Phone" kind="phone" />
-      <FormTextField control={control} name="email" label="Email" kind="email" />
+      <FormTextField control={control} name="phone" label="Phone" kind="phone" hasNextField />
+      <FormTextField control={control} name="email" label="Email" kind="email" hasNextField />
       <FormTextField control={control} name="instagramHandle" label="Instagram" kind="email" placeholder="@yourname" />
       <ListCard>
         <FormField

@@ -1,23 +1,20 @@
 import { useMemo, useState, type PropsWithChildren, type ReactElement } from 'react';
-import { PaperProvider, Portal, Snackbar } from 'react-native-paper';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { PaperProvider } from 'react-native-paper';
+import { ModalLayer, ModalLayerProvider } from '../accessibility/ModalLayer.tsx';
 import { Button } from '../Button.tsx';
 import { Column } from '../layout.tsx';
 import { Sheet } from '../Sheet.tsx';
 import { Text } from '../Text.tsx';
 import { createPaperTheme } from '../theme/paper-theme.ts';
 import { useColors } from '../theme/ThemeProvider.tsx';
-import { radius } from '../theme/tokens.ts';
 import { FeedbackContext, type Confirmation, type Feedback, type ToastAction } from './feedback.ts';
-
-/** A toast sits below the header, where neither the keyboard nor the main action is. */
-const TOAST_TOP_OFFSET = 56;
+import { Toast } from './Toast.tsx';
 
 interface PendingConfirmation extends Confirmation {
   resolve: (isConfirmed: boolean) => void;
 }
 
-interface Toast {
+interface VisibleToast {
   id: number;
   message: string;
   action?: ToastAction;
@@ -45,10 +42,9 @@ function ConfirmationSheet({
 /** Hosts sheets, confirmations and toasts. */
 export function FeedbackProvider({ children }: PropsWithChildren): ReactElement {
   const colors = useColors();
-  const { top } = useSafeAreaInsets();
   const paperTheme = useMemo(() => createPaperTheme(colors), [colors]);
   const [confirmations, setConfirmations] = useState<PendingConfirmation[]>([]);
-  const [toast, setToast] = useState<Toast | null>(null);
+  const [toast, setToast] = useState<VisibleToast | null>(null);
   const [confirmation] = confirmations;
 
   const feedback = useMemo<Feedback>(
@@ -66,24 +62,20 @@ export function FeedbackProvider({ children }: PropsWithChildren): ReactElement 
 
   return (
     <FeedbackContext value={feedback}>
-      <PaperProvider theme={paperTheme}>
-        {children}
-        {confirmation && <ConfirmationSheet {...confirmation} resolve={resolveConfirmation} />}
-        {toast && (
-          <Portal key={toast.id}>
-            <Snackbar
-              visible
+      <ModalLayerProvider>
+        <PaperProvider theme={paperTheme}>
+          <ModalLayer>{children}</ModalLayer>
+          {confirmation && <ConfirmationSheet {...confirmation} resolve={resolveConfirmation} />}
+          {toast && (
+            <Toast
+              key={toast.id}
+              message={toast.message}
               action={toast.action}
-              duration={toast.action ? 6000 : 4000}
               onDismiss={() => setToast((current) => (current === toast ? null : current))}
-              wrapperStyle={{ top: top + TOAST_TOP_OFFSET, bottom: 'auto' }}
-              style={{ borderRadius: radius.card }}
-            >
-              {toast.message}
-            </Snackbar>
-          </Portal>
-        )}
-      </PaperProvider>
+            />
+          )}
+        </PaperProvider>
+      </ModalLayerProvider>
     </FeedbackContext>
   );
 }

@@ -31,8 +31,8 @@ export function DateSheet({ title, value, onChange, onClose }: DateSheetProps): 
   }
 
   return (
-    <Sheet title={title} onClose={onClose}>
-      <View style={{ height: 420, marginHorizontal: -spacing.sm }}>
+    <Sheet title={title} onClose={onClose} isScrollable={false} isTall={false}>
+      <View style={{ height: 420, flexShrink: 1, marginHorizontal: spacing.sm, marginBottom: spacing.lg }}>
         <Calendar
           mode="single"
           locale={locale}

@@ -1,4 +1,5 @@
 import type { PropsWithChildren, ReactElement } from 'react';
+import { useAnnouncement } from '../accessibility/use-announcement.ts';
 import { Icon, type IconName } from '../Icon.tsx';
 import { Column } from '../layout.tsx';
 import { Text } from '../Text.tsx';
@@ -27,17 +28,24 @@ export const inputBoxStyle = {
   paddingVertical: spacing.md,
 } as const;
 
+export function FieldError({ message }: { message: string }): ReactElement {
+  useAnnouncement(message);
+  return (
+    <Column role="alert" aria-live="polite" collapsable={false}>
+      <Text variant="caption" color="attention">
+        {message}
+      </Text>
+    </Column>
+  );
+}
+
 /** Puts a label above an input, and its error or hint below. */
 export function FieldFrame({ label, hint, error, fill, children }: PropsWithChildren<FieldFrameProps>): ReactElement {
   return (
     <Column gap="xs" fill={fill}>
       <Text variant="label">{label}</Text>
       {children}
-      {error ? (
-        <Text role="alert" variant="caption" color="attention">
-          {error}
-        </Text>
-      ) : null}
+      {error ? <FieldError message={error} /> : null}
       {hint && !error ? (
         <Text variant="caption" color="softText">
           {hint}

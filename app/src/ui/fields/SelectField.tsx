@@ -23,6 +23,32 @@ interface SelectProps<Value> extends FieldProps<Value> {
   placeholder?: string;
 }
 
+interface OptionListProps<Value> {
+  options: readonly SelectOption<Value>[];
+  renderOption: (option: SelectOption<Value>) => ReactElement;
+}
+
+function SearchableOptions<Value>({ options, renderOption }: OptionListProps<Value>): ReactElement {
+  const [searchText, setSearchText] = useState('');
+  const foldedSearch = foldText(searchText.trim());
+  const matches = options.filter((option) =>
+    foldText(`${option.label} ${option.description ?? ''}`).includes(foldedSearch),
+  );
+  return (
+    <>
+      <View style={{ paddingHorizontal: spacing.lg, paddingBottom: spacing.sm }}>
+        <SearchField label="Search" value={searchText} onChange={setSearchText} />
+      </View>
+      <ScreenList
+        data={matches}
+        scrollResetKey={foldedSearch}
+        renderItem={({ item }) => renderOption(item)}
+        ListEmptyComponent={<Text color="softText">Nothing matches that search.</Text>}
+      />
+    </>
+  );
+}
+
 function OptionSheet<Value>({
   label,
   value,
@@ -30,8 +56,6 @@ function OptionSheet<Value>({
   onChange,
   onClose,
 }: SelectProps<Value> & { onClose: () => void }): ReactElement {
-  const [searchText, setSearchText] = useState('');
-
   function renderOption(option: SelectOption<Value>): ReactElement {
     return (
       <ListRow
@@ -46,32 +70,20 @@ function OptionSheet<Value>({
     );
   }
 
-  if (options.length <= MAX_OPTIONS_WITHOUT_SEARCH) {
+  if (options.length > MAX_OPTIONS_WITHOUT_SEARCH) {
     return (
-      <Sheet title={label} onClose={onClose}>
-        <View>
-          {options.map((option) => (
-            <View key={String(option.value)}>{renderOption(option)}</View>
-          ))}
-        </View>
+      <Sheet title={label} onClose={onClose} isScrollable={false}>
+        <SearchableOptions options={options} renderOption={renderOption} />
       </Sheet>
     );
   }
-
-  const foldedSearch = foldText(searchText.trim());
-  const matches = options.filter((option) =>
-    foldText(`${option.label} ${option.description ?? ''}`).includes(foldedSearch),
-  );
   return (
-    <Sheet title={label} onClose={onClose} isScrollable={false}>
-      <View style={{ paddingHorizontal: spacing.lg, paddingBottom: spacing.sm }}>
-        <SearchField label="Search" value={searchText} onChange={setSearchText} />
+    <Sheet title={label} onClose={onClose}>
+      <View>
+        {options.map((option) => (
+          <View key={String(option.value)}>{renderOption(option)}</View>
+        ))}
       </View>
-      <ScreenList
-        data={matches}
-        renderItem={({ item }) => renderOption(item)}
-        ListEmptyComponent={<Text color="softText">Nothing matches that search.</Text>}
-      />
     </Sheet>
   );
 }

@@ -1,24 +1,34 @@
 import { useState, type ComponentRef, type ReactElement, type Ref } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 import { useColors } from '../theme/ThemeProvider.tsx';
-import { typography } from '../theme/tokens.ts';
+import { MAX_FONT_SCALE, typography } from '../theme/tokens.ts';
 import { FieldFrame, inputBoxStyle, type FieldProps } from './FieldFrame.tsx';
 
+/** The number pads of iOS have no Return key. With `enterKeyHint`, they get a toolbar button instead. */
 const KEYBOARDS = {
   text: {},
   name: { autoCapitalize: 'words', autoCorrect: false },
   email: { inputMode: 'email', autoCapitalize: 'none', autoCorrect: false },
-  phone: { inputMode: 'tel' },
+  phone: { inputMode: 'tel', enterKeyHint: 'done' },
   url: { inputMode: 'url', autoCapitalize: 'none', autoCorrect: false },
-  integer: { inputMode: 'numeric', selectTextOnFocus: true },
-  money: { inputMode: 'decimal', selectTextOnFocus: true },
+  integer: { inputMode: 'numeric', enterKeyHint: 'done', selectTextOnFocus: true },
+  money: { inputMode: 'decimal', enterKeyHint: 'done', selectTextOnFocus: true },
   password: { secureTextEntry: true, autoCapitalize: 'none', autoCorrect: false },
   multiline: { multiline: true },
 } satisfies Record<string, TextInputProps>;
 
+const NEXT_FIELD_PROPS = {
+  enterKeyHint: 'next',
+  submitBehavior: 'submit',
+  onSubmitEditing: () => KeyboardController.setFocusTo('next'),
+} satisfies TextInputProps;
+
 export type TextFieldProps = FieldProps<string> &
   Omit<TextInputProps, 'value' | 'onChange'> & {
     kind?: keyof typeof KEYBOARDS;
+    /** Makes the Return key focus the next text input on the screen. */
+    hasNextField?: boolean;
     inputRef?: Ref<ComponentRef<typeof TextInput>>;
   };
 
@@ -29,6 +39,7 @@ export function TextBox({
   value,
   onChange,
   kind = 'text',
+  hasNextField,
   inputRef,
   style,
   onFocus,
@@ -43,10 +54,15 @@ export function TextBox({
     <TextInput
       ref={inputRef}
       aria-label={label}
+      accessibilityHint={error}
       autoComplete="off"
       placeholderTextColor={colors.softText}
       cursorColor={colors.accent}
+      // iOS colors the cursor with `selectionColor`. On Android it would be an opaque highlight.
+      selectionColor={Platform.select({ ios: colors.accent })}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...KEYBOARDS[kind]}
+      {...(hasNextField && NEXT_FIELD_PROPS)}
       {...props}
       value={value}
       onChangeText={onChange}

@@ -3,9 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, type ButtonProps } from '../Button.tsx';
+import { Notice } from '../Notice.tsx';
 import { useColors } from '../theme/ThemeProvider.tsx';
 import { MAX_CONTENT_WIDTH, radius, spacing } from '../theme/tokens.ts';
-import { ScreenFrameContext } from './screen-frame.ts';
+import { KeyboardSpacer } from './KeyboardSpacer.tsx';
+import { ScreenFrameContext, ScreenWarningContext } from './screen-frame.ts';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader.tsx';
 
 /** The bottom padding that lets content scroll clear of the floating button. */
@@ -24,6 +26,7 @@ export function Screen({ footer, fab, isScrollable = true, children, ...headerPr
   const { background } = useColors();
   const insets = useSafeAreaInsets();
   const { bottomInset } = use(ScreenFrameContext);
+  const warning = use(ScreenWarningContext);
   const [footerHeight, setFooterHeight] = useState(0);
   const safeAreaPadding = {
     paddingTop: insets.top,
@@ -36,6 +39,11 @@ export function Screen({ footer, fab, isScrollable = true, children, ...headerPr
     <View style={[styles.fill, safeAreaPadding, { backgroundColor: background }]}>
       <View style={styles.column}>
         <ScreenHeader {...headerProps} />
+        {warning !== null && (
+          <View style={styles.warning}>
+            <Notice message={warning} />
+          </View>
+        )}
         <View style={styles.fill}>
           {isScrollable ? (
             <KeyboardAwareScrollView
@@ -47,7 +55,10 @@ export function Screen({ footer, fab, isScrollable = true, children, ...headerPr
               {children}
             </KeyboardAwareScrollView>
           ) : (
-            children
+            <>
+              {children}
+              <KeyboardSpacer />
+            </>
           )}
           {fab && (
             <View style={styles.fab}>
@@ -74,6 +85,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   column: { flex: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
   content: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.xl },
+  warning: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   fab: {
     position: 'absolute',

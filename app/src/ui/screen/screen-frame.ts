@@ -9,3 +9,6 @@ export interface ScreenFrame {
 
 /** What the navigator tells `Screen` about its surroundings. */
 export const ScreenFrameContext = createContext<ScreenFrame>({ bottomInset: 0 });
+
+/** A warning that `Screen` pins below its header. */
+export const ScreenWarningContext = createContext<string | null>(null);

@@ -52,6 +52,9 @@ export const MIN_TARGET_SIZE = 44;
 /** On a tablet, content is centered at this width. */
 export const MAX_CONTENT_WIDTH = 680;
 
+/** Text follows the system's text size up to this factor. */
+export const MAX_FONT_SCALE = 2;
+
 export const typography = {
   display: { fontFamily: 'Fraunces_600SemiBold', fontSize: 28, lineHeight: 36 },
   title: { fontFamily: 'Fraunces_600SemiBold', fontSize: 22, lineHeight: 28 },

@@ -62,7 +62,7 @@ function Composer({ title, ...options }: DraftOptions & { title: string }): Reac
       {kind === 'returnInvite' && <QuotaNotice draft={draft} />}
       {lateHourWarning && <Notice icon="weather-night" message={`${lateHourWarning} This goes out right away.`} />}
       <TemplateSelect draft={draft} templates={options.templates} />
-      {channel === 'email' && <FormTextField control={form.control} name="subject" label="Subject" />}
+      {channel === 'email' && <FormTextField control={form.control} name="subject" label="Subject" hasNextField />}
       <FormField
         control={form.control}
         name="body"

@@ -57,7 +57,7 @@ export function TemplateFormScreen({ navigation, route }: ScreenProps<'TemplateF
       }
       footer={<Button label="Save" onPress={save.run} />}
     >
-      <FormTextField control={control} name="name" label="Name" autoFocus={!id} />
+      <FormTextField control={control} name="name" label="Name" hasNextField autoFocus={!id} />
       {!builtIn && (
         <FormField
           control={control}
@@ -65,7 +65,13 @@ export function TemplateFormScreen({ navigation, route }: ScreenProps<'TemplateF
           render={(field) => <SelectField {...field} label="Use for" options={KIND_OPTIONS} />}
         />
       )}
-      <FormTextField control={control} name="subject" label="Subject" hint="Used when it goes as an email." />
+      <FormTextField
+        control={control}
+        name="subject"
+        label="Subject"
+        hasNextField
+        hint="Used when it goes as an email."
+      />
       <FormField
         control={control}
         name="body"
