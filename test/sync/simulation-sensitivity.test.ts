@@ -17,7 +17,10 @@ beforeAll(async () => {
 afterAll(() => backend.close());
 
 test('the simulation reports lost edits when the last write wins per record', async () => {
-  const messages = [];
-  for (const seed of range(1, 5)) await runHistory(backend, seed).catch(({ message }) => messages.push(message));
-  expect(messages).toContainEqual(expect.stringContaining('Lost edit'));
+  let failureMessage;
+  for (const seed of range(1, 5)) {
+    failureMessage = await runHistory(backend, seed).catch(({ message }) => message);
+    if (failureMessage?.includes('Lost edit')) break;
+  }
+  expect(failureMessage).toContain('Lost edit');
 });
