@@ -7,6 +7,7 @@ import { isSkippedTime, toInstant, toLocalDateTime, type LocalDateTime } from '@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useProfile } from '../../state/ProfileProvider.tsx';
+import type { Action } from '../../state/use-action.ts';
 import { Button } from '../../ui/Button.tsx';
 import { FormField } from '../../ui/forms/FormField.tsx';
 import { Notice } from '../../ui/Notice.tsx';
@@ -46,11 +47,11 @@ interface AppointmentFormFooterProps {
   form: AppointmentForm;
   /** Absent for a new visit. */
   details?: VisitDetails;
-  onSave: () => void;
+  save: Action<[]>;
 }
 
 /** Shows the consequences of saving next to Save, where they cannot be scrolled out of view. */
-export function AppointmentFormFooter({ form, details, onSave }: AppointmentFormFooterProps): ReactElement {
+export function AppointmentFormFooter({ form, details, save }: AppointmentFormFooterProps): ReactElement {
   const { timezone } = useProfile().profile;
   const { control } = form;
   const timing = useVisitTiming(form);
@@ -83,7 +84,7 @@ export function AppointmentFormFooter({ form, details, onSave }: AppointmentForm
           )}
         />
       )}
-      <Button label="Save" onPress={onSave} />
+      <Button label="Save" isPending={save.isPending} onPress={save.run} />
     </>
   );
 }

@@ -55,7 +55,8 @@ function AppointmentEditor({ draft, client, details }: AppointmentEditorProps): 
       price,
     ]);
     if (details || areServicesEdited) return;
-    const usualServices = (await findUsualServices(book, clientId)) ?? NO_SERVICES;
+    const defaultServices = draft.clientId ? NO_SERVICES : draft;
+    const usualServices = (await findUsualServices(book, clientId)) ?? defaultServices;
     setPrefilledServices(usualServices);
     setServiceFields(form, toServiceInput(usualServices, currency));
   });
@@ -75,7 +76,7 @@ function AppointmentEditor({ draft, client, details }: AppointmentEditorProps): 
       footer={
         <>
           {isBlankSlot && <FreeSlotGapLink localStart={draft.localStart} />}
-          <AppointmentFormFooter form={form} details={details} onSave={save.run} />
+          <AppointmentFormFooter form={form} details={details} save={save} />
         </>
       }
     >
@@ -102,13 +103,14 @@ function AppointmentEditor({ draft, client, details }: AppointmentEditorProps): 
   );
 }
 
-function NewAppointment({
-  clientId = '',
-  localStart,
-}: {
+interface NewAppointmentProps {
   clientId?: string;
   localStart?: LocalDateTime;
-}): ReactElement {
+  /** The duration until a service is chosen, such as the length of a processing gap. */
+  durationMin?: number;
+}
+
+function NewAppointment({ clientId = '', localStart, durationMin = NO_SERVICES.durationMin }: NewAppointmentProps): ReactElement {
   const { profile, today } = useProfile();
   const localNow = useLocalNow(profile.timezone);
   const usualServices = useBookQuery(findUsualServices, clientId);
@@ -116,7 +118,7 @@ function NewAppointment({
   if (clientId && (usualServices === undefined || client === undefined)) return <Screen />;
 
   const draft = {
-    ...(usualServices ?? NO_SERVICES),
+    ...(usualServices ?? { ...NO_SERVICES, durationMin }),
     clientId,
     localStart: localStart ?? suggestStart(today, localNow, profile.workingHours),
     note: '',

@@ -19,7 +19,7 @@ interface BookAgainFieldProps {
 
 export function BookAgainField({ details, value, onChange }: BookAgainFieldProps): ReactElement | null {
   const { profile, today } = useProfile();
-  const { formatStart } = useVisitFormatter();
+  const { formatDay, formatStart } = useVisitFormatter();
   const { appointment, client, nextBookedStart } = details;
   if (!client) return null;
 
@@ -33,7 +33,7 @@ export function BookAgainField({ details, value, onChange }: BookAgainFieldProps
           title="Book again"
           subtitle={
             nextBookedStart && !value
-              ? `Already booked: ${formatStart(nextBookedStart)}`
+              ? `Already booked: ${formatDay(nextBookedStart)}`
               : formatStart(value ?? suggestedStart)
           }
           isChecked={value !== null}

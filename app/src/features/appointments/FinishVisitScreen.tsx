@@ -5,7 +5,7 @@ import {
   type FinishVisitFormInput,
 } from '@regulars/core/appointments/appointment-form.ts';
 import { formatMoneyInput } from '@regulars/core/money/money.ts';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import type { ScreenProps } from '../../navigation/routes.ts';
 import { useBook } from '../../state/BookProvider.tsx';
 import { useProfile } from '../../state/ProfileProvider.tsx';
@@ -26,7 +26,8 @@ function FinishVisitForm({ details }: { details: VisitDetails }): ReactElement {
   const book = useBook();
   const { profile } = useProfile();
   const { appointment, client, lastFormula } = details;
-  const isDone = appointment.status === 'done';
+  // Read once, so that saving does not relabel the screen during its exit animation.
+  const [isDone] = useState(appointment.status === 'done');
   const initialValues: FinishVisitFormInput = {
     price: formatMoneyInput(appointment.price, profile.currency),
     tip: formatMoneyInput(appointment.tip, profile.currency),
@@ -46,7 +47,7 @@ function FinishVisitForm({ details }: { details: VisitDetails }): ReactElement {
     <Screen
       title={isDone ? 'Payment & formula' : 'Finish visit'}
       subtitle={joinDetails(formatVisitClient(client), appointment.service)}
-      footer={<Button label={isDone ? 'Save' : 'Finish visit'} onPress={save.run} />}
+      footer={<Button label={isDone ? 'Save' : 'Finish visit'} isPending={save.isPending} onPress={save.run} />}
     >
       {client?.alert ? <Notice message={client.alert} /> : null}
       <PaymentFields control={control} />

@@ -6,7 +6,6 @@ import { useWatch } from 'react-hook-form';
 import { DateField } from '../../ui/fields/DateField.tsx';
 import { SelectField } from '../../ui/fields/SelectField.tsx';
 import { FormField } from '../../ui/forms/FormField.tsx';
-import { Row } from '../../ui/layout.tsx';
 import type { AppointmentForm } from './use-appointment-form.ts';
 
 const REPEAT_OPTIONS = [
@@ -29,8 +28,8 @@ export function RepeatFields({ form }: { form: AppointmentForm }): ReactElement 
   }
 
   return (
-    <Row gap="md" align="flex-start">
-      <SelectField fill label="Repeat" options={REPEAT_OPTIONS} value={repeatWeeks} onChange={selectRepeat} />
+    <>
+      <SelectField label="Repeat" options={REPEAT_OPTIONS} value={repeatWeeks} onChange={selectRepeat} />
       {isNewRepeat && (
         <FormField
           control={control}
@@ -38,7 +37,6 @@ export function RepeatFields({ form }: { form: AppointmentForm }): ReactElement 
           render={(field) => (
             <DateField
               {...field}
-              fill
               label="Until"
               value={field.value ?? getDatePart(laterStarts.at(-1) ?? localStart)}
               hint={`${formatCount(laterStarts.length + 1, 'visit')} in all`}
@@ -46,6 +44,6 @@ export function RepeatFields({ form }: { form: AppointmentForm }): ReactElement 
           )}
         />
       )}
-    </Row>
+    </>
   );
 }

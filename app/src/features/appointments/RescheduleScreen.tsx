@@ -20,7 +20,7 @@ function RescheduleForm({ details }: { details: VisitDetails }): ReactElement {
     <Screen
       title="Reschedule"
       subtitle={formatVisitClient(client)}
-      footer={<AppointmentFormFooter form={form} details={details} onSave={save.run} />}
+      footer={<AppointmentFormFooter form={form} details={details} save={save} />}
     >
       <ListCard>
         <ListRow
@@ -30,7 +30,7 @@ function RescheduleForm({ details }: { details: VisitDetails }): ReactElement {
         />
       </ListCard>
       {client?.alert ? <Notice message={client.alert} /> : null}
-      <ScheduleFields isExpanded form={form} appointmentId={appointment.id} />
+      <ScheduleFields isInitiallyExpanded form={form} appointmentId={appointment.id} />
     </Screen>
   );
 }

@@ -8,16 +8,16 @@ interface ScheduleFieldsProps {
   form: AppointmentForm;
   /** Absent for a new visit. */
   appointmentId?: string;
-  isExpanded?: boolean;
+  isInitiallyExpanded?: boolean;
 }
 
-export function ScheduleFields({ form, appointmentId, isExpanded }: ScheduleFieldsProps): ReactElement {
+export function ScheduleFields({ form, appointmentId, isInitiallyExpanded }: ScheduleFieldsProps): ReactElement {
   const { value, onChange } = useController({ control: form.control, name: 'localStart' }).field;
   const timing = useVisitTiming(form);
   return (
     <>
       <StartField value={value} onChange={onChange} />
-      <OpenTimes {...timing} excludedId={appointmentId} isExpanded={isExpanded} value={value} onChange={onChange} />
+      <OpenTimes {...timing} excludedId={appointmentId} isInitiallyExpanded={isInitiallyExpanded} value={value} onChange={onChange} />
     </>
   );
 }

@@ -1,6 +1,6 @@
 import { listServices } from '@regulars/book/services/service-menu.ts';
 import { combineServices } from '@regulars/core/appointments/service-selection.ts';
-import { formatDuration } from '@regulars/core/locale/formatter.ts';
+import { addMinutes, toInstant } from '@regulars/core/time/local-time.ts';
 import { xor } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -12,6 +12,7 @@ import { TextField } from '../../ui/fields/TextField.tsx';
 import { FormField, FormTextField } from '../../ui/forms/FormField.tsx';
 import { Column, Row } from '../../ui/layout.tsx';
 import { NO_SERVICES, setServiceFields, toServiceInput, type AppointmentForm } from './use-appointment-form.ts';
+import { useVisitFormatter } from './visit-text.ts';
 
 /** A longer menu scrolls sideways, so that it does not push the other fields off the screen. */
 const MAX_WRAPPED_CHIP_COUNT = 12;
@@ -49,14 +50,20 @@ function ServiceChips({ form }: { form: AppointmentForm }): ReactElement {
   );
 }
 
+/** "Processing: you’re free 11:30 AM – 12:00 PM", or `undefined` without processing gaps. */
+function useProcessingHint({ control }: AppointmentForm): string | undefined {
+  const { timezone } = useProfile().profile;
+  const { formatTimeRange } = useVisitFormatter();
+  const [localStart, processingGaps] = useWatch({ control, name: ['localStart', 'processingGaps'] });
+  const timeRanges = processingGaps.map(({ offsetMin, durationMin }) =>
+    formatTimeRange({ startAt: addMinutes(toInstant(localStart, timezone), offsetMin), durationMin }),
+  );
+  return timeRanges.length > 0 ? `Processing: you’re free ${timeRanges.join(' and ')}` : undefined;
+}
+
 export function ServiceFields({ form }: { form: AppointmentForm }): ReactElement {
   const { control } = form;
-  const gapHint = useWatch({ control, name: 'processingGaps' })
-    .map(
-      ({ offsetMin, durationMin }) =>
-        `You’re free for ${formatDuration(durationMin)} after ${formatDuration(offsetMin)}.`,
-    )
-    .join(' ');
+  const processingHint = useProcessingHint(form);
 
   return (
     <>
@@ -69,7 +76,7 @@ export function ServiceFields({ form }: { form: AppointmentForm }): ReactElement
               {...field}
               label="Service"
               placeholder="Choose below, or type one"
-              hint={gapHint}
+              hint={processingHint}
               onChange={(service) => setServiceFields(form, { service, serviceItems: [], processingGaps: [] })}
             />
           )}

@@ -66,7 +66,7 @@ function BookedActions({
 }
 
 function MarkedActions({
-  details: { appointment, client },
+  details: { appointment, client, nextBookedStart },
   onSetStatus,
   undoLabel,
 }: ActionsProps & { undoLabel: string }): ReactElement {
@@ -74,7 +74,9 @@ function MarkedActions({
   const { today } = useProfile();
   const { id: appointmentId, clientId, status } = appointment;
   const intervalDays = client && status === 'done' ? client.returnIntervalDays : MISSED_VISIT_INTERVAL_DAYS;
-  const localStart = suggestNextVisitStart(appointment.localStart, intervalDays, today);
+  // Counting from a done visit that is already rebooked would suggest the same start twice.
+  const previousStart = status === 'done' && nextBookedStart ? nextBookedStart : appointment.localStart;
+  const localStart = suggestNextVisitStart(previousStart, intervalDays, today);
 
   return (
     <>
@@ -91,7 +93,7 @@ function MarkedActions({
         )}
       </Row>
       {client && (
-        <Button label="Book again" onPress={() => navigation.navigate('AppointmentForm', { clientId, localStart })} />
+        <Button label={nextBookedStart ? 'Book another visit' : 'Book again'} variant={nextBookedStart ? 'tonal' : 'primary'} onPress={() => navigation.navigate('AppointmentForm', { clientId, localStart })} />
       )}
     </>
   );

@@ -91,7 +91,7 @@ function TimeBlockForm({ date, times, details }: TimeBlockFormProps): ReactEleme
           )}
         />
       )}
-      <Button label="Save" onPress={save.run} />
+      <Button label="Save" isPending={save.isPending} onPress={save.run} />
     </>
   );
 
