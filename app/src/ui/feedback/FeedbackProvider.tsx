@@ -51,6 +51,7 @@ export function FeedbackProvider({ children }: PropsWithChildren): ReactElement 
     () => ({
       confirm: (request) => new Promise((resolve) => setConfirmations((queue) => [...queue, { ...request, resolve }])),
       showToast: (message, action) => setToast((previous) => ({ id: (previous?.id ?? 0) + 1, message, action })),
+      hideToast: (message) => setToast((current) => (current?.message === message ? null : current)),
     }),
     [],
   );

@@ -18,6 +18,8 @@ export interface Feedback {
   /** Resolves to whether the owner confirmed. */
   confirm: (confirmation: Confirmation) => Promise<boolean>;
   showToast: (message: string, action?: ToastAction) => void;
+  /** Hides the visible toast if its text is `message`. */
+  hideToast: (message: string) => void;
 }
 
 export const FeedbackContext = createContext<Feedback | null>(null);

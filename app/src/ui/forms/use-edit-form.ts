@@ -8,6 +8,8 @@ import { useAction, type Action } from '../../state/use-action.ts';
 import { useFeedback } from '../feedback/feedback.ts';
 import { useLeaveGuard } from './use-leave-guard.ts';
 
+const INVALID_FORM_MESSAGE = 'Not saved yet. Check the marked fields.';
+
 interface EditFormOptions<Input extends FieldValues, Output, Result> {
   schema: z.ZodType<Output, Input>;
   /** Read once, when the form opens. */
@@ -30,7 +32,7 @@ export function useEditForm<Input extends FieldValues, Output extends FieldValue
   options: EditFormOptions<Input, Output, Result>,
 ): EditForm<Input, Output> {
   const navigation = useNavigation();
-  const { showToast } = useFeedback();
+  const { showToast, hideToast } = useFeedback();
   const [initialValues] = useState(options.initialValues);
   const form = useForm<Input, unknown, Output>({
     resolver: zodResolver(options.schema),
@@ -42,6 +44,7 @@ export function useEditForm<Input extends FieldValues, Output extends FieldValue
 
   async function saveValues(values: Output): Promise<void> {
     if (isSavedRef.current) return;
+    hideToast(INVALID_FORM_MESSAGE);
     const input = form.getValues();
     const changedValues = pickBy(
       values,
@@ -55,7 +58,7 @@ export function useEditForm<Input extends FieldValues, Output extends FieldValue
   }
 
   const save = useAction(() =>
-    form.handleSubmit(saveValues, () => showToast('Not saved yet. Check the marked fields.'))(),
+    form.handleSubmit(saveValues, () => showToast(INVALID_FORM_MESSAGE))(),
   );
 
   function closeWithoutSaving(): void {
