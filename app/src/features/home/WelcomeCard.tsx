@@ -20,6 +20,7 @@ export function WelcomeCard(): ReactElement {
       <Column gap="sm">
         <Button label="Add your first client" onPress={() => navigation.navigate('ClientForm')} />
         <Button label="Import your clients" variant="tonal" onPress={() => navigation.navigate('Import')} />
+        <Button isCompact label="Restore a backup" variant="text" onPress={() => navigation.navigate('Export')} />
         {!session && (
           <Button
             isCompact
