@@ -70,8 +70,11 @@ test('a denied camera permission is explained, and works after Settings', async 
 test('swiping the full view moves to the next photo', async ({ phone, page }) => {
   await addGalleryPhotos(phone, 2);
   await phone.tap('Photo 1');
-  await phone.getByRole('group', 'Photos').hover();
-  await page.mouse.wheel(390, 0);
+  await phone.getByRole('img', 'Photo 1 of 2').locator('img').first().waitFor();
+  await page.mouse.move(370, 300);
+  await page.mouse.down();
+  await page.mouse.move(20, 300, { steps: 12 });
+  await page.mouse.up();
   await expect(phone.getByText('2 of 2')).toBeVisible();
 });
 

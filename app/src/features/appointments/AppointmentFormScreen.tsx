@@ -110,7 +110,11 @@ interface NewAppointmentProps {
   durationMin?: number;
 }
 
-function NewAppointment({ clientId = '', localStart, durationMin = NO_SERVICES.durationMin }: NewAppointmentProps): ReactElement {
+function NewAppointment({
+  clientId = '',
+  localStart,
+  durationMin = NO_SERVICES.durationMin,
+}: NewAppointmentProps): ReactElement {
   const { profile, today } = useProfile();
   const localNow = useLocalNow(profile.timezone);
   const usualServices = useBookQuery(findUsualServices, clientId);

@@ -27,7 +27,12 @@ function getNearestRow(starts: LocalDateTime[], selectedStart: LocalDateTime): L
 }
 
 /** Offers the times on the date of `value` at which the visit fits. Renders nothing for a past date. */
-export function OpenTimes({ value, onChange, isInitiallyExpanded = false, ...search }: OpenTimesProps): ReactElement | null {
+export function OpenTimes({
+  value,
+  onChange,
+  isInitiallyExpanded = false,
+  ...search
+}: OpenTimesProps): ReactElement | null {
   const { formatter, today } = useProfile();
   const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
   const starts = useBookQuery(listOpenTimes, { ...search, date: getDatePart(value) });

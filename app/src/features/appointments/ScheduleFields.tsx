@@ -17,7 +17,13 @@ export function ScheduleFields({ form, appointmentId, isInitiallyExpanded }: Sch
   return (
     <>
       <StartField value={value} onChange={onChange} />
-      <OpenTimes {...timing} excludedId={appointmentId} isInitiallyExpanded={isInitiallyExpanded} value={value} onChange={onChange} />
+      <OpenTimes
+        {...timing}
+        excludedId={appointmentId}
+        isInitiallyExpanded={isInitiallyExpanded}
+        value={value}
+        onChange={onChange}
+      />
     </>
   );
 }

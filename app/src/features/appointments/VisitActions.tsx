@@ -93,7 +93,11 @@ function MarkedActions({
         )}
       </Row>
       {client && (
-        <Button label={nextBookedStart ? 'Book another visit' : 'Book again'} variant={nextBookedStart ? 'tonal' : 'primary'} onPress={() => navigation.navigate('AppointmentForm', { clientId, localStart })} />
+        <Button
+          label={nextBookedStart ? 'Book another visit' : 'Book again'}
+          variant={nextBookedStart ? 'tonal' : 'primary'}
+          onPress={() => navigation.navigate('AppointmentForm', { clientId, localStart })}
+        />
       )}
     </>
   );

@@ -11,7 +11,8 @@ import { UnmarkedVisitsScreen } from './UnmarkedVisitsScreen.tsx';
 
 declare module '../../navigation/routes.ts' {
   interface ScreenParams {
-    AppointmentForm: { appointmentId?: string; clientId?: string; localStart?: LocalDateTime; durationMin?: number } | undefined;
+    AppointmentForm:
+      { appointmentId?: string; clientId?: string; localStart?: LocalDateTime; durationMin?: number } | undefined;
     AppointmentDetail: { appointmentId: string };
     Reschedule: { appointmentId: string };
     FinishVisit: { appointmentId: string };

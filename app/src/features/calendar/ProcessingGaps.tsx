@@ -30,7 +30,9 @@ export function ProcessingGaps({ segment, grid }: { segment: EntrySegment; grid:
         <Touchable
           key={localStart}
           aria-label={`Processing gap, book ${formatter.formatTime(localStart)}`}
-          onPress={() => navigation.navigate('AppointmentForm', { localStart, durationMin: gap.endMinute - gap.startMinute })}
+          onPress={() =>
+            navigation.navigate('AppointmentForm', { localStart, durationMin: gap.endMinute - gap.startMinute })
+          }
           style={[styles.gap, getSpanStyle(gap, grid), { backgroundColor: colors.card, borderColor: colors.outline }]}
         >
           <Text variant="small" color="softText" numberOfLines={1} maxFontSizeMultiplier={1.2}>

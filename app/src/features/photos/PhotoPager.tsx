@@ -1,6 +1,16 @@
-import { useState, type ReactElement } from 'react';
-import { FlatList, View, type LayoutRectangle } from 'react-native';
+import { useRef, useState, type ReactElement } from 'react';
+import { View, type AccessibilityActionEvent, type LayoutRectangle } from 'react-native';
+import { Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
+import { spacing } from '../../ui/theme/tokens.ts';
 import { PhotoImage } from './PhotoImage.tsx';
+
+const MAX_SCALE = 4;
+/** The selected photo and its two neighbors. */
+const MOUNTED_PHOTO_COUNT = 3;
+const ACCESSIBILITY_ACTIONS = [
+  { name: 'next', label: 'Next photo' },
+  { name: 'previous', label: 'Previous photo' },
+];
 
 interface PhotoPagerProps {
   photoIds: string[];
@@ -8,46 +18,51 @@ interface PhotoPagerProps {
   onSelect: (photoId: string) => void;
 }
 
-function Pages({ photoIds, selectedId, onSelect, size }: PhotoPagerProps & { size: LayoutRectangle }): ReactElement {
-  const { width, height } = size;
-  const [initialIndex] = useState(photoIds.indexOf(selectedId));
-  return (
-    <FlatList
-      horizontal
-      pagingEnabled
-      role="group"
-      aria-label="Photos"
-      tabIndex={0}
-      showsHorizontalScrollIndicator={false}
-      data={photoIds}
-      keyExtractor={(photoId) => photoId}
-      initialScrollIndex={initialIndex}
-      initialNumToRender={1}
-      windowSize={3}
-      getItemLayout={(_photoIds, index) => ({ index, length: width, offset: width * index })}
-      onScroll={({ nativeEvent: { contentOffset, layoutMeasurement } }) => {
-        const visibleId = photoIds[Math.round(contentOffset.x / layoutMeasurement.width)];
-        if (visibleId && visibleId !== selectedId) onSelect(visibleId);
-      }}
-      renderItem={({ item }) => (
-        <PhotoImage photoId={item} variant="original" contentFit="contain" style={{ width, height }} />
-      )}
-    />
-  );
-}
+/** Fills its parent with one photo. A swipe moves to the next, and a pinch or a double tap zooms. */
+export function PhotoPager({ photoIds, selectedId, onSelect }: PhotoPagerProps): ReactElement {
+  const galleryRef = useRef<GalleryRefType>(null);
+  const [size, setSize] = useState<Pick<LayoutRectangle, 'width' | 'height'>>();
+  const selectedIndex = photoIds.indexOf(selectedId);
 
-/** Fills its parent with one photo. A swipe moves to the next. */
-export function PhotoPager(props: PhotoPagerProps): ReactElement {
-  const [size, setSize] = useState<LayoutRectangle>();
+  function selectIndex(index: number): void {
+    const photoId = photoIds[index];
+    if (photoId) onSelect(photoId);
+  }
+
+  function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
+    galleryRef.current?.setIndex(selectedIndex + (nativeEvent.actionName === 'next' ? 1 : -1));
+  }
+
   return (
     <View
-      style={{ flex: 1 }}
+      accessible
+      role="img"
+      aria-label={`Photo ${selectedIndex + 1} of ${photoIds.length}`}
+      accessibilityActions={ACCESSIBILITY_ACTIONS}
+      onAccessibilityAction={handleAccessibilityAction}
       onLayout={({ nativeEvent: { layout } }) => {
-        if (layout.width > 0) setSize(layout);
+        if (layout.width > 0) setSize({ width: layout.width, height: layout.height });
       }}
+      style={{ flex: 1 }}
     >
-      {/* Page offsets depend on the width and the photo count, so a change remounts at the selected photo. */}
-      {size && <Pages key={`${size.width}:${props.photoIds.length}`} {...props} size={size} />}
+      {size && (
+        <Gallery
+          // Gallery tracks an index and keeps its first `onIndexChange`, so a change of `photoIds` remounts it.
+          key={photoIds.join()}
+          ref={galleryRef}
+          data={photoIds}
+          keyExtractor={(photoId) => photoId}
+          initialIndex={selectedIndex}
+          windowSize={MOUNTED_PHOTO_COUNT}
+          maxScale={MAX_SCALE}
+          gap={spacing.sm}
+          tapOnEdgeToItem={false}
+          onIndexChange={selectIndex}
+          renderItem={(photoId) => (
+            <PhotoImage photoId={photoId} variant="original" contentFit="contain" style={size} />
+          )}
+        />
+      )}
     </View>
   );
 }

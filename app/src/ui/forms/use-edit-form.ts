@@ -57,9 +57,7 @@ export function useEditForm<Input extends FieldValues, Output extends FieldValue
     else navigation.goBack();
   }
 
-  const save = useAction(() =>
-    form.handleSubmit(saveValues, () => showToast(INVALID_FORM_MESSAGE))(),
-  );
+  const save = useAction(() => form.handleSubmit(saveValues, () => showToast(INVALID_FORM_MESSAGE))());
 
   function closeWithoutSaving(): void {
     disableLeaveGuard();
