@@ -6,6 +6,9 @@ export const PHONE_PATH = '/phone';
 export const DEV_CONFIG_PATH = '/dev/config';
 export const LOCAL_DELIVERIES_PATH = '/dev/local-deliveries';
 
+/** The `localStorage` key of the milliseconds by which a phone's clock is ahead of the browser's. */
+export const CLOCK_OFFSET_KEY = 'clockOffsetMs';
+
 export interface DevConfig {
   /** Null if PostgreSQL is unavailable. The app then runs on local stand-ins. */
   serverUrl: string | null;
@@ -35,7 +38,7 @@ export interface CarrierText {
   statusCallback?: string | undefined;
 }
 
-export type SetupTask = { type: 'reinstall' } | { type: 'loadSampleBook'; size: SampleSize };
+export type SetupTask = { type: 'reinstall' } | { type: 'loadSampleBook'; size: SampleSize; hasTourRecords?: boolean };
 
 /** Sent from the dev page to a phone frame. */
 export type PhoneCommand = SetupTask | { type: 'setNetwork'; network: NetworkType };

@@ -1,9 +1,9 @@
 import { createSessionStore } from '@regulars/app/backend/session-store.ts';
 import type { Services } from '@regulars/app/services.ts';
-import { systemClock } from '@regulars/core/time/clock.ts';
 import type { DevConfig } from '../protocol.ts';
 import { addressBook } from './address-book.ts';
 import { createBackendServices } from './backend-services.ts';
+import { clock } from './clock.ts';
 import { openBrowserDatabase } from './database.ts';
 import { readBrowserLocale } from './device-locale.ts';
 import { documentPicker } from './document-picker.ts';
@@ -19,7 +19,7 @@ export function createBrowserServices({ serverUrl }: DevConfig): Services {
   const session = createSessionStore(keychain);
   const { api, billing, messageSender } = createBackendServices(serverUrl, session);
   return {
-    clock: systemClock,
+    clock,
     createId: () => crypto.randomUUID(),
     openDatabase: () => openBrowserDatabase('book.db'),
     files: fileStore,

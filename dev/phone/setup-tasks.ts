@@ -5,6 +5,7 @@ import { retry } from 'es-toolkit';
 import type { SetupTask } from '../protocol.ts';
 import { loadSampleBook, type SampleSize } from '../sample/sample-book.ts';
 import { KEYCHAIN_PREFIX } from './keychain.ts';
+import { addTourRecords } from './tour-records.ts';
 
 const STORAGE_KEY = 'pendingSetup';
 
@@ -29,13 +30,14 @@ async function eraseFiles(): Promise<void> {
   }
 }
 
-async function addSampleBook(services: Services, size: SampleSize): Promise<void> {
+async function addSampleBook(services: Services, size: SampleSize, hasTourRecords = false): Promise<void> {
   const book = await openBook({
     ...services,
     driver: await services.openDatabase(),
     deviceDefaults: services.deviceLocale,
   });
   await loadSampleBook(book, size);
+  if (hasTourRecords) await addTourRecords(book);
   await book.close();
 }
 
@@ -43,5 +45,5 @@ export async function runPendingSetup(services: Services): Promise<void> {
   const task = JSON.parse(sessionStorage.getItem(STORAGE_KEY) ?? 'null') as SetupTask | null;
   sessionStorage.removeItem(STORAGE_KEY);
   if (task?.type === 'reinstall') await eraseFiles();
-  if (task?.type === 'loadSampleBook') await addSampleBook(services, task.size);
+  if (task?.type === 'loadSampleBook') await addSampleBook(services, task.size, task.hasTourRecords);
 }

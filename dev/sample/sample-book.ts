@@ -42,6 +42,15 @@ const NOTES = [
 ];
 const SUPPLIES = ['6N color tubes', '20 vol developer', 'Foils', 'Neck strips'];
 
+export function deriveSampleClientId(clientIndex: number): string {
+  return deriveId('sample-client', String(clientIndex));
+}
+
+/** A client's visits are numbered from the latest. */
+export function deriveSampleVisitId(clientId: string, visitIndex: number): string {
+  return deriveId(clientId, String(visitIndex));
+}
+
 /** Of today's clients, only the first has an alert. */
 function pickAlert(clientIndex: number, random: Random): string {
   if (clientIndex === 0) return ALLERGY_ALERT;
@@ -61,7 +70,7 @@ function createClient(
   const birthYear = random.pickBoolean(50) ? random.pickInteger(1955, 2004) : null;
   return {
     ...person,
-    id: deriveId('sample-client', String(index)),
+    id: deriveSampleClientId(index),
     email: random.pickBoolean(92) ? person.email : null,
     birthday: random.pickBoolean(40)
       ? createBirthday({ year: birthYear, month: random.pickInteger(1, 12), day: random.pickInteger(1, 28) })
@@ -103,7 +112,7 @@ function createVisits(
       ? { status: random.pickItem(['cancelled', 'noShow'] as const) }
       : createOutcome(price, formula, random);
     return {
-      id: deriveId(clientId, String(index)),
+      id: deriveSampleVisitId(clientId, index),
       clientId,
       startAt,
       ...selection,

@@ -10,7 +10,7 @@ export { expect };
 /** Chromium logs every 4xx response and every request made offline, including those that the app handles. */
 const NETWORK_LOG_PATTERN = /^Failed to load resource/;
 
-function collectErrors(page, errors) {
+export function collectErrors(page, errors) {
   page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
   page.on('console', (message) => {
     if (message.type() === 'error' && !NETWORK_LOG_PATTERN.test(message.text())) errors.push(message.text());
