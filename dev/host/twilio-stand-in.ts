@@ -93,6 +93,7 @@ export async function startTwilioStandIn(serverUrl: string): Promise<TwilioStand
       TWILIO_ACCOUNT_SID: ACCOUNT_SID,
       TWILIO_AUTH_TOKEN: AUTH_TOKEN,
       TWILIO_FROM: SHARED_PHONE,
+      PHONE_HASH_KEY: 'stand-in-key-for-hashing-phone-numbers',
     },
     texts,
     faults,

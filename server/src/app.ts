@@ -1,14 +1,16 @@
 import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
-import swagger from '@fastify/swagger';
 import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
-import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { requireAuthentication } from './accounts/authentication.ts';
 import { registerAccountRoutes } from './accounts/routes.ts';
 import { registerBillingRoutes } from './billing/routes.ts';
 import type { ServerContext } from './context.ts';
-import { registerErrorHandlers } from './http/error-handlers.ts';
-import { registerSystemRoutes } from './http/system-routes.ts';
+import { registerConnectionDraining } from './http/connection-draining.ts';
+import { createValidationError, registerErrorHandlers, sendError } from './http/error-handlers.ts';
+import { registerHealthRoute } from './http/health-route.ts';
+import { registerJsonParser } from './http/json-parser.ts';
+import { registerOpenApi } from './http/openapi.ts';
 import { registerMessageRoutes } from './messages/routes.ts';
 import { registerOptOutRoutes } from './opt-outs/routes.ts';
 import { registerPhotoRoutes } from './photos/routes.ts';
@@ -23,29 +25,28 @@ import { registerWebsiteRoutes } from './website/routes.ts';
 
 export async function buildApp(context: ServerContext): Promise<FastifyInstance> {
   const loggerInstance: FastifyBaseLogger = context.logger;
-  const app = Fastify({ loggerInstance, requestTimeout: 120_000, trustProxy: context.settings.TRUST_PROXY });
+  const app = Fastify({
+    loggerInstance,
+    requestTimeout: 120_000,
+    trustProxy: context.settings.TRUST_PROXY,
+    frameworkErrors: sendError,
+    schemaErrorFormatter: createValidationError,
+    // A request on an open connection is still served during shutdown.
+    return503OnClosing: false,
+  });
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   registerErrorHandlers(app);
-  // A keep-alive connection that is busy when shutdown begins would otherwise delay it until its timeout.
-  app.addHook('onResponse', (_request, _reply, done) => {
-    if (!app.server.listening) app.server.closeIdleConnections();
-    done();
-  });
+  registerJsonParser(app);
+  registerConnectionDraining(app);
 
   await app.register(helmet);
   // Requests carry a bearer token and never a cookie, so any origin may call.
   await app.register(cors, { methods: ['GET', 'POST', 'PUT', 'DELETE'], maxAge: 86_400 });
-  await app.register(swagger, {
-    openapi: {
-      info: { title: 'Regulars', version: '1' },
-      components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
-    },
-    transform: jsonSchemaTransform,
-  });
+  await registerOpenApi(app, context.settings);
   requireAuthentication(app, context);
 
-  registerSystemRoutes(app, context);
+  registerHealthRoute(app, context);
   registerAccountRoutes(app, context);
   registerBillingRoutes(app, context);
   registerSyncRoutes(app, context);

@@ -1,3 +1,4 @@
+import { checkDependencies } from './dependency-checks.ts';
 import { startServer } from './server.ts';
 import { parseSettings, SettingsError } from './settings.ts';
 
@@ -6,6 +7,7 @@ try {
   for (const signal of ['SIGINT', 'SIGTERM']) {
     process.on(signal, () => void server.close());
   }
+  await checkDependencies(server.context);
 } catch (error) {
   console.error(error instanceof SettingsError ? error.message : error);
   process.exit(1);

@@ -15,7 +15,8 @@ import { startOwnerMailWorker } from './mail/owner-mail.ts';
 import { startDeliveryWorkers } from './messages/delivery-worker.ts';
 import { startPhotoDeletionWorker } from './photos/photo-deletion.ts';
 import { startReminderScheduler } from './reminders/scheduler.ts';
-import type { Settings } from './settings.ts';
+import { SettingsError, type Settings } from './settings.ts';
+import { assertPhoneHashKeyUnchanged } from './texts/conversations.ts';
 import { createTextCarrier } from './texts/text-carrier.ts';
 
 export interface ServerOptions {
@@ -59,6 +60,7 @@ export async function startServer(settings: Settings, options: ServerOptions = {
     textCarrier: createTextCarrier(settings),
     files,
   };
+  await assertPhoneHashKeyUnchanged(context);
   await startOwnerMailWorker(context);
   await startOwnerFileDeletionWorker(context);
   await startExpiryCleanup(context);
@@ -69,7 +71,10 @@ export async function startServer(settings: Settings, options: ServerOptions = {
 
   const app = await buildApp(context);
   resources.defer(() => app.close());
-  const url = await app.listen({ host: settings.HOST, port: settings.PORT });
+  await app.ready();
+  const url = await app.listen({ host: settings.HOST, port: settings.PORT }).catch((error: Error) => {
+    throw new SettingsError(`Cannot listen on HOST and PORT: ${error.message}`);
+  });
 
   const runningResources = resources.move();
   return { url, app, context, close: once(() => runningResources.disposeAsync()) };

@@ -3,9 +3,11 @@ import { trustedProxiesSchema } from './throttling/trusted-proxies.ts';
 
 const settingsSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'expected a postgres:// URL'),
-  PUBLIC_URL: z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/+$/, '')),
-  SMTP_URL: z.url({ protocol: /^smtps?$/ }),
-  MAIL_FROM: z.string().includes('@'),
+  PUBLIC_URL: z
+    .url({ protocol: /^https?$/, error: 'expected an http:// or https:// URL' })
+    .transform((url) => url.replace(/\/+$/, '')),
+  SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'expected an smtp:// or smtps:// URL' }),
+  MAIL_FROM: z.string().includes('@', 'expected an email address'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   HOST: z.string().default('0.0.0.0'),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
@@ -14,6 +16,7 @@ const settingsSchema = z.object({
   TWILIO_ACCOUNT_SID: z.string().startsWith('AC').optional(),
   TWILIO_AUTH_TOKEN: z.string().optional(),
   TWILIO_FROM: z.e164().optional(),
+  PHONE_HASH_KEY: z.string().min(32, 'expected at least 32 random characters').optional(),
   TWILIO_API_URL: z.url({ protocol: /^https?$/ }).default('https://api.twilio.com'),
   TEXT_COUNTRIES: z
     .string()
@@ -37,6 +40,21 @@ const settingsSchema = z.object({
 
 export type Settings = z.infer<typeof settingsSchema>;
 
+/** If any of `triggers` is set, all of them and all of `dependencies` are required. */
+const SETTING_GROUPS: Record<'triggers' | 'dependencies', (keyof Settings)[]>[] = [
+  { triggers: ['TWILIO_ACCOUNT_SID', 'TWILIO_AUTH_TOKEN', 'TWILIO_FROM'], dependencies: ['PHONE_HASH_KEY'] },
+  { triggers: ['REVENUECAT_API_KEY', 'REVENUECAT_WEBHOOK_AUTHORIZATION'], dependencies: [] },
+];
+
+function listGroupProblems(variables: object): string[] {
+  return SETTING_GROUPS.flatMap(({ triggers, dependencies }) => {
+    const trigger = triggers.find((name) => name in variables);
+    if (!trigger) return [];
+    const missingNames = [...triggers, ...dependencies].filter((name) => !(name in variables));
+    return missingNames.map((name) => `${name}: required because ${trigger} is set`);
+  });
+}
+
 export class SettingsError extends Error {
   override name = 'SettingsError';
 }
@@ -45,10 +63,11 @@ export class SettingsError extends Error {
 export function parseSettings(environment: Record<string, string | undefined>): Settings {
   const variables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
   const result = settingsSchema.safeParse(variables);
-  if (result.success) return result.data;
-  const problems = result.error.issues.map(({ path, message }) => {
+  const schemaProblems = (result.error?.issues ?? []).map(({ path, message }) => {
     const name = String(path[0]);
-    return `  ${name}: ${name in variables ? message : 'required but not set'}`;
+    return `${name}: ${name in variables ? message : 'required but not set'}`;
   });
-  throw new SettingsError(`Invalid server settings:\n${problems.join('\n')}`);
+  const problems = [...schemaProblems, ...listGroupProblems(variables)];
+  if (result.success && problems.length === 0) return result.data;
+  throw new SettingsError(['Invalid server settings:', ...problems].join('\n  '));
 }

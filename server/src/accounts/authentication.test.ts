@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { subscribe, unsubscribe } from 'node:diagnostics_channel';
+import { startWithRouteTable } from '@regulars/dev/routes/route-table.ts';
 import { uniq } from 'es-toolkit';
 import { createTestOwner, startTestBackend } from '../../../test/support/backend.ts';
 
@@ -16,32 +16,12 @@ const PUBLIC_PATH_PATTERNS = [
 /** These act on the owner of the token and take no owner id. */
 const SESSION_PATHS = ['/auth/confirm', '/auth/confirm/code', '/auth/logout'];
 
-const routesByApp = new Map();
 let routes;
 let backend;
 let owner;
 
-/** Records every route as Fastify registers it, including those hidden from OpenAPI. */
-function collectRoutes({ fastify }) {
-  routesByApp.set(fastify, []);
-  fastify.addHook('onRoute', (routeOptions) => routesByApp.get(fastify).push(routeOptions));
-}
-
-/** Returns one entry per method. The CORS plugin answers `OPTIONS` before any route. */
-function listRoutes(app) {
-  return routesByApp
-    .get(app)
-    .flatMap(({ method: methods, url, config }) =>
-      [methods].flat().map((method) => ({ method, path: url, isPublic: config?.isPublic })),
-    )
-    .filter(({ method }) => method !== 'OPTIONS');
-}
-
 beforeAll(async () => {
-  subscribe('fastify.initialization', collectRoutes);
-  backend = await startTestBackend();
-  unsubscribe('fastify.initialization', collectRoutes);
-  routes = listRoutes(backend.server.app);
+  ({ backend, routes } = await startWithRouteTable(startTestBackend));
   owner = await createTestOwner(backend, { tier: 'website' });
 });
 afterAll(() => backend.close());

@@ -21,7 +21,7 @@ export function readBearerToken({ headers }: Pick<FastifyRequest, 'headers'>): s
 /** Requires a session on every route that is not marked public, and that `:ownerId` is its owner. */
 export function requireAuthentication(app: FastifyInstance, { db, clock }: ServerContext): void {
   app.decorateRequest('ownerId', '');
-  app.addHook<{ Params: { ownerId?: string } }>('onRequest', async (request) => {
+  app.addHook<{ Params: { ownerId?: string } }>('onRequest', async (request, reply) => {
     if (request.is404 || request.routeOptions.config.isPublic) return;
 
     const token = readBearerToken(request);
@@ -31,5 +31,7 @@ export function requireAuthentication(app: FastifyInstance, { db, clock }: Serve
       throw new ApiError('forbidden', 'This belongs to another account.');
     }
     request.ownerId = ownerId;
+    // A phone's HTTP cache would otherwise keep client data after the book is removed.
+    reply.header('cache-control', 'no-store');
   });
 }

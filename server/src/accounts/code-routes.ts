@@ -8,12 +8,14 @@ import { eq } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
 import type { ServerContext } from '../context.ts';
 import { registerRoute } from '../http/register-route.ts';
+import { enqueueOwnerMail } from '../mail/owner-mail.ts';
 import { enforceIpRateLimit, enforceRateLimit } from '../throttling/rate-limit.ts';
 import { consumeCode, createInvalidCodeError, sendCode } from './codes.ts';
 import { resetPasswordFailures } from './credentials.ts';
 import { ACCOUNT_LIMITS } from './limits.ts';
-import { findOwnerByEmail, getOwner } from './owners.ts';
+import { findOwnerByEmail, getOwner, lockOwner } from './owners.ts';
 import { hashPassword } from './passwords.ts';
+import { createResetWithheldMail, isResetWithheld } from './reset-protection.ts';
 import { createSession } from './sessions.ts';
 import { owners, sessions } from './tables.ts';
 
@@ -43,7 +45,14 @@ export function registerPasswordResetRoutes(app: FastifyInstance, context: Serve
     await enforceIpRateLimit(context, ACCOUNT_LIMITS.resetRequestsPerIp, request);
     await enforceRateLimit(context, ACCOUNT_LIMITS.resetCodesPerEmail, email);
     const owner = await findOwnerByEmail(db, email);
-    if (owner) await db.transaction((tx) => sendCode(context, tx, owner, 'resetPassword'));
+    if (!owner) return {};
+    await db.transaction(async (tx) => {
+      if (await isResetWithheld(tx, owner, clock.now())) {
+        await enqueueOwnerMail(context, tx, createResetWithheldMail(owner));
+      } else {
+        await sendCode(context, tx, owner, 'resetPassword');
+      }
+    });
     return {};
   });
 
@@ -57,6 +66,8 @@ export function registerPasswordResetRoutes(app: FastifyInstance, context: Serve
 
     const passwordHash = await hashPassword(password);
     return db.transaction(async (tx) => {
+      // Client data may have arrived since the code was mailed.
+      if (await isResetWithheld(tx, await lockOwner(tx, owner.id), clock.now())) throw createInvalidCodeError();
       // The code also proves that the owner receives mail at this address.
       const emailConfirmedAt = owner.emailConfirmedAt ?? clock.now();
       await tx.update(owners).set({ passwordHash, emailConfirmedAt }).where(eq(owners.id, owner.id));

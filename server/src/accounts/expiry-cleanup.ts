@@ -14,6 +14,6 @@ async function deleteExpiredRows(context: ServerContext): Promise<void> {
 
 export async function startExpiryCleanup(context: ServerContext): Promise<void> {
   await context.jobs.createQueue(QUEUE_NAME, { policy: 'stately' });
-  await context.jobs.schedule(QUEUE_NAME, '17 3 * * *');
+  await context.jobs.schedule(QUEUE_NAME, '17 * * * *');
   await context.jobs.work(QUEUE_NAME, () => deleteExpiredRows(context));
 }

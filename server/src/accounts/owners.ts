@@ -4,8 +4,12 @@ import { eq } from 'drizzle-orm';
 import type { Database, Transaction } from '../database/connection.ts';
 import { owners, type Owner } from './tables.ts';
 
+export function createDeletedAccountError(): ApiError<'unauthorized'> {
+  return new ApiError('unauthorized', 'This account no longer exists.');
+}
+
 function requireOwner([owner]: Owner[]): Owner {
-  if (!owner) throw new ApiError('unauthorized', 'This account no longer exists.');
+  if (!owner) throw createDeletedAccountError();
   return owner;
 }
 

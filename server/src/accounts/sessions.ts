@@ -1,10 +1,11 @@
 import { hash, randomBytes } from 'node:crypto';
-import { DAY_MS } from '@regulars/core/time/local-time.ts';
+import { DAY_MS, MINUTE_MS } from '@regulars/core/time/local-time.ts';
 import { and, eq, gt } from 'drizzle-orm';
 import type { Database } from '../database/connection.ts';
 import { sessions } from './tables.ts';
 
 const SESSION_LIFETIME_MS = 180 * DAY_MS;
+const EXTENSION_INTERVAL_MS = 60 * MINUTE_MS;
 
 function hashToken(token: string): string {
   return hash('sha256', token);
@@ -21,20 +22,26 @@ export async function createSession(db: Database, ownerId: string, now: Date): P
   return token;
 }
 
-/** Returns the owner id of a valid session, and extends the session at most once a day. */
+/** Returns the owner id of a valid session, and extends the session at most once per `EXTENSION_INTERVAL_MS`. */
 export async function authenticateToken(db: Database, token: string, now: Date): Promise<string | undefined> {
   const matchesToken = eq(sessions.tokenHash, hashToken(token));
   const [session] = await db
     .select()
     .from(sessions)
     .where(and(matchesToken, gt(sessions.expiresAt, now)));
-  if (session && getExpiry(now).getTime() - session.expiresAt.getTime() > DAY_MS) {
+  if (session && getExpiry(now).getTime() - session.expiresAt.getTime() > EXTENSION_INTERVAL_MS) {
     await db
       .update(sessions)
       .set({ expiresAt: getExpiry(now) })
       .where(matchesToken);
   }
   return session?.ownerId;
+}
+
+/** The last use is known only to within `EXTENSION_INTERVAL_MS`, so a use that long before `since` counts too. */
+export async function hasSessionUsedSince(db: Database, ownerId: string, since: Date): Promise<boolean> {
+  const minExpiry = getExpiry(new Date(since.getTime() - EXTENSION_INTERVAL_MS));
+  return (await db.$count(sessions, and(eq(sessions.ownerId, ownerId), gt(sessions.expiresAt, minExpiry)))) > 0;
 }
 
 export async function deleteSession(db: Database, token: string): Promise<void> {

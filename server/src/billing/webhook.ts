@@ -1,3 +1,4 @@
+import { createTextSchema } from '@regulars/core/forms/input-schemas.ts';
 import { findPack } from '@regulars/core/plans/products.ts';
 import { inArray } from 'drizzle-orm';
 import { compact, uniq } from 'es-toolkit';
@@ -8,17 +9,20 @@ import type { Database } from '../database/connection.ts';
 import { recordPackPurchases, recordRefundChange } from './packs.ts';
 import { verifyPurchases } from './verification.ts';
 
+const MAX_TIMESTAMP_MS = Date.UTC(9999, 0);
+const MAX_TRANSACTION_ID_LENGTH = 500;
+
 /** Only `type` is required, because fields vary by type and RevenueCat adds new types. */
 export const webhookEventSchema = z.object({
   type: z.string(),
-  event_timestamp_ms: z.number().nullish(),
+  event_timestamp_ms: z.number().min(0).max(MAX_TIMESTAMP_MS).nullish(),
   environment: z.string().nullish(),
   app_user_id: z.string().nullish(),
   aliases: z.array(z.string()).nullish(),
   transferred_from: z.array(z.string()).nullish(),
   transferred_to: z.array(z.string()).nullish(),
   product_id: z.string().nullish(),
-  transaction_id: z.string().nullish(),
+  transaction_id: createTextSchema(MAX_TRANSACTION_ID_LENGTH).nullish(),
   cancel_reason: z.string().nullish(),
 });
 

@@ -21,7 +21,6 @@ export function registerRoute<Route extends RouteContract>(
     config: { isPublic: route.isPublic },
     schema: {
       summary: route.summary,
-      security: route.isPublic ? [] : [{ session: [] }],
       ...(route.params && { params: route.params.loose() }),
       ...(route.query && { querystring: route.query }),
       ...(route.body && { body: route.body }),

@@ -5,6 +5,8 @@ import type { Settings } from '../settings.ts';
 export interface Mailer {
   /** Sends from the server's address, with `senderName` as the display name. */
   sendMail(senderName: string, mail: Omit<SendMailOptions, 'from'>): Promise<void>;
+  /** Connects and authenticates without sending. */
+  verifyConnection(): Promise<unknown>;
   close(): void;
 }
 
@@ -23,6 +25,7 @@ export function createMailer(settings: Settings): Mailer {
     async sendMail(senderName, mail) {
       await transport.sendMail({ ...mail, from: { name: senderName, address: senderAddress } });
     },
+    verifyConnection: () => transport.verify(),
     close: () => transport.close(),
   };
 }

@@ -23,7 +23,10 @@ import type { Message } from './tables.ts';
 
 const MAX_AWAITED_RECIPIENT_COUNT = 100;
 const RESULT_TIMEOUT_MS = 5000;
-const RESULT_POLL_INTERVAL_MS = 25;
+const FIRST_POLL_DELAY_MS = 15;
+/** Without back-off, the requests that wait for a stalled provider would saturate the database pool. */
+const POLL_BACKOFF_FACTOR = 1.4;
+const MAX_POLL_DELAY_MS = 500;
 
 async function getMessage(db: Database, key: MessageKey): Promise<Message> {
   const message = await findMessage(db, key);
@@ -36,8 +39,10 @@ async function waitForResults(db: Database, key: MessageKey): Promise<SendRespon
   const deadline = AbortSignal.timeout(RESULT_TIMEOUT_MS);
   let results = await listResults(db, key);
   const isSmallSend = results.length <= MAX_AWAITED_RECIPIENT_COUNT;
+  let pollDelayMs = FIRST_POLL_DELAY_MS;
   while (isSmallSend && getMessageStatus(results) === 'sending' && !deadline.aborted) {
-    await delay(RESULT_POLL_INTERVAL_MS);
+    await delay(pollDelayMs);
+    pollDelayMs = Math.min(pollDelayMs * POLL_BACKOFF_FACTOR, MAX_POLL_DELAY_MS);
     results = await listResults(db, key);
   }
   return { messageId: key.messageId, results };

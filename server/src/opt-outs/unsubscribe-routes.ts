@@ -2,6 +2,7 @@ import { fileURLToPath } from 'node:url';
 import { Eta } from 'eta';
 import type { FastifyInstance, FastifyReply } from 'fastify';
 import type { ServerContext } from '../context.ts';
+import { describeFileResponse } from '../http/openapi.ts';
 import { findRecipientByToken } from '../messages/recipient-tokens.ts';
 import type { Settings } from '../settings.ts';
 import { addOptOut, isOptedOut } from './opt-out-store.ts';
@@ -39,7 +40,10 @@ export function registerUnsubscribeRoutes(app: FastifyInstance, { db, clock }: S
     url: '/unsubscribe/:token',
     config: { isPublic: true },
     bodyLimit: 4096,
-    schema: { summary: 'Show the unsubscribe page (GET) or unsubscribe (POST)' },
+    schema: {
+      summary: 'Show the unsubscribe page (GET) or unsubscribe (POST)',
+      response: describeFileResponse('text/html'),
+    },
     async handler(request, reply) {
       const match = await findRecipientByToken(db, 'email', request.params.token);
       if (!match) {

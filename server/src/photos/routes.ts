@@ -10,6 +10,7 @@ import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 import { getOwner, lockOwner } from '../accounts/owners.ts';
 import type { ServerContext } from '../context.ts';
+import { describeFileResponse, NO_CONTENT_RESPONSE } from '../http/openapi.ts';
 import { assertSyncTier } from '../sync/sync-tier.ts';
 import { assertValidImage } from './image-validation.ts';
 import { deleteFilesUnlessLive } from './photo-deletion.ts';
@@ -20,6 +21,19 @@ const NOT_FOUND_MESSAGE = 'This photo is not in the cloud.';
 
 const paramsSchema = z.object({ ownerId: z.string(), photoId: recordIdSchema, variant: z.enum(PHOTO_VARIANTS) });
 type PhotoParams = z.infer<typeof paramsSchema>;
+
+const uploadSchema = {
+  summary: 'Upload a JPEG of a synced photo',
+  description: `The body is the file, with Content-Type ${PHOTO_CONTENT_TYPE}.`,
+  params: paramsSchema,
+  response: NO_CONTENT_RESPONSE,
+};
+
+const downloadSchema = {
+  summary: 'Download a JPEG of a photo',
+  params: paramsSchema,
+  response: describeFileResponse(PHOTO_CONTENT_TYPE),
+};
 
 async function storePhotoFile(context: ServerContext, params: PhotoParams, bytes: Buffer): Promise<void> {
   const { db, clock, files } = context;
@@ -53,12 +67,11 @@ async function loadPhotoFile(context: ServerContext, { ownerId, photoId, variant
 }
 
 export function registerPhotoRoutes(app: FastifyInstance, context: ServerContext): void {
-  const schema = { params: paramsSchema, security: [{ session: [] }] };
   app.addContentTypeParser(PHOTO_CONTENT_TYPE, { parseAs: 'buffer' }, (_request, body, done) => done(null, body));
 
   app.put<{ Params: PhotoParams }>(
     ROUTE_PATH,
-    { bodyLimit: MAX_PHOTO_BYTES.original, schema: { ...schema, summary: 'Upload a JPEG of a synced photo' } },
+    { bodyLimit: MAX_PHOTO_BYTES.original, schema: uploadSchema },
     async ({ params, body }, reply) => {
       if (!Buffer.isBuffer(body)) throw new ApiError('invalid_request', `Content-Type must be ${PHOTO_CONTENT_TYPE}`);
       await storePhotoFile(context, params, body);
@@ -66,12 +79,8 @@ export function registerPhotoRoutes(app: FastifyInstance, context: ServerContext
     },
   );
 
-  app.get<{ Params: PhotoParams }>(
-    ROUTE_PATH,
-    { schema: { ...schema, summary: 'Download a JPEG of a photo' } },
-    async ({ params }, reply) => {
-      const bytes = await loadPhotoFile(context, params);
-      return reply.type(PHOTO_CONTENT_TYPE).header('cache-control', 'no-store').send(bytes);
-    },
-  );
+  app.get<{ Params: PhotoParams }>(ROUTE_PATH, { schema: downloadSchema }, async ({ params }, reply) => {
+    const bytes = await loadPhotoFile(context, params);
+    return reply.type(PHOTO_CONTENT_TYPE).send(bytes);
+  });
 }

@@ -14,6 +14,8 @@ import { reminders, type Reminder } from './tables.ts';
 
 /** A visit that is booked just before it begins needs no reminder. */
 const MIN_LEAD_TIME_MS = { confirmation: 0, reminder: 60 * MINUTE_MS };
+/** A later start can have a five-digit local year, which no `LocalDate` represents. */
+const MAX_START_AT = '9999-12-31';
 
 interface AcceptedUpdate extends ReminderUpdate {
   stored: Reminder | undefined;
@@ -89,6 +91,7 @@ export async function updateReminders(
     const isWaiting =
       message !== null &&
       Date.parse(message.startAt) - now.getTime() > MIN_LEAD_TIME_MS[kind] &&
+      message.startAt < MAX_START_AT &&
       message.startAt !== stored?.cancelledStartAt &&
       !existingMessageIds.has(deriveMessageId(row, message.startAt));
     if (!isWaiting) return { ...row, message: null, dueAt: null };

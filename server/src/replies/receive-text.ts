@@ -62,7 +62,7 @@ async function deliverReply(context: ServerContext, ownerId: string, { id, from,
 /** Applies opt-out keywords and routes the text to its owner. Returns the automatic reply, if one is due. */
 export async function receiveText(context: ServerContext, text: InboundText): Promise<string | undefined> {
   const { db, clock } = context;
-  const candidateIds = await listCandidateOwnerIds(db, { senderPhone: text.to, clientPhone: text.from });
+  const candidateIds = await listCandidateOwnerIds(context, { senderPhone: text.to, clientPhone: text.from });
 
   // Twilio blocks and unblocks per sending number, so a keyword applies to every owner who shares it.
   const keyword = parseKeyword(text.body);

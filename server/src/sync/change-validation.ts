@@ -10,6 +10,9 @@ import {
 } from '@regulars/core/sync/sync-routes.ts';
 import { z } from 'zod';
 
+/** Serializing and merging are recursive, on the server and on every phone. */
+const MAX_RECORD_DEPTH = 32;
+
 const compiledChangeSchema = z.compile(changeSchema);
 
 export interface ValidChange extends Change {
@@ -17,11 +20,17 @@ export interface ValidChange extends Change {
   json: string;
 }
 
+function exceedsDepth(value: unknown, maxDepth: number): boolean {
+  if (typeof value !== 'object' || value === null) return false;
+  return maxDepth === 0 || Object.values(value).some((member) => exceedsDepth(member, maxDepth - 1));
+}
+
 function validateChange(input: unknown, now: Date): ValidChange | Refusal['reason'] {
   const change = compiledChangeSchema.safeParse(input).data;
   if (!change || change.collection === PHOTO_FILES_COLLECTION) return 'invalid';
   const { collection, record, baseStamps } = change;
   if (getStampTime(getLatestStamp(record)) > now.getTime() + MAX_CLOCK_SKEW_MS) return 'future_stamp';
+  if (exceedsDepth(record.fields, MAX_RECORD_DEPTH)) return 'too_large';
   const json = JSON.stringify(record);
   return json.length > MAX_RECORD_LENGTH ? 'too_large' : { collection, record, baseStamps, json };
 }

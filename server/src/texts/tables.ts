@@ -16,7 +16,7 @@ export const conversations = pgTable(
   'text_conversations',
   {
     ownerId: uuid().references(() => owners.id, { onDelete: 'set null' }),
-    /** The SHA-256 hash of the sender's and the client's number. */
+    /** The HMAC of the sender's and the client's number under `PHONE_HASH_KEY`. */
     numbersHash: text().notNull(),
   },
   (table) => [

@@ -1,5 +1,5 @@
 import twilio from 'twilio';
-import { SettingsError, type Settings } from '../settings.ts';
+import type { Settings } from '../settings.ts';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 
@@ -10,13 +10,10 @@ export interface TextCarrier {
   isValidSignature(signature: string, url: string, params: Record<string, unknown>): boolean;
 }
 
-/** Returns `null` if none of the Twilio settings is set. */
+/** Returns `null` without the Twilio settings. */
 export function createTextCarrier(settings: Settings): TextCarrier | null {
   const { TWILIO_ACCOUNT_SID: accountSid, TWILIO_AUTH_TOKEN: authToken, TWILIO_FROM: sharedPhone } = settings;
-  if (!accountSid && !authToken && !sharedPhone) return null;
-  if (!accountSid || !authToken || !sharedPhone) {
-    throw new SettingsError('TWILIO_ACCOUNT_SID, TWILIO_AUTH_TOKEN and TWILIO_FROM must be set together');
-  }
+  if (!accountSid || !authToken || !sharedPhone) return null;
 
   const client = twilio(accountSid, authToken, { timeout: REQUEST_TIMEOUT_MS });
   client.api.baseUrl = settings.TWILIO_API_URL;

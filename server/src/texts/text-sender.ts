@@ -16,8 +16,13 @@ export async function createTextSender(context: ServerContext, message: Message)
 
   return async (recipient) => {
     const { address, firstName } = recipient;
-    // Recorded first, because a reply can arrive even if this process never learns the outcome.
-    await recordConversation(db, ownerId, { senderPhone, clientPhone: address });
+    try {
+      // Recorded first, because a reply can arrive even if this process never learns the outcome.
+      await recordConversation(context, ownerId, { senderPhone, clientPhone: address });
+    } catch (error) {
+      logger.warn({ err: error }, 'Conversation could not be recorded');
+      return { status: 'deferred', error: 'Regulars was unavailable' };
+    }
     try {
       await textCarrier.sendText({
         from: senderPhone,

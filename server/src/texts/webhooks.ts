@@ -1,11 +1,13 @@
 import formBody from '@fastify/formbody';
 import { ApiError } from '@regulars/core/api/api-error.ts';
+import { createTextSchema } from '@regulars/core/forms/input-schemas.ts';
 import { sanitizeText } from '@regulars/core/text/normalize.ts';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import twilio from 'twilio';
 import { z } from 'zod';
 import type { ServerContext } from '../context.ts';
+import { describeFileResponse, NO_CONTENT_RESPONSE } from '../http/openapi.ts';
 import { settleRecipient, type StatusChange } from '../messages/recipient-status.ts';
 import { findRecipientByToken } from '../messages/recipient-tokens.ts';
 import type { Recipient } from '../messages/tables.ts';
@@ -14,20 +16,28 @@ import { receiveText } from '../replies/receive-text.ts';
 import type { Settings } from '../settings.ts';
 import { describeTwilioError, OPTED_OUT_ERROR_CODE } from './twilio-errors.ts';
 
+const FORM_CONTENT_TYPE = 'application/x-www-form-urlencoded';
+
+const identifierSchema = createTextSchema(200);
+
 const statusCallbackSchema = {
   summary: 'Receive the delivery status of a text, signed by Twilio',
   params: z.object({ token: z.string(), resendCount: z.coerce.number().int() }),
   body: z.object({ MessageStatus: z.string(), ErrorCode: z.coerce.number().optional() }),
+  consumes: [FORM_CONTENT_TYPE],
+  response: NO_CONTENT_RESPONSE,
 };
 
 const inboundTextSchema = {
   summary: 'Receive a text from a client, signed by Twilio',
   body: z.object({
-    MessageSid: z.string(),
-    From: z.string(),
-    To: z.string(),
+    MessageSid: identifierSchema,
+    From: identifierSchema,
+    To: identifierSchema,
     Body: z.string().overwrite(sanitizeText).default(''),
   }),
+  consumes: [FORM_CONTENT_TYPE],
+  response: describeFileResponse('text/xml'),
 };
 
 export function getStatusCallbackUrl(settings: Settings, { token, resendCount }: Recipient): string {
@@ -52,6 +62,7 @@ function toStatusChange({ MessageStatus, ErrorCode }: z.output<typeof statusCall
 export async function registerTwilioWebhooks(scope: FastifyInstance, context: ServerContext): Promise<void> {
   const app = scope.withTypeProvider<ZodTypeProvider>();
   const routeOptions = { config: { isPublic: true }, bodyLimit: 65_536 };
+  app.removeAllContentTypeParsers();
   await app.register(formBody);
   app.addHook('preValidation', (request, _reply, done) => {
     done(isSignedByTwilio(context, request) ? undefined : new ApiError('forbidden', 'Invalid X-Twilio-Signature.'));

@@ -6,7 +6,8 @@ import type { FastifyError, FastifyInstance } from 'fastify';
 import { LRUCache } from 'lru-cache';
 import { registerBookingPages } from '../booking/public-routes.ts';
 import type { ServerContext } from '../context.ts';
-import { toApiError } from '../http/error-handlers.ts';
+import { reportRequestError } from '../http/error-handlers.ts';
+import { describeFileResponse } from '../http/openapi.ts';
 import { registerFontRoutes } from './fonts.ts';
 import { createHomeView } from './home-view.ts';
 import { createImageLoader, isImageVariant } from './images.ts';
@@ -28,7 +29,11 @@ function registerHomePage(app: FastifyInstance, { settings }: ServerContext): vo
     sizeCalculation: ({ html, gzippedHtml }) => html.length + gzippedHtml.length,
     memoMethod: (_revision, _stalePage, { context: site }) => renderPage(settings, createHomeView(site), site),
   });
-  app.get('/', ({ site }, reply) => sendPage(reply, pageCache.memo(site.revision, { context: site })));
+  const schema = {
+    summary: 'Show a website, by its slug or its preview key',
+    response: describeFileResponse('text/html'),
+  };
+  app.get('/', { schema }, ({ site }, reply) => sendPage(reply, pageCache.memo(site.revision, { context: site })));
 }
 
 function registerImageRoute(app: FastifyInstance, context: ServerContext): void {
@@ -69,11 +74,10 @@ export function registerPublicRoutes(app: FastifyInstance, context: ServerContex
     publicScope.register(formbody);
     publicScope.addHook('onRoute', (route) => {
       route.config = { ...route.config, isPublic: true };
-      route.schema = { ...route.schema, hide: true };
+      route.schema = { ...route.schema, hide: !route.schema?.summary };
     });
     publicScope.setErrorHandler<FastifyError>((error, request, reply) => {
-      const { code, message } = toApiError(error);
-      if (code === 'internal_error') request.log.error({ err: error }, 'Website request failed');
+      const { code, message } = reportRequestError(error, request);
       const page = renderPage(context.settings, { template: 'error', title: 'This page isn’t available', message });
       return sendPage(reply.status(ERROR_STATUS[code]), page);
     });
