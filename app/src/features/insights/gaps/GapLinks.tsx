@@ -2,7 +2,6 @@
 import { findOverlaps } from '@regulars/book/appointments/schedule-queries.ts';
 import type { Appointment } from '@regulars/book/appointments/tables.ts';
 import { listGaps } from '@regulars/book/insights/gap-queries.ts';
-import { formatDuration } from '@regulars/core/locale/formatter.ts';
 import type { LocalDateTime } from '@regulars/core/time/local-time.ts';
 import type { ReactElement } from 'react';
 import { useAppNavigation } from '../../../navigation/routes.ts';
@@ -25,7 +24,7 @@ export function CancelledVisitGapLink({ appointment }: { appointment: Appointmen
       <ListRow
         icon="account-search-outline"
         title="Fill this gap"
-        subtitle={`See who is due and fits ${formatDuration(durationMin)}`}
+        subtitle="Invite someone who’s due"
         onPress={() => navigation.navigate('FillGap', { localStart, durationMin, excludedClientId: clientId })}
       />
     </ListCard>
