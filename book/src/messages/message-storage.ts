@@ -11,6 +11,8 @@ import { messageRecipients, messages, replies, type Message } from './tables.ts'
 
 export type RecipientCounts = Pick<Message, Extract<keyof Message, `${string}Count`>>;
 
+type MessageOrigin = Pick<Message, 'ownerId' | 'isInOutbox'>;
+
 export function countRecipients(results: readonly RecipientResult[]): RecipientCounts {
   const counts: Partial<Record<RecipientStatus, number>> = countBy(results, ({ status }) => status);
   const { sending = 0, sent = 0, delivered = 0, failed = 0, unknown = 0, skipped = 0 } = counts;
@@ -37,12 +39,12 @@ export function listRecipientResults({ db }: BookReader, messageId: string): Pro
     .orderBy(asc(messageRecipients.recipientIndex));
 }
 
-/** Binds all rows as one JSON parameter, and rewrites only those that changed. */
+/** Binds all rows as one JSON parameter, inserts them in the order of the client index, and skips unchanged ones. */
 async function replaceRecipients(tx: BookTransaction, messageId: string, results: RecipientResult[]): Promise<void> {
   const json = JSON.stringify(results.map(({ clientId, status, error }) => [clientId, status, error]));
   await tx.db.run(sql`
     insert into ${messageRecipients} (message_id, recipient_index, client_id, status, error)
-    select ${messageId}, key, value ->> 0, value ->> 1, value ->> 2 from jsonb_each(${json}) where true
+    select ${messageId}, key, value ->> 0, value ->> 1, value ->> 2 from jsonb_each(${json}) order by value ->> 0
     on conflict do update set client_id = excluded.client_id, status = excluded.status, error = excluded.error
     where (client_id, status, error) is not (excluded.client_id, excluded.status, excluded.error)`);
   await tx.db
@@ -50,11 +52,11 @@ async function replaceRecipients(tx: BookTransaction, messageId: string, results
     .where(and(eq(messageRecipients.messageId, messageId), gte(messageRecipients.recipientIndex, results.length)));
 }
 
-/** Inserts or replaces a message with its recipients. */
-export async function storeMessage(
+/** Inserts or replaces a message. Use `storeMessage` if a recipient may be a deleted or merged client. */
+export async function upsertMessage(
   tx: BookTransaction,
   { id, channel, kind, subject, body, status, createdAt, perRecipient }: SentMessage,
-  origin: Pick<Message, 'ownerId' | 'isInOutbox'>,
+  origin: MessageOrigin,
 ): Promise<void> {
   const counts = countRecipients(perRecipient);
   const columns = { channel, kind, subject, body, status, createdAt, error: null, ...origin, ...counts };
@@ -63,9 +65,14 @@ export async function storeMessage(
     .values({ id, ...columns })
     .onConflictDoUpdate({ target: messages.id, set: columns });
   await replaceRecipients(tx, id, perRecipient);
+}
+
+/** Inserts or replaces a message, and applies the deletions and merges of its recipients. */
+export async function storeMessage(tx: BookTransaction, message: SentMessage, origin: MessageOrigin): Promise<void> {
+  await upsertMessage(tx, message, origin);
   await cascadeToMessages(
     tx,
-    perRecipient.map(({ clientId }) => clientId),
+    message.perRecipient.map(({ clientId }) => clientId),
   );
 }
 

@@ -7,7 +7,7 @@ import { and, asc, eq } from 'drizzle-orm';
 import { getProfile } from '../profile/profile.ts';
 import type { BookReader } from '../store/database.ts';
 import type { BookTransaction } from '../store/transaction.ts';
-import { findMessage, listRecipientResults, storeMessage } from './message-storage.ts';
+import { findMessage, listRecipientResults, upsertMessage } from './message-storage.ts';
 import { listRecipients } from './recipient-queries.ts';
 import { messageRecipients, messages, type Message } from './tables.ts';
 
@@ -31,7 +31,7 @@ export async function queueMessage(tx: BookTransaction, ownerId: string, draft: 
   });
   const id = tx.createId();
   const subject = channel === 'email' ? draft.subject : null;
-  await storeMessage(
+  await upsertMessage(
     tx,
     { id, channel, kind, subject, body, perRecipient, status: 'queued', createdAt: tx.now.toISOString() },
     { ownerId, isInOutbox: true },
