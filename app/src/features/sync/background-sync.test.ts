@@ -20,14 +20,14 @@ const EMPTY_RESPONSE = {
 };
 const ACCOUNT = { ownerId: 'owner', email: 'owner@example.com' };
 
-let book, request, reportError, service, stopSync;
+let book, dependencies, request, reportError, service, stopSync;
 
 beforeEach(async () => {
   book = await openTestBook();
   await book.write((tx) => accountLinkState.write(tx, ACCOUNT));
   request = jest.fn().mockResolvedValue(EMPTY_RESPONSE);
   reportError = jest.fn();
-  const dependencies = {
+  dependencies = {
     book,
     api: { request },
     session: createObservable(ACCOUNT),
@@ -82,6 +82,14 @@ test('a successful manual sync ends the back-off', async () => {
 
 test('it makes no request after it is stopped', async () => {
   stopSync();
+  await jest.advanceTimersByTimeAsync(90_000);
+  expect(request).not.toHaveBeenCalled();
+});
+
+test('it makes no request while it is paused', async () => {
+  stopSync();
+  stopSync = startBackgroundSync(dependencies, service, { isPaused: true });
+  await book.write((tx) => addClient(tx, { firstName: 'Ana' }));
   await jest.advanceTimersByTimeAsync(90_000);
   expect(request).not.toHaveBeenCalled();
 });

@@ -9,9 +9,14 @@ const POLL_INTERVAL_MS = 30_000;
 
 /**
  * Syncs now, soon after each change and at intervals. Photo files have a task of their own, so that
- * they never delay an edit. Returns the function that stops both tasks.
+ * they never delay an edit. With `isPaused`, it only downloads the photos of a restore.
+ * Returns the function that stops both tasks.
  */
-export function startBackgroundSync(dependencies: SyncDependencies, service: SyncService): () => void {
+export function startBackgroundSync(
+  dependencies: SyncDependencies,
+  service: SyncService,
+  { isPaused = false } = {},
+): () => void {
   const controller = new AbortController();
   const { signal } = controller;
   let hasPhotoChanges = true;
@@ -19,18 +24,22 @@ export function startBackgroundSync(dependencies: SyncDependencies, service: Syn
   const photoTask = createRetryingTask(() => transferPhotos(dependencies, service, signal), signal);
   const recordTask = createRetryingTask(service.syncNow, signal);
 
+  function scheduleSync(delayMs: number): void {
+    if (!isPaused) recordTask.schedule(delayMs);
+  }
+
   const unsubscribeFromBook = dependencies.book.subscribe(({ hasLoggedChanges, changedCollections }) => {
-    if (hasLoggedChanges) recordTask.schedule(CHANGE_DELAY_MS);
+    if (hasLoggedChanges) scheduleSync(CHANGE_DELAY_MS);
     hasPhotoChanges ||= changedCollections.has(photoCollection.name) || changedCollections.has(PHOTO_FILES_COLLECTION);
   });
   // This also follows a sync or a restore that the owner started.
   const unsubscribeFromPulls = service.completedPullCount.subscribe(() => {
     if (service.status.getValue().problem === null) recordTask.resetBackoff();
-    recordTask.schedule(POLL_INTERVAL_MS);
+    scheduleSync(POLL_INTERVAL_MS);
     if (hasPhotoChanges) photoTask.schedule(0);
     hasPhotoChanges = false;
   });
-  recordTask.schedule(0);
+  scheduleSync(0);
 
   return () => {
     unsubscribeFromBook();

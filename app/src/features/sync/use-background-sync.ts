@@ -1,6 +1,6 @@
 import { retryQuarantinedRecords } from '@regulars/book/sync/quarantine.ts';
 import { photosOnMobileDataState } from '@regulars/book/sync/sync-state.ts';
-import { useEffect } from 'react';
+import { useEffect, useSyncExternalStore } from 'react';
 import { useBook } from '../../state/BookProvider.tsx';
 import { useBookQuery } from '../../state/use-book-query.ts';
 import { useForegroundCount } from '../../state/use-foreground-count.ts';
@@ -16,7 +16,10 @@ export function useBackgroundSync(): void {
   const sync = useSync();
   const token = useSession()?.token;
   const network = useNetwork();
-  const { tier } = useEntitlements().entitlements;
+  const { entitlements, isKnown, isLoading, refresh: refreshEntitlements } = useEntitlements();
+  const isPaused = isKnown && entitlements.tier === 'none';
+  const problem = useSyncExternalStore(sync.status.subscribe, () => sync.status.getValue().problem);
+  const isRefused = problem === 'paused' && !isPaused;
   const foregroundCount = useForegroundCount();
   const usesMobileDataForPhotos = useBookQuery(photosOnMobileDataState.read) ?? false;
 
@@ -24,9 +27,16 @@ export function useBackgroundSync(): void {
     retryQuarantinedRecords(book).catch((error: unknown) => services.crashReporter.reportError(error, 'sync'));
   }, [book, services]);
 
+  useEffect(() => sync.updateStatus({ problem: isPaused ? 'paused' : null }), [sync, isPaused]);
+
+  // A refusal of the server means that the cached tier is out of date.
+  useEffect(() => {
+    if (isRefused) void refreshEntitlements();
+  }, [isRefused, refreshEntitlements]);
+
   // A change to any dependency restarts the tasks, which ends their back-off.
   useEffect(() => {
-    if (token === undefined || network === 'offline') return;
-    return startBackgroundSync({ ...services, book }, sync);
-  }, [services, book, sync, token, network, tier, foregroundCount, usesMobileDataForPhotos]);
+    if (token === undefined || network === 'offline' || isLoading) return;
+    return startBackgroundSync({ ...services, book }, sync, { isPaused });
+  }, [services, book, sync, token, network, isLoading, isPaused, foregroundCount, usesMobileDataForPhotos]);
 }
