@@ -9,6 +9,7 @@ export interface DueClient extends Pick<Client, 'id' | 'firstName' | 'lastName' 
   /** Null if the last visit was imported or typed in. */
   lastService: string | null;
   lastInvitedAt: Instant | null;
+  hasPendingInvitation: boolean;
   /** Whether the last visit was a year ago or more. */
   isLapsed: boolean;
 }
@@ -27,6 +28,14 @@ export function isDue(today: LocalDate): SQL {
 
 function isLapsed(today: LocalDate): SQL<boolean> {
   return sql`${clients.lastVisitOn} <= ${addMonths(today, -12)}`.mapWith(Boolean);
+}
+
+/** Whether an invitation to the client is in the outbox or still being sent. */
+export function hasPendingInvitation(): SQL<boolean> {
+  return sql`clients.id in (
+    select client_id from messages cross join message_recipients on message_id = messages.id
+    where messages.status in ('queued', 'sending', 'failed') and kind = 'returnInvite' and pending_count > 0
+      and message_recipients.status = 'sending')`.mapWith(Boolean);
 }
 
 /** Sorts the most recently due first, with lapsed clients after all others. */
@@ -58,6 +67,7 @@ export function listDueClients({ db }: BookReader, today: LocalDate, limit: numb
         where client_id = clients.id and status = 'done' and local_start >= clients.last_visit_on
         order by local_start desc limit 1)`,
       lastInvitedAt: sql<Instant | null>`(select max(invited_at) from invitations where client_id = clients.id)`,
+      hasPendingInvitation: hasPendingInvitation(),
       isLapsed: isLapsed(today),
     })
     .from(clients)

@@ -33,7 +33,8 @@ export interface GapSearch extends Gap {
   excludedClientId?: string;
 }
 
-export type GapCandidate = GapFit & Omit<DueClient, 'snoozedUntil' | 'lastService' | 'isLapsed'>;
+export type GapCandidate = GapFit &
+  Omit<DueClient, 'snoozedUntil' | 'lastService' | 'isLapsed' | 'hasPendingInvitation'>;
 
 const IS_REACHABLE = sql`(
   (email is not null and not opt_out_email and not ${isOptedOutByClient('email')})

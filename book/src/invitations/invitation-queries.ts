@@ -1,6 +1,6 @@
 import { addDays, toInstant, type LocalDate } from '@regulars/core/time/local-time.ts';
 import { sql } from 'drizzle-orm';
-import { getDueOrder, isDue } from '../clients/due-queries.ts';
+import { getDueOrder, hasPendingInvitation, isDue } from '../clients/due-queries.ts';
 import { clients } from '../clients/tables.ts';
 import type { BookReader } from '../store/database.ts';
 
@@ -26,11 +26,7 @@ export async function getInviteAllSelection(
   const exclusion = sql<'invited' | 'pending' | 'unmarked' | null>`case
     when exists (select 1 from invitations where client_id = clients.id and invited_at >= ${cooldownStart})
       then 'invited'
-    when clients.id in (
-      select client_id from messages cross join message_recipients on message_id = messages.id
-      where created_at >= ${cooldownStart} and kind = 'returnInvite' and pending_count > 0
-        and message_recipients.status = 'sending')
-      then 'pending'
+    when ${hasPendingInvitation()} then 'pending'
     when ${clients.lastBookedOn} is not null then 'unmarked'
   end`;
   const rows = await db

@@ -39,6 +39,14 @@ describe('an invitation', () => {
     expect(await listInvitedIds()).toEqual([]);
   });
 
+  test('shows as pending in the due list while it is queued', async () => {
+    await queueTestMessage({ book, ownerId: 'owner' }, { kind: 'returnInvite', clientIds: [ANA.id] });
+    expect(await listDueClients(book, TEST_TODAY, 10)).toMatchObject([
+      { id: ANA.id, hasPendingInvitation: true },
+      { id: BEN.id, hasPendingInvitation: false },
+    ]);
+  });
+
   test('is recorded once when the message is stored again', async () => {
     await storeResults({ ana: 'sent' });
     await storeResults({ ana: 'delivered' });

@@ -1,4 +1,10 @@
-import { findQuotaShortfall, getChargeSource, getMessagesLeft, getQuotaPeriodStart } from './quota.ts';
+import {
+  findQuotaShortfall,
+  getChargeSource,
+  getLatestPeriodEnd,
+  getMessagesLeft,
+  getQuotaPeriodStart,
+} from './quota.ts';
 
 const ENTITLEMENTS = { tier: 'none', textBalance: 97, emailsUsedThisMonth: 6, textsUsedThisMonth: 3 };
 
@@ -38,4 +44,12 @@ test.each([
 ])('at %s, the month anchored on 31 January starts on %s', (now, expectedDate) => {
   const periodStart = getQuotaPeriodStart(new Date('2027-01-31T12:00:00Z'), new Date(now));
   expect(periodStart.toISOString()).toBe(`${expectedDate}T12:00:00.000Z`);
+});
+
+test.each([
+  ['2027-01-07', '2027-02-07'],
+  ['2027-01-30', '2027-02-28'],
+  ['2027-02-28', '2027-03-31'],
+])('a period that starts on %s has ended by %s', (startDate, expectedDate) => {
+  expect(getLatestPeriodEnd(new Date(`${startDate}T12:00:00Z`))).toEqual(new Date(`${expectedDate}T12:00:00Z`));
 });

@@ -35,3 +35,10 @@ export function getQuotaPeriodStart(anchor: Date, now: Date): Date {
   const hasPassedAnchorDay = start.plus({ months: monthCount }).toMillis() <= now.getTime();
   return start.plus({ months: Math.max(0, hasPassedAnchorDay ? monthCount : monthCount - 1) }).toJSDate();
 }
+
+/** Returns the time by which a period has ended. One that starts on a month's last day may have a later anchor day. */
+export function getLatestPeriodEnd(periodStart: Date): Date {
+  const start = DateTime.fromJSDate(periodStart, { zone: 'utc' });
+  const end = start.plus({ months: 1 });
+  return (start.day === start.daysInMonth ? end.set({ day: end.daysInMonth }) : end).toJSDate();
+}

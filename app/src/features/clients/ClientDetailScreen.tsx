@@ -19,9 +19,11 @@ import { ClientNotes } from './ClientNotes.tsx';
 
 const TAB_LABELS = ['Visits', 'Gallery', 'Notes', 'Messages'] as const;
 
-function ClientDetail({ client }: { client: Client }): ReactElement {
+export type ClientTab = (typeof TAB_LABELS)[number];
+
+function ClientDetail({ client, initialTab = 'Visits' }: { client: Client; initialTab?: ClientTab }): ReactElement {
   const navigation = useAppNavigation();
-  const [selectedTab, setSelectedTab] = useState<(typeof TAB_LABELS)[number]>('Visits');
+  const [selectedTab, setSelectedTab] = useState(initialTab);
   return (
     <Screen
       isScrollable={false}
@@ -58,5 +60,11 @@ function ClientDetail({ client }: { client: Client }): ReactElement {
 }
 
 export function ClientDetailScreen({ route }: ScreenProps<'ClientDetail'>): ReactElement {
-  return <WithRecord kind="client" id={route.params.clientId} render={(client) => <ClientDetail client={client} />} />;
+  return (
+    <WithRecord
+      kind="client"
+      id={route.params.clientId}
+      render={(client) => <ClientDetail client={client} initialTab={route.params.initialTab} />}
+    />
+  );
 }

@@ -1,6 +1,6 @@
 import type { ClientFilter } from '@regulars/book/clients/client-queries.ts';
 import type { ScreenDefinitions } from '../../navigation/routes.ts';
-import { ClientDetailScreen } from './ClientDetailScreen.tsx';
+import { ClientDetailScreen, type ClientTab } from './ClientDetailScreen.tsx';
 import { ClientFormScreen } from './ClientFormScreen.tsx';
 import { ClientNotesFormScreen } from './ClientNotesFormScreen.tsx';
 import { ClientsScreen } from './ClientsScreen.tsx';
@@ -8,7 +8,7 @@ import { ClientsScreen } from './ClientsScreen.tsx';
 declare module '../../navigation/routes.ts' {
   interface ScreenParams {
     Clients: { filter: ClientFilter } | undefined;
-    ClientDetail: { clientId: string };
+    ClientDetail: { clientId: string; initialTab?: ClientTab };
     ClientForm: { clientId: string } | undefined;
     ClientNotesForm: { clientId: string };
   }

@@ -8,6 +8,7 @@ import { Section } from '../../ui/Section.tsx';
 import { TodaySection } from '../appointments/TodaySection.tsx';
 import { UnmarkedVisitsCard } from '../appointments/UnmarkedVisitsCard.tsx';
 import { ExportPrompt } from '../archive/ExportPrompt.tsx';
+import { QueuedMessagesNotice } from '../messages/QueuedMessagesNotice.tsx';
 import { MessagesLeftCard } from '../plans/MessagesLeftCard.tsx';
 import { SyncProgressCard } from '../sync/SyncProgressCard.tsx';
 import { BookingRequestsCard } from '../booking-requests/BookingRequestsCard.tsx';
@@ -25,6 +26,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
       <SyncProgressCard />
       <OutboxNotice />
       <FailedRemindersNotice />
+      <QueuedMessagesNotice />
       {summary && (
         <>
           {summary.clientCount === 0 && <WelcomeCard />}

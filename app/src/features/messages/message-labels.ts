@@ -6,6 +6,9 @@ import type { IconName } from '../../ui/Icon.tsx';
 export const CHANNEL_LABELS: Record<Channel, string> = { email: 'Email', text: 'Text' };
 export const CHANNEL_ICONS: Record<Channel, IconName> = { email: 'email-outline', text: 'message-outline' };
 
+/** Fills {first_name} where a message is shown for no particular client. */
+export const FIRST_NAME_PLACEHOLDER = '(first name)';
+
 export const KIND_LABELS: Record<MessageKind, string> = {
   general: 'Message',
   returnInvite: 'Invitation',

@@ -1,6 +1,6 @@
 import type { Entitlements } from '@regulars/core/plans/entitlements.ts';
 import { getTierName } from '@regulars/core/plans/products.ts';
-import { FREE_EMAILS_PER_MONTH, getMessagesLeft } from '@regulars/core/plans/quota.ts';
+import { FREE_EMAILS_PER_MONTH, getLatestPeriodEnd, getMessagesLeft } from '@regulars/core/plans/quota.ts';
 import type { Subscription } from '@regulars/core/plans/subscription.ts';
 import { toLocalDate } from '@regulars/core/time/local-time.ts';
 import type { ReactElement } from 'react';
@@ -40,8 +40,14 @@ export function CurrentPlanCard({ entitlements, subscription }: CurrentPlanCardP
   const { profile, formatter, today } = useProfile();
   const tierName = getTierName(entitlements.tier);
 
+  function describeFreeTier(): string {
+    if (entitlements.emailsUsedThisMonth === 0) return `${FREE_EMAILS_PER_MONTH} emails a month, and texts from packs`;
+    const resetDate = toLocalDate(getLatestPeriodEnd(new Date(entitlements.periodStart)), profile.timezone);
+    return `Back to ${FREE_EMAILS_PER_MONTH} emails by ${formatter.formatNearbyDate(resetDate, today)}`;
+  }
+
   function describeStatus(): string {
-    if (entitlements.tier === 'none') return `${FREE_EMAILS_PER_MONTH} emails a month, and texts from packs`;
+    if (entitlements.tier === 'none') return describeFreeTier();
     if (!subscription?.expiresAt) return 'Active';
     const date = formatter.formatNearbyDate(toLocalDate(subscription.expiresAt, profile.timezone), today);
     return `${STATUS_LABELS[subscription.status]} ${date}`;

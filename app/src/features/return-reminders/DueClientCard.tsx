@@ -8,7 +8,7 @@ import { useProfile } from '../../state/ProfileProvider.tsx';
 import { Badge } from '../../ui/Badge.tsx';
 import { Button } from '../../ui/Button.tsx';
 import { Card } from '../../ui/Card.tsx';
-import { Icon } from '../../ui/Icon.tsx';
+import { Icon, type IconName } from '../../ui/Icon.tsx';
 import { Row } from '../../ui/layout.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { Text } from '../../ui/Text.tsx';
@@ -20,36 +20,43 @@ interface DueClientCardProps {
   onSnooze: (client: DueClient) => void;
 }
 
-export function InvitedLabel({ invitedAt }: { invitedAt: Instant }): ReactElement {
-  const { profile, formatter, today } = useProfile();
-  const invitedOn = toLocalDate(invitedAt, profile.timezone);
+function InvitationStatus({ icon, label }: { icon: IconName; label: string }): ReactElement {
   return (
     <Row gap="xs" style={{ paddingBottom: spacing.md }}>
-      <Icon name="check" size={16} color="accent" />
+      <Icon name={icon} size={16} color="accent" />
       <Text variant="label" color="accent">
-        {invitedOn === today ? 'Invited today' : `Invited on ${formatter.formatNearbyDate(invitedOn, today)}`}
+        {label}
       </Text>
     </Row>
   );
+}
+
+export function InvitedLabel({ invitedAt }: { invitedAt: Instant }): ReactElement {
+  const { profile, formatter, today } = useProfile();
+  const invitedOn = toLocalDate(invitedAt, profile.timezone);
+  const label = invitedOn === today ? 'Invited today' : `Invited on ${formatter.formatNearbyDate(invitedOn, today)}`;
+  return <InvitationStatus icon="check" label={label} />;
 }
 
 export function DueClientCard({ client, onSnooze }: DueClientCardProps): ReactElement {
   const navigation = useAppNavigation();
   const { profile, formatter, today } = useProfile();
   const name = formatClientName(client);
-  const { lastInvitedAt } = client;
+  const { lastInvitedAt, hasPendingInvitation } = client;
+  const lastVisitDate = formatter.formatDate(client.lastVisitOn, client.isLapsed ? 'shortWithYear' : 'short');
   // An invitation from before the last visit has already done its job.
   const hasOpenInvitation = lastInvitedAt !== null && toLocalDate(lastInvitedAt, profile.timezone) > client.lastVisitOn;
   return (
     <Card role="group" aria-label={name} style={{ gap: 0, paddingTop: 0, paddingBottom: spacing.md }}>
       <ListRow
         title={name}
-        subtitle={`${client.lastService || 'Last visit'} on ${formatter.formatNearbyDate(client.lastVisitOn, today)}`}
+        subtitle={`${client.lastService || 'Last visit'} on ${lastVisitDate}`}
         leading={<ClientAvatar client={client} />}
         trailing={<Badge tone={client.isLapsed ? 'neutral' : 'attention'} label={formatOverdue(client.dueOn, today)} />}
         onPress={() => navigation.navigate('ClientDetail', { clientId: client.id })}
       />
       {hasOpenInvitation && <InvitedLabel invitedAt={lastInvitedAt} />}
+      {hasPendingInvitation && <InvitationStatus icon="clock-outline" label="Invitation waiting in Messages" />}
       <Row gap="sm">
         <Button
           fill

@@ -12,6 +12,8 @@ import type { DraftState } from './use-draft.ts';
 import { useSendDraft } from './use-send-draft.ts';
 import { useSendFromOwnPhone } from './use-send-from-own-phone.ts';
 
+const SIGNED_OUT_HINTS = { email: 'Send needs a free account', text: 'Send needs an account and a pack' };
+
 function CostSummary({ draft: { channel, audience } }: { draft: DraftState }): ReactElement | null {
   const { entitlements, isLoading } = useEntitlements();
   const isSignedIn = useSession() !== null;
@@ -25,7 +27,7 @@ function CostSummary({ draft: { channel, audience } }: { draft: DraftState }): R
   const parts = [
     `Uses ${formatCount(cost, channel)}`,
     showsBalance && balance,
-    !isSignedIn && 'Send needs a free account',
+    !isSignedIn && SIGNED_OUT_HINTS[channel],
     isSignedIn && isOffline && 'queued while offline',
   ];
   return (

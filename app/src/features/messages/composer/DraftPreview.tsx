@@ -10,6 +10,7 @@ import { Section } from '../../../ui/Section.tsx';
 import { Text } from '../../../ui/Text.tsx';
 import { useColors } from '../../../ui/theme/ThemeProvider.tsx';
 import { radius, spacing } from '../../../ui/theme/tokens.ts';
+import { FIRST_NAME_PLACEHOLDER } from '../message-labels.ts';
 import type { DraftState } from './use-draft.ts';
 
 function EmailPreview({ subject, body, values, links }: MessageText & MergeContext): ReactElement {
@@ -55,9 +56,9 @@ function TextPreview(props: MessageText & MergeContext): ReactElement {
 export function DraftPreview({ draft }: { draft: DraftState }): ReactElement | null {
   const { form, channel, audience, mergeContext } = draft;
   const [subject, body] = useWatch({ control: form.control, name: ['subject', 'body'] });
+  const firstName = (audience.reachable[0] ?? draft.recipients?.[0])?.firstName;
   if (body.trim() === '') return null;
 
-  const firstName = (audience.reachable[0] ?? draft.recipients?.[0])?.firstName;
   const Preview = channel === 'email' ? EmailPreview : TextPreview;
   return (
     <Section title={firstName ? `Preview for ${firstName}` : 'Preview'}>
@@ -66,7 +67,7 @@ export function DraftPreview({ draft }: { draft: DraftState }): ReactElement | n
           subject={subject}
           body={body}
           links={mergeContext.links}
-          values={{ ...mergeContext.values, first_name: firstName }}
+          values={{ ...mergeContext.values, first_name: firstName ?? FIRST_NAME_PLACEHOLDER }}
         />
       </View>
     </Section>

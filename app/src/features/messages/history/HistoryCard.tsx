@@ -94,7 +94,7 @@ function ReplyCard({ item, isOnClientPage }: HistoryCardProps<ReplyItem>): React
   function openReply(): void {
     if (!client || !clientId) textFromOwnPhone.run();
     else if (isOnClientPage) navigation.navigate('Composer', { clientIds: [clientId], channel: 'text' });
-    else navigation.navigate('ClientDetail', { clientId });
+    else navigation.navigate('ClientDetail', { clientId, initialTab: 'Messages' });
   }
 
   return (

@@ -18,7 +18,7 @@ import { ScreenList } from '../../../ui/screen/ScreenList.tsx';
 import { Section } from '../../../ui/Section.tsx';
 import { Text } from '../../../ui/Text.tsx';
 import { ClientAvatar } from '../../clients/ClientAvatar.tsx';
-import { CHANNEL_LABELS, formatRecipientName, KIND_LABELS } from '../message-labels.ts';
+import { CHANNEL_LABELS, FIRST_NAME_PLACEHOLDER, formatRecipientName, KIND_LABELS } from '../message-labels.ts';
 import { useMessageRefresh } from '../use-message-refresh.ts';
 import { hasMessageActions, MessageActions } from './MessageActions.tsx';
 import { getMessageBadges, getRecipientBadge } from './status-labels.ts';
@@ -43,7 +43,7 @@ function SendProgress({ message }: { message: Message }): ReactElement {
 
 function MessageSummary({ message, firstName }: { message: Message; firstName: string | undefined }): ReactElement {
   const { fillText } = useHistoryFormat();
-  const name = message.recipientCount === 1 ? firstName : '(first name)';
+  const name = message.recipientCount === 1 ? firstName : FIRST_NAME_PLACEHOLDER;
   return (
     <Column gap="md">
       {message.status === 'queued' && (
