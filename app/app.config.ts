@@ -37,11 +37,13 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
   primaryColor: ACCENT_COLOR,
+  extra: { eas: { projectId: process.env.EAS_PROJECT_ID } },
   ios: {
     bundleIdentifier: APPLICATION_ID,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
     infoPlist: {
+      LSApplicationQueriesSchemes: ['tel', 'mailto'],
       // react-native-image-crop-picker has no config plugin.
       NSCameraUsageDescription: 'Regulars uses the camera to take photos of your work for a client’s gallery.',
       NSPhotoLibraryUsageDescription: 'Regulars adds the photos you choose to a client’s gallery.',

@@ -8,7 +8,8 @@ async function openUrl(url: string, failureMessage: string): Promise<void> {
   try {
     await Linking.openURL(url);
   } catch {
-    throw new UserError(failureMessage);
+    // iOS also rejects when the owner cancels its confirmation of a call.
+    if (!(await Linking.canOpenURL(url))) throw new UserError(failureMessage);
   }
 }
 
