@@ -27,4 +27,4 @@ function createProject(platform) {
 }
 
 /** Every `*.test.tsx`, rendered with React Native's own components for each platform. */
-export default { projects: ['ios', 'android'].map(createProject), testTimeout: 120_000 };
+export default { projects: ['ios', 'android'].map(createProject), maxWorkers: 2, testTimeout: 120_000 };

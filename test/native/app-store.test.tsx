@@ -2,9 +2,6 @@ import { createAppStore } from '@regulars/app/device/app-store.ts';
 import { Platform } from 'react-native';
 import Purchases, { PURCHASES_ERROR_CODE } from 'react-native-purchases';
 
-/** The library loads its browser fallback, an ES module, even on phones. */
-jest.mock('@revenuecat/purchases-js-hybrid-mappings', () => ({}));
-
 const IS_ANDROID = Platform.OS === 'android';
 const OWN_STORE = IS_ANDROID ? 'PLAY_STORE' : 'APP_STORE';
 const OTHER_STORE = IS_ANDROID ? 'APP_STORE' : 'PLAY_STORE';

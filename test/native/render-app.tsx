@@ -1,3 +1,5 @@
+import { navigationRef } from '@regulars/app/navigation/routes.ts';
+import { openBook } from '@regulars/book/book.ts';
 import { randomUUID } from 'node:crypto';
 import { App } from '@regulars/app/App.tsx';
 import { createHttpClient } from '@regulars/app/backend/http-client.ts';
@@ -5,10 +7,19 @@ import { createMessageSender } from '@regulars/app/backend/message-sender.ts';
 import { createObservable } from '@regulars/app/state/observable.ts';
 import { NEW_YORK_DEFAULTS } from '@regulars/dev/node/node-book.ts';
 import { openNodeSqliteDriver } from '@regulars/dev/node/sqlite-driver.ts';
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated';
 import { openTestBook } from '../support/book.ts';
 import { createTestLocalBackend } from '../support/local-backend.ts';
 import { createMemorySessionStore } from '../support/session.ts';
+
+// A pass-through spy. Screens are notified only of commits on the `Book` that the app itself opened.
+jest.mock('@regulars/book/book.ts', () => ({
+  openBook: jest.fn(jest.requireActual('@regulars/book/book.ts').openBook),
+}));
+
+// Reanimated warns about react-native-sortables' hooks, and about mocked views, which have no native tag.
+configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 
 /** Renders the whole app, offline, on a real SQLite book that `seedBook` can fill first. */
 export async function renderApp({ seedBook = async () => {}, ...overrides } = {}) {
@@ -52,8 +63,12 @@ export async function renderApp({ seedBook = async () => {}, ...overrides } = {}
     ...overrides,
   };
   await render(<App services={services} />);
-  await screen.findByRole('button', { name: /^Total clients/ });
-  return { book, services };
+  await screen.findByRole('button', { name: /^Total clients/, includeHiddenElements: true });
+  return { book: await openBook.mock.results.at(-1).value, services };
+}
+
+export function openScreen(screenName, params) {
+  return act(() => navigationRef.navigate('HomeTab', { screen: screenName, params }));
 }
 
 export async function pressControl(name, role = 'button') {

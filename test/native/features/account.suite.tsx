@@ -1,8 +1,8 @@
 import { accountLinkState } from '@regulars/book/account/account-link.ts';
 import { createObservable } from '@regulars/app/state/observable.ts';
 import { screen } from '@testing-library/react-native';
-import { createTestLocalBackend } from '../support/local-backend.ts';
-import { pressControl, renderApp, typeText } from './render-app.tsx';
+import { createTestLocalBackend } from '../../support/local-backend.ts';
+import { pressControl, renderApp, typeText } from '../render-app.tsx';
 
 const PASSWORD = 'correct horse battery';
 

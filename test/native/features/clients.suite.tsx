@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { pressControl, renderApp, typeText } from './render-app.tsx';
+import { pressControl, renderApp, typeText } from '../render-app.tsx';
 
 test('Call dials the E.164 number of a client added through the form', async () => {
   const { services } = await renderApp();

@@ -1,8 +1,8 @@
 import { accountLinkState } from '@regulars/book/account/account-link.ts';
 import { photosOnMobileDataState } from '@regulars/book/sync/sync-state.ts';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { createMemorySessionStore } from '../support/session.ts';
-import { pressControl, renderApp } from './render-app.tsx';
+import { createMemorySessionStore } from '../../support/session.ts';
+import { pressControl, renderApp } from '../render-app.tsx';
 
 const ACCOUNT = { ownerId: 'owner', email: 'owner@example.com' };
 

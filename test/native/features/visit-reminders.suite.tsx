@@ -1,6 +1,6 @@
 import { getProfile } from '@regulars/book/profile/profile.ts';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { pressControl, renderApp, typeText } from './render-app.tsx';
+import { pressControl, renderApp, typeText } from '../render-app.tsx';
 
 async function openVisitReminders() {
   const { book } = await renderApp();

@@ -8,8 +8,8 @@ import { ApiError } from '@regulars/core/api/api-error.ts';
 import { declineBookingRequestRoute, listBookingRequestsRoute } from '@regulars/core/booking/booking-request-routes.ts';
 import { getPublicationRoute } from '@regulars/core/website/website-routes.ts';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { createMemorySessionStore } from '../support/session.ts';
-import { pressControl, renderApp, typeText } from './render-app.tsx';
+import { createMemorySessionStore } from '../../support/session.ts';
+import { pressControl, renderApp, typeText } from '../render-app.tsx';
 
 const ACCOUNT = { ownerId: 'owner', email: 'owner@example.com' };
 const SITE_URL = 'https://regulars.example/s/ana-cuts';

@@ -1,6 +1,6 @@
 import { createMemoryReader } from '@regulars/dev/node/import-bytes.ts';
 import { screen } from '@testing-library/react-native';
-import { pressControl, renderApp } from './render-app.tsx';
+import { pressControl, renderApp } from '../render-app.tsx';
 
 test('a file is mapped, previewed and imported', async () => {
   const reader = createMemoryReader(new Uint8Array(Buffer.from('Name,Birthday\nKai Ito,03/04/1990')));

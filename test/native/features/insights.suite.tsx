@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { addClientWithVisits, createVisits } from '../support/insights.ts';
-import { pressControl, renderApp } from './render-app.tsx';
+import { addClientWithVisits, createVisits } from '../../support/insights.ts';
+import { pressControl, renderApp } from '../render-app.tsx';
 
 async function openTab(name) {
   await renderApp({

@@ -1,7 +1,7 @@
 import { addClient } from '@regulars/book/clients/client-commands.ts';
 import { listNotes } from '@regulars/book/notes/note-queries.ts';
 import { screen } from '@testing-library/react-native';
-import { pressControl, renderApp, typeText } from './render-app.tsx';
+import { pressControl, renderApp, typeText } from '../render-app.tsx';
 
 async function openFromMore(name) {
   const app = await renderApp();

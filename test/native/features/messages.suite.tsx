@@ -11,8 +11,8 @@ import {
   createSentMessage,
   linkBook,
   queueTestMessage,
-} from '../support/messages.ts';
-import { pressControl, renderApp, typeText } from './render-app.tsx';
+} from '../../support/messages.ts';
+import { pressControl, renderApp, typeText } from '../render-app.tsx';
 
 /** Renders the app online and signed in on the SQLite stand-ins, with two due clients. */
 async function renderSignedInApp(seedBook = async () => {}) {

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { addTestClient, addTestVisit } from '../support/appointments.ts';
-import { pressControl, renderApp, typeText } from './render-app.tsx';
+import { addTestClient, addTestVisit } from '../../support/appointments.ts';
+import { pressControl, renderApp, typeText } from '../render-app.tsx';
 
 function renderWithVisit(localStart = '2027-01-07T11:00') {
   return renderApp({

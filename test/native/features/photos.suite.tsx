@@ -3,8 +3,8 @@ import { savePhotoFile } from '@regulars/book/photos/photo-files.ts';
 import { getPhotoPath } from '@regulars/book/photos/photo-paths.ts';
 import { photoCollection } from '@regulars/book/photos/tables.ts';
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { createEncodedPhoto } from '../support/archive.ts';
-import { pressControl, renderApp, typeText } from './render-app.tsx';
+import { createEncodedPhoto } from '../../support/archive.ts';
+import { pressControl, renderApp, typeText } from '../render-app.tsx';
 
 const addAna = (book, values) => book.write((tx) => addClient(tx, { firstName: 'Ana', lastName: 'Ruiz', ...values }));
 

@@ -2,9 +2,9 @@ import { accountLinkState } from '@regulars/book/account/account-link.ts';
 import { addClient } from '@regulars/book/clients/client-commands.ts';
 import { photoCollection } from '@regulars/book/photos/tables.ts';
 import { screen, waitFor } from '@testing-library/react-native';
-import { createMemoryReader, exportToBytes } from '../support/archive.ts';
-import { openTestBook } from '../support/book.ts';
-import { pressControl, renderApp } from './render-app.tsx';
+import { createMemoryReader, exportToBytes } from '../../support/archive.ts';
+import { openTestBook } from '../../support/book.ts';
+import { pressControl, renderApp } from '../render-app.tsx';
 
 /** Opens Export on a synced book that has not downloaded its one photo. */
 async function openExport() {
