@@ -6,7 +6,7 @@ import getPort from 'get-port';
 
 const SERVER_ENTRY_PATH = fileURLToPath(new URL('../../server/src/main.ts', import.meta.url));
 
-interface ServerProcess {
+export interface ServerProcess {
   url: string;
   /** Sends `signal` and waits for the process to exit. */
   stop(signal?: NodeJS.Signals): Promise<void>;

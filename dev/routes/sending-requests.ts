@@ -55,7 +55,7 @@ export const SENDING_REQUESTS: SampleRequestFactories = {
     await context.db.update(recipients).set({ status: 'unknown' }).where(matchRecipients(emailRecipient));
     return { params: { messageId }, json: { clientIds: [clientId], addresses: [address] } };
   },
-  'POST /owners/:ownerId/history-erasures': () => ({ json: { clientIds: [randomUUID()] } }),
+  'POST /owners/:ownerId/history-erasures': () => ({ json: { clientIds: [randomUUID()], replyIds: [randomUUID()] } }),
   'GET /owners/:ownerId/opt-outs': () => ({}),
   'GET /owners/:ownerId/replies': () => ({ query: { after: '0' } }),
   'GET /owners/:ownerId/reminders': () => ({ query: { limit: '20' } }),

@@ -24,7 +24,7 @@ import { getSamplePerson } from './sample-people.ts';
 import { generateSchedules, MAX_NOTICE_DAYS, TODAY_VISITS, type ClientSchedule } from './sample-schedule.ts';
 import { addStudioDetails } from './sample-studio.ts';
 
-const SAMPLE_SIZES = {
+export const SAMPLE_SIZES = {
   studio: { clientCount: 410, visitCount: 4000 },
   usual: { clientCount: 500, visitCount: 5000 },
   large: { clientCount: 5000, visitCount: 50_000 },

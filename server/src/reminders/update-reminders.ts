@@ -107,12 +107,15 @@ export async function updateReminders(
   await expireOutdatedMessages(tx, ownerId, updates, now);
 }
 
+/** `cancelledStartAt` keeps a phone from scheduling the same message again. */
+export const CANCELLATION_COLUMNS = { cancelledStartAt: sql`${reminders.message} ->> 'startAt'`, message: null, dueAt: null };
+
 /** Returns whether the message was still waiting. */
 export async function cancelReminder(tx: Transaction, ownerId: string, key: ReminderKey): Promise<boolean> {
   await lockOwner(tx, ownerId);
   const { rowCount } = await tx
     .update(reminders)
-    .set({ cancelledStartAt: sql`${reminders.message} ->> 'startAt'`, message: null, dueAt: null })
+    .set(CANCELLATION_COLUMNS)
     .where(and(matchReminder(ownerId, key), isNotNull(reminders.dueAt)));
   return rowCount === 1;
 }
