@@ -229,6 +229,7 @@ CREATE INDEX "pack_transactions_by_owner" ON "pack_transactions" USING btree ("o
 CREATE INDEX "messages_by_revision" ON "messages" USING btree ("owner_id","revision");--> statement-breakpoint
 CREATE INDEX "messages_by_expiry" ON "messages" USING btree ("owner_id","expires_at");--> statement-breakpoint
 CREATE INDEX "message_recipients_pending" ON "message_recipients" USING btree ("owner_id","message_id","next_round","index") WHERE status = 'sending';--> statement-breakpoint
+CREATE INDEX "message_recipients_by_client" ON "message_recipients" USING btree ("owner_id","client_id");--> statement-breakpoint
 CREATE INDEX "message_recipients_by_address" ON "message_recipients" USING btree ("owner_id","address");--> statement-breakpoint
 CREATE INDEX "ledger_entries_by_period" ON "ledger_entries" USING btree ("owner_id","period_start");--> statement-breakpoint
 CREATE INDEX "ledger_entries_by_time" ON "ledger_entries" USING btree ("owner_id","created_at");--> statement-breakpoint
@@ -237,6 +238,7 @@ CREATE INDEX "reminders_waiting_by_owner" ON "reminders" USING btree ("owner_id"
 CREATE INDEX "replies_by_revision" ON "replies" USING btree ("owner_id","revision");--> statement-breakpoint
 CREATE UNIQUE INDEX "cloud_commits_by_token" ON "cloud_commits" USING btree ("owner_id","token");--> statement-breakpoint
 CREATE INDEX "cloud_records_by_sequence" ON "cloud_records" USING btree ("owner_id","sequence");--> statement-breakpoint
+CREATE INDEX "cloud_records_by_parent" ON "cloud_records" USING btree ("owner_id","collection","parent_id") WHERE parent_id is not null;--> statement-breakpoint
 CREATE INDEX "cloud_records_by_time" ON "cloud_records" USING btree ("owner_id","end_ms","start_ms") WHERE end_ms is not null;--> statement-breakpoint
 CREATE INDEX "text_conversations_by_numbers" ON "text_conversations" USING btree ("numbers_hash");--> statement-breakpoint
 CREATE INDEX "rate_limit_windows_by_expiry" ON "rate_limit_windows" USING btree ("expires_at");--> statement-breakpoint

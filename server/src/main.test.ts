@@ -10,7 +10,12 @@ import { getUnsubscribeUrl } from '../../test/support/sending.ts';
 import { waitUntil } from '../../test/support/wait-until.ts';
 
 const CREDENTIALS = { email: 'owner@example.com', password: 'correct horse battery' };
-const MESSAGE = { channel: 'email', recipients: [{ clientId: 'ana-ruiz', to: 'ana@example.com' }], subject: 'Balayage', body: 'See you soon' };
+const MESSAGE = {
+  channel: 'email',
+  recipients: [{ clientId: 'ana-ruiz', to: 'ana@example.com' }],
+  subject: 'Balayage',
+  body: 'See you soon',
+};
 
 let database;
 let smtp;
@@ -26,7 +31,12 @@ afterAll(async () => {
 });
 
 function spawnServer(overrides = {}) {
-  const requiredSettings = { DATABASE_URL: database.url, PUBLIC_URL: 'https://regulars.example', SMTP_URL: smtp.url, MAIL_FROM: 'mail@regulars.example' };
+  const requiredSettings = {
+    DATABASE_URL: database.url,
+    PUBLIC_URL: 'https://regulars.example',
+    SMTP_URL: smtp.url,
+    MAIL_FROM: 'mail@regulars.example',
+  };
   const child = spawn(process.execPath, [join(import.meta.dirname, 'main.ts')], {
     cwd: createTestDirectory(),
     env: { ...process.env, ...requiredSettings, HOST: '127.0.0.1', PORT: '0', ...overrides },
@@ -84,9 +94,17 @@ describe('after a sign-up, a send, an unsubscribe and SIGTERM', () => {
     await postJson(`${url}/auth/confirm`, { code: await waitForCode({ smtp }, CREDENTIALS.email, 'Confirm') }, token);
     sendResponse = await (await postJson(`${url}/owners/${ownerId}/messages`, MESSAGE, token)).json();
     const { pathname: unsubscribePath } = new URL(getUnsubscribeUrl(smtp.mails.at(-1)));
-    for (const path of [unsubscribePath, `${unsubscribePath}/unknown`, `${unsubscribePath}%`]) await postJson(url + path, MESSAGE, token);
+    for (const path of [unsubscribePath, `${unsubscribePath}/unknown`, `${unsubscribePath}%`])
+      await postJson(url + path, MESSAGE, token);
 
-    privateValues = [token, unsubscribePath, MESSAGE.subject, MESSAGE.body, ...Object.values(CREDENTIALS), ...Object.values(MESSAGE.recipients[0])];
+    privateValues = [
+      token,
+      unsubscribePath,
+      MESSAGE.subject,
+      MESSAGE.body,
+      ...Object.values(CREDENTIALS),
+      ...Object.values(MESSAGE.recipients[0]),
+    ];
     server.child.kill('SIGTERM');
     await server.exitCode;
   });

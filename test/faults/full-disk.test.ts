@@ -39,7 +39,10 @@ async function expectBookUnchanged() {
 
 test.each([
   ['a save', () => book.write((tx) => addClient(tx, LARGE_CLIENT))],
-  ['an import', () => importContent(book, ['First name,Email', ...range(600).map((index) => `Ana,ana${index}@example.com`)])],
+  [
+    'an import',
+    () => importContent(book, ['First name,Email', ...range(600).map((index) => `Ana,ana${index}@example.com`)]),
+  ],
   ['a restore', restoreLargerArchive],
 ])('%s into a full database leaves the book as it was', async (_name, runOperation) => {
   await fillDatabase();

@@ -18,9 +18,12 @@ test('a process killed before the commit of a migration leaves the book as it wa
   expect(await dumpBook(await reopenBook(directory))).toEqual(previousDump);
 });
 
-test.each(['before COMMIT', 'after COMMIT'])('a migration killed at "%s" is applied once by the next start', async (killPoint) => {
-  const { directory } = await killOperationAt(killPoint, 'migrate', NEXT_MIGRATION);
-  migrations.push(NEXT_MIGRATION);
-  const rows = await (await reopenBook(directory)).db.select().from(clients);
-  expect(rows.map(({ lastName }) => lastName)).toEqual(['migrated', 'migrated']);
-});
+test.each(['before COMMIT', 'after COMMIT'])(
+  'a migration killed at "%s" is applied once by the next start',
+  async (killPoint) => {
+    const { directory } = await killOperationAt(killPoint, 'migrate', NEXT_MIGRATION);
+    migrations.push(NEXT_MIGRATION);
+    const rows = await (await reopenBook(directory)).db.select().from(clients);
+    expect(rows.map(({ lastName }) => lastName)).toEqual(['migrated', 'migrated']);
+  },
+);

@@ -29,7 +29,10 @@ export async function killOperationAt(killPoint, operationName, input) {
   const inputPath = join(createTestDirectory(), 'input');
   writeFileSync(inputPath, input);
   const child = spawnSync(process.execPath, [SCRIPT_PATH, directory, killPoint, operationName, inputPath]);
-  expect({ signal: child.signal, stderr: String(child.stderr) }).toEqual({ signal: 'SIGKILL', stderr: expect.any(String) });
+  expect({ signal: child.signal, stderr: String(child.stderr) }).toEqual({
+    signal: 'SIGKILL',
+    stderr: expect.any(String),
+  });
   return { directory, previousDump };
 }
 

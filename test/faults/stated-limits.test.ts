@@ -34,8 +34,18 @@ test.each([
   ['POST /auth/signup', 'json.password', 200, createText],
   [SEND, 'json.subject', 300, createText],
   [SEND, 'json.body', 10_000, createText],
-  [SEND, 'json.recipients', 10_000, createListFactory((index) => ({ clientId: String(index), to: null, firstName: 'Ana', optedOut: true }))],
-  ['POST /owners/:ownerId/reminders', 'json.updates', 200, createListFactory(() => createReminderUpdate(backend.clock.now()))],
+  [
+    SEND,
+    'json.recipients',
+    10_000,
+    createListFactory((index) => ({ clientId: String(index), to: null, firstName: 'Ana', optedOut: true })),
+  ],
+  [
+    'POST /owners/:ownerId/reminders',
+    'json.updates',
+    200,
+    createListFactory(() => createReminderUpdate(backend.clock.now())),
+  ],
   ['POST /owners/:ownerId/changes', 'json.changes', 1000, createListFactory(() => ({}))],
   ['GET /owners/:ownerId/clients', 'query.limit', 1000, String],
   [PUBLISH, 'json.slug', 30, createText],
@@ -74,6 +84,10 @@ test('a site with 500 unanswered requests refuses another', async () => {
   const row = { ownerId: account.ownerId, createdAt: backend.clock.now(), submission: {} };
   await backend.db.delete(bookingRequests);
   await backend.db.insert(bookingRequests).values(Array(500).fill(row));
-  const response = await sendSampleRequest(backend, REQUEST_BOOKING, await prepareSampleRequest(account, REQUEST_BOOKING));
+  const response = await sendSampleRequest(
+    backend,
+    REQUEST_BOOKING,
+    await prepareSampleRequest(account, REQUEST_BOOKING),
+  );
   expect(await response.text()).toContain('Please contact us directly');
 });

@@ -8,7 +8,10 @@ import { CANCELLATION_COLUMNS } from '../reminders/update-reminders.ts';
 import type { Transaction } from './connection.ts';
 
 /** A restored database does not know what was sent after its backup. This stops whatever may have been. */
-export async function settleRestore(tx: Transaction, now: Date): Promise<{ recipientCount: number; reminderCount: number }> {
+export async function settleRestore(
+  tx: Transaction,
+  now: Date,
+): Promise<{ recipientCount: number; reminderCount: number }> {
   const isPending = eq(recipients.status, 'sending');
   const messageKeys = await tx
     .selectDistinct({ ownerId: recipients.ownerId, messageId: recipients.messageId })
@@ -19,10 +22,10 @@ export async function settleRestore(tx: Transaction, now: Date): Promise<{ recip
     await markMessageChanged(tx, key, now);
   }
 
-  const recipientUpdate = await tx.update(recipients).set({ ...UNKNOWN_OUTCOME, isClaimed: false }).where(isPending);
-  const reminderUpdate = await tx
-    .update(reminders)
-    .set(CANCELLATION_COLUMNS)
-    .where(lte(reminders.dueAt, now));
+  const recipientUpdate = await tx
+    .update(recipients)
+    .set({ ...UNKNOWN_OUTCOME, isClaimed: false })
+    .where(isPending);
+  const reminderUpdate = await tx.update(reminders).set(CANCELLATION_COLUMNS).where(lte(reminders.dueAt, now));
   return { recipientCount: recipientUpdate.rowCount ?? 0, reminderCount: reminderUpdate.rowCount ?? 0 };
 }

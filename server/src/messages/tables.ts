@@ -76,6 +76,7 @@ export const recipients = pgTable(
     index('message_recipients_pending')
       .on(table.ownerId, table.messageId, table.nextRound, table.index)
       .where(sql`status = 'sending'`),
+    index('message_recipients_by_client').on(table.ownerId, table.clientId),
     index('message_recipients_by_address').on(table.ownerId, table.address),
   ],
 );

@@ -2,7 +2,7 @@ import type { Channel } from '@regulars/core/messages/message.ts';
 import { getQuietHoursEnd, isInQuietHours } from '@regulars/core/messages/quiet-hours.ts';
 import { listDestinations, type VisitMessage } from '@regulars/core/reminders/visit-message.ts';
 import { MINUTE_MS, toInstant, toLocalDateTime } from '@regulars/core/time/local-time.ts';
-import { and, eq, isNotNull, type SQL } from 'drizzle-orm';
+import { and, eq, isNotNull, lt, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { ServerContext } from '../context.ts';
 import type { Database } from '../database/connection.ts';
@@ -67,4 +67,26 @@ export async function planDispatches(
     // Without a carrier, a text is planned only as a last resort, so that the owner is told of its refusal.
     return plans.find(({ channel }) => channel === 'email' || textCarrier) ?? plans[0] ?? [];
   });
+}
+
+/** Returns plans that include the `minCount` soonest. No plan precedes its row's `dueAt`, so later rows are not read. */
+export async function planSoonestDispatches(
+  context: ServerContext,
+  ownerId: string,
+  minCount: number,
+): Promise<DispatchPlan[]> {
+  const { db } = context;
+  for (let rowCount = 2 * minCount; ; rowCount *= 2) {
+    const [firstUnreadRow] = await db
+      .select({ dueAt: reminders.dueAt })
+      .from(reminders)
+      .where(and(eq(reminders.ownerId, ownerId), isNotNull(reminders.dueAt)))
+      .orderBy(reminders.dueAt)
+      .offset(rowCount)
+      .limit(1);
+    const cutoff = firstUnreadRow?.dueAt;
+    if (!cutoff) return planDispatches(context, db, ownerId);
+    const plans = await planDispatches(context, db, ownerId, lt(reminders.dueAt, cutoff));
+    if (plans.filter(({ sendAt }) => sendAt < cutoff).length >= minCount) return plans;
+  }
 }

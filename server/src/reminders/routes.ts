@@ -11,7 +11,7 @@ import type { FastifyInstance } from 'fastify';
 import type { ServerContext } from '../context.ts';
 import { registerRoute } from '../http/register-route.ts';
 import { messages, recipients } from '../messages/tables.ts';
-import { planDispatches, type DispatchPlan } from './dispatch-plan.ts';
+import { planDispatches, planSoonestDispatches, type DispatchPlan } from './dispatch-plan.ts';
 import { cancelReminder, updateReminders } from './update-reminders.ts';
 
 function toWaitingReminder({ kind, appointmentId, message, channel, sendAt }: DispatchPlan): WaitingReminder {
@@ -37,7 +37,9 @@ export function registerReminderRoutes(app: FastifyInstance, context: ServerCont
   });
 
   registerRoute(app, listRemindersRoute, async ({ ownerId, query }) => {
-    const plans = await planDispatches(context, db, ownerId);
+    const plans = query.limit
+      ? await planSoonestDispatches(context, ownerId, query.limit)
+      : await planDispatches(context, db, ownerId);
     return {
       reminders: sortBy(plans.map(toWaitingReminder), ['dueAt', 'startAt']).slice(0, query.limit),
       failedCount: await countFailedVisitMessages(context, ownerId),

@@ -108,7 +108,11 @@ export async function updateReminders(
 }
 
 /** `cancelledStartAt` keeps a phone from scheduling the same message again. */
-export const CANCELLATION_COLUMNS = { cancelledStartAt: sql`${reminders.message} ->> 'startAt'`, message: null, dueAt: null };
+export const CANCELLATION_COLUMNS = {
+  cancelledStartAt: sql`${reminders.message} ->> 'startAt'`,
+  message: null,
+  dueAt: null,
+};
 
 /** Returns whether the message was still waiting. */
 export async function cancelReminder(tx: Transaction, ownerId: string, key: ReminderKey): Promise<boolean> {

@@ -41,7 +41,6 @@ export async function listRecords(
   return rows.map(({ json }) => JSON.parse(json) as SyncRecord);
 }
 
-/** Scans the owner's `collection`. An index on `parentId` would slow every push, and the app never calls this. */
 export async function listChildRecords(
   db: Database,
   ownerId: string,

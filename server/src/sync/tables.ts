@@ -29,6 +29,9 @@ export const cloudRecords = pgTable(
   (table) => [
     primaryKey({ columns: [table.ownerId, table.collection, table.id] }),
     index('cloud_records_by_sequence').on(table.ownerId, table.sequence),
+    index('cloud_records_by_parent')
+      .on(table.ownerId, table.collection, table.parentId)
+      .where(sql`parent_id is not null`),
     index('cloud_records_by_time')
       .on(table.ownerId, table.endMs, table.startMs)
       .where(sql`end_ms is not null`),
