@@ -1,5 +1,5 @@
 import type { ErasureRequest } from '@regulars/core/messages/erasure-routes.ts';
-import { and, eq, inArray, not, or, sql } from 'drizzle-orm';
+import { and, eq, inArray, like, not, or, sql } from 'drizzle-orm';
 import { lockOwner } from '../accounts/owners.ts';
 import type { Transaction } from '../database/connection.ts';
 import { hashAddress } from '../opt-outs/address-hash.ts';
@@ -21,9 +21,10 @@ async function eraseRecipients(tx: Transaction, ownerId: string, clientIds: stri
     .set({ subject: null, body: '', calendarFile: null, mergeValues })
     .where(and(eq(messages.ownerId, ownerId), inArray(messages.id, messageIds), eq(messages.recipientCount, 1)));
 
-  const rows = await tx.selectDistinct({ address: recipients.address }).from(recipients).where(needsErasure);
+  // A phone number needs no hash, because a STOP reply carries the number itself.
+  const rows = await tx.selectDistinct({ address: recipients.address }).from(recipients).where(and(needsErasure, like(recipients.address, '%@%')));
   const hashesByAddress = Object.fromEntries(rows.map(({ address }) => [address, hashAddress(ownerId, address)]));
-  const addressHash = sql`${JSON.stringify(hashesByAddress)}::jsonb ->> ${recipients.address}`;
+  const addressHash = sql`coalesce(${JSON.stringify(hashesByAddress)}::jsonb ->> ${recipients.address}, '')`;
   await tx.update(recipients).set({ isErased: true, firstName: '', address: addressHash }).where(needsErasure);
 }
 

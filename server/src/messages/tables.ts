@@ -53,7 +53,7 @@ export const recipients = pgTable(
     /** The index in the request's `recipients`. */
     index: integer().notNull(),
     clientId: text().notNull(),
-    /** Normalized. It is "" for a skipped recipient, and the result of `hashAddress` for an erased one. */
+    /** Normalized. It is "" for a skipped recipient. Erasure blanks a phone number and hashes an email address. */
     address: text().notNull(),
     firstName: text().notNull(),
     /** Whether the owner has deleted the client. */

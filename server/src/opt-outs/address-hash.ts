@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto';
 
 /**
- * Returns the value that replaces the address of an erased recipient. Their unsubscribe link stores the
+ * Returns the value that replaces the email address of an erased recipient. Their unsubscribe link stores the
  * opt-out under it, so the opt-out applies if the owner adds the client again.
  */
 export function hashAddress(ownerId: string, address: string): string {

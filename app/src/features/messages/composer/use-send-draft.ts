@@ -19,13 +19,15 @@ import { useSendRequest } from '../use-send-request.ts';
 import { useSenderContext } from '../use-sender-context.ts';
 import type { DraftState } from './use-draft.ts';
 
+const INVALID_DRAFT_MESSAGE = 'Not sent yet. Check the marked fields.';
+
 /** `closeComposer` receives the id of a message whose progress or failure the owner should see. */
 export function useSendDraft(draft: DraftState, closeComposer: (messageId?: string) => void): SendAction<[]> {
   const { form, channel, kind, recipients = [], audience } = draft;
   const book = useBook();
   const navigation = useAppNavigation();
   const { network } = useServices();
-  const { showToast } = useFeedback();
+  const { showToast, hideToast } = useFeedback();
   const { entitlements, refresh: refreshEntitlements } = useEntitlements();
   const senderContext = useSenderContext();
   const runRequest = useSendRequest();
@@ -63,6 +65,7 @@ export function useSendDraft(draft: DraftState, closeComposer: (messageId?: stri
 
   async function submitDraft(text: MessageText): Promise<void> {
     if (isSubmittedRef.current) return closeComposer();
+    hideToast(INVALID_DRAFT_MESSAGE);
     if (recipients.length > MAX_RECIPIENTS)
       throw new UserError(`One message can go to ${formatCount(MAX_RECIPIENTS, 'client')} at most.`);
     // Signing in or buying a pack changes the default channel, which must not change this draft.
@@ -83,7 +86,7 @@ export function useSendDraft(draft: DraftState, closeComposer: (messageId?: stri
   }
 
   return useSendAction(
-    () => form.handleSubmit(submitDraft, () => showToast('Not sent yet. Check the marked fields.'))(),
+    () => form.handleSubmit(submitDraft, () => showToast(INVALID_DRAFT_MESSAGE))(),
     channel,
   );
 }
