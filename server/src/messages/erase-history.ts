@@ -22,7 +22,10 @@ async function eraseRecipients(tx: Transaction, ownerId: string, clientIds: stri
     .where(and(eq(messages.ownerId, ownerId), inArray(messages.id, messageIds), eq(messages.recipientCount, 1)));
 
   // A phone number needs no hash, because a STOP reply carries the number itself.
-  const rows = await tx.selectDistinct({ address: recipients.address }).from(recipients).where(and(needsErasure, like(recipients.address, '%@%')));
+  const rows = await tx
+    .selectDistinct({ address: recipients.address })
+    .from(recipients)
+    .where(and(needsErasure, like(recipients.address, '%@%')));
   const hashesByAddress = Object.fromEntries(rows.map(({ address }) => [address, hashAddress(ownerId, address)]));
   const addressHash = sql`coalesce(${JSON.stringify(hashesByAddress)}::jsonb ->> ${recipients.address}, '')`;
   await tx.update(recipients).set({ isErased: true, firstName: '', address: addressHash }).where(needsErasure);

@@ -85,8 +85,5 @@ export function useSendDraft(draft: DraftState, closeComposer: (messageId?: stri
     await (network.getValue() === 'offline' ? showOutcome(messageId) : sendNow(senderContext, messageId));
   }
 
-  return useSendAction(
-    () => form.handleSubmit(submitDraft, () => showToast(INVALID_DRAFT_MESSAGE))(),
-    channel,
-  );
+  return useSendAction(() => form.handleSubmit(submitDraft, () => showToast(INVALID_DRAFT_MESSAGE))(), channel);
 }
