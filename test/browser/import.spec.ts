@@ -45,13 +45,13 @@ test('the summary adds a duplicate anyway, fills in details and undoes both', as
 });
 
 test('a column mapped by hand asks for its date order', async ({ phone }) => {
-  await chooseImportFile(phone, createCsvFile('Name,Cake day', 'Kai Ito,03/04/1990'));
+  await chooseImportFile(phone, createCsvFile('Name,Cake day', 'Kai Ito,03/04/2015'));
   await phone.tap('Cake day: Leave out');
   await phone.tap('Birthday');
   await expect(phone.getByRole('button', 'Preview')).toBeDisabled();
   await phone.tap('Apr 3, day first', 'radio');
   await phone.tap('Preview');
-  await expect(phone.getByText('Birthday Apr 3, 1990')).toBeVisible();
+  await expect(phone.getByText('Birthday Apr 3, 2015')).toBeVisible();
 });
 
 test('a double tap on Preview stops at the preview, and Back returns to the mapping', async ({ phone }) => {

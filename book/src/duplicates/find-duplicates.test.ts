@@ -22,6 +22,7 @@ test.each([
   ['email', { firstName: 'Sam', email }, { firstName: 'Samantha', email }],
   ['name', { firstName: 'José', lastName: 'Muñoz' }, { firstName: 'MUNOZ', lastName: 'Jose' }],
   ['name', { ...ANA, birthday: '--04-30' }, { ...ANA, birthday: '1990-04-30' }],
+  ['name', { firstName: 'Tasha' }, { firstName: 'Tasha' }],
 ])('one pair is found by %s for %j and %j', async (reason, first, second) => {
   await addClients([first, second]);
   expect(await listDuplicatePairs(book)).toMatchObject([{ reason }]);
@@ -31,7 +32,7 @@ test.each([
   ['relatives who share addresses', { ...ANA, phone, email }, { firstName: 'Leo', lastName: 'Ruiz', phone, email }],
   ['Daniel and Daniela', { firstName: 'Daniel', phone }, { firstName: 'Daniela', phone }],
   ['namesakes with different birthdays', { ...ANA, birthday: '1960-04-30' }, { ...ANA, birthday: '1990-04-30' }],
-  ['clients who share only a first name', { firstName: 'Ana' }, { firstName: 'Ana' }],
+  ['clients who share only a first name', { firstName: 'Ana', phone }, { firstName: 'Ana', email }],
 ])('%s are not a pair', async (_description, first, second) => {
   await addClients([first, second]);
   expect(await listDuplicatePairs(book)).toEqual([]);

@@ -42,11 +42,11 @@ function areKnownToDiffer(first: Identity, second: Identity): boolean {
   return !first.birthday.endsWith(second.birthday.slice(1)) && !second.birthday.endsWith(first.birthday.slice(1));
 }
 
-/** Only clients with the same key are compared. A first name alone is too common to be a key. */
+/** Only clients with the same key are compared. A first name alone is a key only without a phone or email. */
 function getMatchKey(client: Identity, reason: MatchReason, spelling: string): string | null {
   if (reason !== 'name') return client[reason] && `${client[reason]} ${spelling.slice(0, SHORT_FORM_LENGTH)}`;
   const words = client.foldedName.split(/[\s,-]+/);
-  return words.length > 1 ? words.sort().join(' ') : null;
+  return words.length > 1 || !(client.phone ?? client.email) ? words.sort().join(' ') : null;
 }
 
 async function listIdentities({ db }: BookReader): Promise<Identity[]> {

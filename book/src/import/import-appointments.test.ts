@@ -30,6 +30,11 @@ test.each([
   [{ Status: 'Confirmed' }, { status: 'done' }],
   [{ Status: 'Cancelled by client' }, { status: 'cancelled' }],
   [{ Status: 'NO_SHOW' }, { status: 'noShow' }],
+  [{ state: 'no_show' }, { status: 'noShow' }],
+  [{ 'Marked as No-Show': 'Yes' }, { status: 'noShow' }],
+  [{ Status: 'storniert' }, { status: 'cancelled' }],
+  [{ Method: 'Cash' }, { paymentMethod: 'cash' }],
+  [{ Price: 'free' }, { price: 0 }],
   [{ Date: '2027-01-07' }, { status: 'booked' }],
   [{ Time: '7:00 - 8:30 PM' }, { start: '2026-10-15T19:00', durationMin: 90 }],
   [{ Time: '11-1pm' }, { start: '2026-10-15T11:00', durationMin: 120 }],
@@ -45,6 +50,30 @@ test.each([
   [{ Price: '1.200' }, { price: null, note: 'Price: 1.200' }],
 ])('%j gives %j', async (override, expected) => {
   expect((await importVisits(override)).appointments).toMatchObject([expected]);
+});
+
+test('a date in the first row of a day applies to the rows below it', async () => {
+  const report = await importVisits(
+    {},
+    { Date: '', Time: '15:00' },
+    { Date: '2026-10-16' },
+    { Date: '', Time: '16:00' },
+  );
+  expect(report.appointments.map(({ start }) => start)).toEqual([
+    '2026-10-15T14:00',
+    '2026-10-15T15:00',
+    '2026-10-16T14:00',
+    '2026-10-16T16:00',
+  ]);
+});
+
+test('a single row without a date is skipped', async () => {
+  expect((await importVisits({}, { Date: '', Time: '15:00' })).skippedRows).toEqual([{ row: 3, message: 'No date' }]);
+});
+
+test('a table without a header gives the status and the price', async () => {
+  const report = await reportImport(['12/14/2026,10:00 AM,Ana Ruiz,Cut,$50,No show']);
+  expect(report.appointments).toMatchObject([{ service: 'Cut', price: 5000, status: 'noShow' }]);
 });
 
 test('a time that the clocks skip is reported', async () => {

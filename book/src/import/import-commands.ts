@@ -4,6 +4,7 @@ import { appointmentCollection } from '../appointments/tables.ts';
 import { clientCollection } from '../clients/tables.ts';
 import { getProfile } from '../profile/profile.ts';
 import type { BookTransaction } from '../store/transaction.ts';
+import { fillDownDates } from './columns/fill-down.ts';
 import { createAppointmentImporter } from './import-appointments.ts';
 import { createClientImporter } from './import-clients.ts';
 import { findOpenQuestion, findPlanError, type ImportPlan } from './import-plan.ts';
@@ -39,7 +40,7 @@ export async function runImport(
   const context = createRowContext(plan, await getProfile(tx), tx.now);
   const createImporter = plan.kind === 'clients' ? createClientImporter : createAppointmentImporter;
   const importer = await createImporter(tx, context);
-  await processInBatches(plan.rows, (rows) => importer.importBatch(rows), onProgress);
+  await processInBatches(fillDownDates(plan), (rows) => importer.importBatch(rows), onProgress);
   return importer.finishImport();
 }
 

@@ -1,4 +1,5 @@
 import type { DeviceDefaults } from '../profile/profile.ts';
+import { fillDownDates } from './columns/fill-down.ts';
 import { NO_FIRST_NAME_MESSAGE } from './import-clients.ts';
 import type { ImportPlan } from './import-plan.ts';
 import { describeMissingDate, readAppointment, type ImportedAppointment } from './rows/read-appointment.ts';
@@ -19,7 +20,8 @@ const PREVIEW_ROW_COUNT = 10;
 /** Reads the first rows as the import will. Duplicates are found only by the import itself. */
 export function previewImport(plan: ImportPlan, profile: DeviceDefaults, now: Date): PreviewRow[] {
   const context = createRowContext(plan, profile, now);
-  return plan.rows.slice(0, PREVIEW_ROW_COUNT).map(({ rowNumber, cells }) => {
+  const rows = fillDownDates(plan).slice(0, PREVIEW_ROW_COUNT);
+  return rows.map(({ rowNumber, cells }) => {
     const row = new RowReader(cells, context);
     if (plan.kind === 'clients') {
       const client = readClient(row);

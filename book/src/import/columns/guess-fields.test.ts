@@ -20,6 +20,9 @@ test.each([
   ['semicolons under a title with a comma', ['Clients, 2027', 'Name;Phone', 'Ruiz, Ana;2025550143']],
   ['a delimiter hint', ['sep=|', 'Name|Phone', 'Ana Ruiz|2025550143']],
   ['spaces before quoted cells', ['Name, Notes, Phone', 'Ana Ruiz, "6N, 20 vol", 2025550143']],
+  ['dashes between cells', ['Ana Ruiz - 202-555-0143']],
+  ['Contact No. beside a second phone', ['Name,Contact No.,Alt No', 'Ana Ruiz,2025550143,2025550100']],
+  ['an invitee beside the user', ['User Name,Invitee Name,Phone', 'Jo Ellis,Ana Ruiz,2025550143']],
 ])('a table with %s is recognized', async (_layout, lines) => {
   expect(await importClients(...lines)).toMatchObject([ANA]);
 });
@@ -46,6 +49,9 @@ test.each([
   ['Email Subscription Status', 'unknown', false, false],
   ['Status', 'unsubscribed', true, false],
   ['SMS opt-in', 'N', false, true],
+  ['Can we text you promotions?', 'No thanks', false, true],
+  ['Can we text you promotions?', 'Yes please', false, false],
+  ['DND', 'Yes', true, true],
   ['Do not text', 'asked in May', false, true],
   ['Do not contact,SMS opt-in', 'x,yes', true, true],
 ])('"%s" of "%s" gives optOutEmail %s and optOutText %s', async (header, value, optOutEmail, optOutText) => {
@@ -56,6 +62,16 @@ test.each([
   ['Days Since Last Appointment', '7', { lastVisit: '2026-12-31' }],
   ['Birth month,Birth day', 'April,30', { birthday: '--04-30' }],
   ['Frequency', '5 weeks', { returnIntervalDays: 35 }],
+  ['Rebook (weeks)', '4', { returnIntervalDays: 28 }],
+  ['Last in', 'Dec 2', { lastVisit: '2026-12-02' }],
+  ['Last in', 'Jan 7', { lastVisit: '2027-01-07' }],
+  ['Dernier RDV', '15 déc. 2026', { lastVisit: '2026-12-15' }],
+  ['Client since', '2019', { clientSince: '2019-01-01' }],
+  ['Client since', 'Mar 2021', { clientSince: '2021-03-01' }],
+  ['Aniversário', '25/12', { birthday: '--12-25' }],
+  ['生年月日', '1990/03/14', { birthday: '1990-03-14' }],
+  ['Observações', 'barba', { notes: 'barba' }],
+  ['Email', 'noemail@example.com', { email: null, notes: '' }],
   ['Allergies', 'PPD', { alert: 'Allergies: PPD' }],
   ['Color formula', '6N', { notes: 'Color formula: 6N' }],
   ['Country code,Mobile', '44,2079460123', { phone: '+442079460123' }],

@@ -4,6 +4,11 @@ import { isDateText } from '../values/dates.ts';
 import { parseBoolean, parseConsent, parseStatus } from '../values/keywords.ts';
 import { isNameText } from '../values/names.ts';
 import type { ImportField, ImportKind } from './fields.ts';
+import {
+  TRANSLATED_APPOINTMENT_RULES,
+  TRANSLATED_CLIENT_RULES,
+  TRANSLATED_PERSON_RULES,
+} from './translated-headers.ts';
 
 /**
  * A pattern for the normalized header, the field that it means (`null` to leave the column out),
@@ -12,7 +17,7 @@ import type { ImportField, ImportKind } from './fields.ts';
 export type HeaderRule = [header: RegExp, field: ImportField | null, acceptsValue?: (text: string) => boolean];
 
 const FILLER_WORDS =
-  /\b(clients?|customers?|cust|patients?|guests?|contacts?|primary|main|your|the|of|is|value|optional|required|(with|incl|including) (area|country) code|[dmy]{2} [dmy]{2}( y{2,4})?|yyyy mm dd|\d+)\b/g;
+  /\b(clients?|customers?|cust|patients?|guests?|invitees?|attendees?|contacts?|primary|main|your|the|of|is|value|optional|required|utc|(with|incl|including) (area|country) code|[dmy]{2} [dmy]{2}( y{2,4})?|yyyy mm dd|\d+)\b/g;
 
 /** Reduces a header to lowercase words without fillers. "Client's E-mail 2" gives "email"; "Client" gives "client". */
 export function normalizeHeader(header: string): string {
@@ -21,7 +26,8 @@ export function normalizeHeader(header: string): string {
     .replace(/^[$£€]$/, 'price')
     .replace(/[^a-z\d\u0370-\u1fff\u3040-\ud7ff]+/g, ' ')
     .replace(/\be ?mail( id\b)?/g, 'email')
-    .replace(/\b(appt|appointment|booking|session)s?\b/g, 'visit');
+    .replace(/\bcontact (no|num|number)\b/, 'phone')
+    .replace(/\b(appt|appointment|booking|session|event)s?\b/g, 'visit');
   return words.replace(FILLER_WORDS, '').replace(/ +/g, ' ').trim() || words.trim();
 }
 
@@ -29,6 +35,8 @@ const isFlag = (text: string): boolean => (parseBoolean(text) ?? parseConsent(te
 const isFlagOrDate = (text: string): boolean => isFlag(text) || isDateText(text);
 const isConsent = (text: string): boolean => parseConsent(text) !== undefined;
 const isStatus = (text: string): boolean => parseStatus(text) !== undefined;
+const isPaymentMethod = (text: string): boolean =>
+  /cash|card|credit|debit|visa|che(ck|que)|venmo|zelle|paypal|transfer/i.test(text);
 const isDayOfMonth = (text: string): boolean => /^\d{1,2}$/.test(text);
 const hasWords = (text: string): boolean => /[^\d\s.,:/-]{2}/.test(text) && !isFlagOrDate(text);
 const isCallingCode = (text: string): boolean => /^\+?\d{1,3}$/.test(text);
@@ -36,7 +44,7 @@ const hasDigit = (text: string): boolean => /\d/.test(text);
 
 /** Headers that a later, broader rule would misread. */
 const EXCEPTION_RULES: HeaderRule[] = [
-  [/\b(notes?|memo|comments?|remarks?|notas?|notizen)$/, 'notes'],
+  [/\b(notes?|memo|comments?|remarks?)$/, 'notes'],
   [/^((phone|mobile) )?(country|calling|dial(ing)?) code$/, 'callingCode', isCallingCode],
 ];
 
@@ -44,18 +52,22 @@ const EXCEPTION_RULES: HeaderRule[] = [
 const LOOK_ALIKE_RULES: HeaderRule[] = [
   [/\b(emergency|ice|kin|spouses?|partners?|assistants?|managers?|relation|doctors?|physician|gp|pets?)\b/, null],
   [
-    /\b(staff|employees?|stylists?|providers?|therapist|technician|barber|artist|team|salon|company|organi[sz]ation|location|calendar)\b/,
+    /\b(staff|employees?|stylists?|providers?|therapist|technician|clinician|practitioner|barber|artist|team|salon|company|organi[sz]ation|location|calendar)\b/,
     null,
   ],
-  [/\brefer(red|rer|ral)|\b(created|booked|scheduled|added|modified|updated|cancell?ed) by\b|^business( name)?$/, null],
+  [
+    /\brefer(red|rer|ral)|\b(created|booked|scheduled|added|modified|updated|cancell?ed) by\b|^(business|user|host)( name| email)?$/,
+    null,
+  ],
   [
     /\b(id|uuid|[le][eu]id|ref|reference|account|card|loyalty|invoice|order|insurance|licen[sc]e|ssn|barcode|zip|postal|postcode|code|ip)\b/,
     null,
   ],
   [
-    /\b(fax|pager|telex|isdn|phonetic|yomi|maiden|campaign|reason|anniversary|next|gender|sex|pronouns|city|town|state|country|street|latitude|longitude)\b/,
+    /\b(fax|pager|telex|isdn|phonetic|yomi|maiden|campaign|reason|anniversary|next|gender|sex|pronouns|city|town|country|street|latitude|longitude)\b/,
     null,
   ],
+  [/\bstate\b/, null, (text) => !isStatus(text)],
   [
     /^(title|salutation|(name )?(prefix|suffix)|(middle|additional|nick|short) ?(name|initial)?|initials|file as)$/,
     null,
@@ -63,29 +75,28 @@ const LOOK_ALIKE_RULES: HeaderRule[] = [
 ];
 
 const PERSON_RULES: HeaderRule[] = [
-  [/^((first|given|fore|christian|f|1st) ?names?|name first|prenom|vorname|voornaam)$/, 'firstName'],
+  [/^((first|given|fore|christian|f|1st) ?names?|name first)$/, 'firstName'],
+  [/^((last|family|sur|second|l) ?names?|name last|last initial)$/, 'lastName'],
   [
-    /^((last|family|sur|second|l) ?names?|name last|last initial|apellidos?|nom de famille|nachname|cognome|sobrenome|achternaam)$/,
-    'lastName',
-  ],
-  [
-    /^((full|display|complete) ?)?names?$|^(name )?(first (name )?(and )?last|last (name )?first)( name)?$|^name (and )?surname$|^(nombre|nom|nome|naam)( complet[oa]?)?$/,
+    /^((full|display|complete) ?)?names?$|^(name )?(first (name )?(and )?last|last (name )?first)( name)?$|^name (and )?surname$/,
     'fullName',
   ],
-  [/^(client|customer|patient|guest|contact|member|person|who|cliente|kunde)s?$/, 'fullName', isNameText],
+  [
+    /^(client|customer|patient|guest|invitee|attendee|contact|member|person|who|cliente|kunde?|klant)s?$/,
+    'fullName',
+    isNameText,
+  ],
   [/^first$/, 'firstName', isNameText],
   [/^last$/, 'lastName', isNameText],
   [/^phone (label|type)$/, 'phoneLabel'],
+  [/^(mobile|cell|cellular|mob) ?(phone|tel|telephone|ph)?( (number|no|num))?$/, 'mobile'],
   [
-    /^(mobile|cell|cellular|mob|movil|celular|cellulare|portable|handy|mobil) ?(phone|tel|telephone|ph)?( (number|no|num))?$/,
-    'mobile',
-  ],
-  [
-    /^((home|work|business|other|day|night|evening|alternate) )?(phone|telephone|tel|ph|telefono?|telefone|telefoon)s? ?(numbers?|no|num|nummer)?$/,
+    /^((home|work|business|other|day|night|evening|alternate) )?(phone|telephone|tel|ph)s? ?(numbers?|no|num)?$/,
     'phone',
   ],
-  [/^((home|work|personal|other) )?(emails?|mail|correo( electronico)?|courriel) ?(address|addr|adresse)?$/, 'email'],
+  [/^((home|work|personal|other) )?(emails?|mail) ?(address|addr)?$/, 'email'],
   [/^email (display name|type|label)$/, null],
+  ...TRANSLATED_PERSON_RULES,
   [/\b(mobile|cell|sms|text|whats ?app)\b/, 'mobile', isPhoneText],
   [
     /phone|\btel\b|^(home|work|day|night|evening|landline|(alt|alternate|other|best|home|work) (number|no))$/,
@@ -112,7 +123,7 @@ const CONSENT_RULES: HeaderRule[] = [
   [matchAllOf(OPT_OUT, TEXT_CHANNEL), 'optOutText'],
   [/^(unsub|clean) time$/, 'optOutEmail'],
   [
-    /^(marketing )?(unsub\w*|opt(ed)? ?outs?|do not|dont|dnc|no marketing)( (from )?(marketing|market|message|all|date|at|on))?$/,
+    /^(marketing )?(unsub\w*|opt(ed)? ?outs?|do not|dont|dnc|dnd|no marketing)( (from )?(marketing|market|message|all|date|at|on))?$/,
     'optOutAll',
   ],
   [matchAllOf(OPT_IN, EMAIL_CHANNEL, TEXT_CHANNEL), 'optInAll', isFlag],
@@ -155,31 +166,35 @@ const CLIENT_RULES: HeaderRule[] = [
     'returnInterval',
     hasDigit,
   ],
+  [/^(return|rebook(ing)?)( in)? (days|weeks)$|^how often$/, 'returnInterval', hasDigit],
   [/^snoozed until$/, 'snoozedUntil'],
   [/^(tags?|labels?|groups?|categor(y|ies)|group membership|segments?)$/, 'tags'],
   [/allerg|\balerts?$|^sensitivities$/, 'alert'],
   [/\b(formulas?|preferences?)\b/, 'notes'],
-  [/^(archived|banned|blocked|inactive)$/, 'archived'],
+  [/^(archived|banned|blocked|blacklisted|inactive)$/, 'archived'],
+  ...TRANSLATED_CLIENT_RULES,
 ];
 
 const APPOINTMENT_RULES: HeaderRule[] = [
   [/^(visit |service )?(starts?|begins?)( (date|time|date time|at))?$/, 'date', isDateText],
-  [/^((visit|service) )?date ?((and )?time)?$|^date (visit|service)$|^(fecha|datum)$/, 'date'],
+  [/^((visit|service) )?date ?((and )?time)?$|^date (visit|service)$/, 'date'],
   [/^(visit|when|day|time|visit time|scheduled( (date|time|for|at))?)$/, 'date', isDateText],
-  [/^(visit |scheduled )?(starts?( time| at)?|time( slot| in| visit)?|slot|from|hora|heure|uhrzeit)$/, 'time'],
+  [/^(visit |scheduled )?(starts?( time| at)?|time( slot| in| visit)?|slot|from)$/, 'time'],
   [/^(visit )?(ends?|finish|to|until|time out)( (time|date time|at))?$/, 'endTime'],
   [/\b(duration|length)\b|^(minutes|mins?|hours)$/, 'duration'],
   [/^(visit )?(services?|treatments?)( (s|names?|type|booked|provided|class))?$/, 'service'],
-  [/^(visit )?(type|item|item name|description|subject|what)$/, 'service'],
+  [/^(visit )?((type|item)( name)?|description|subject|what)$/, 'service'],
   [/^(visit )?(status|outcome|attendance)$/, 'status'],
-  [/^label$/, 'status', isStatus],
+  [/^(label|(visit )?state)$/, 'status', isStatus],
   [/^(date )?cancell?ed( (date|at|on))?$/, 'cancelled'],
-  [/^no ?show$/, 'noShow', isFlagOrDate],
+  [/^(marked (as )?)?no ?show$/, 'noShow', isFlagOrDate],
   [/^((visit|service|total) )?(price|cost|fee|charge)( [a-z]{3})?$/, 'price'],
   [/^(total|amount|(net|gross|total) (sales|amount)|(amount |total )?paid|revenue)( [a-z]{3})?$/, 'price', hasDigit],
   [/^(tips?|gratuity)( amount)?$/, 'tip'],
-  [/^(payment (method|type)|paid (by|with))$/, 'paymentMethod'],
+  [/^(payment (method|type)|paid (by|with)|how paid)$/, 'paymentMethod'],
+  [/^(payment|method|tender)$/, 'paymentMethod', isPaymentMethod],
   [/\bformulas?$/, 'formula'],
+  ...TRANSLATED_APPOINTMENT_RULES,
 ];
 
 /** The first matching rule decides a column. If two columns claim one field, the earlier rule wins. */

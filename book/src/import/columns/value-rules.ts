@@ -1,7 +1,7 @@
 import { addMonths, type LocalDate } from '@regulars/core/time/local-time.ts';
 import { isEmailText, isPhoneText } from '../values/addresses.ts';
 import { isDateText, parseDate } from '../values/dates.ts';
-import { parseBoolean } from '../values/keywords.ts';
+import { parseBoolean, parseStatus } from '../values/keywords.ts';
 import { isNameText } from '../values/names.ts';
 import type { ImportField, ImportKind } from './fields.ts';
 
@@ -24,10 +24,14 @@ interface ValueRule {
 
 /** In a column without a header, older dates are birthdays and newer ones are visits. */
 const MIN_CLIENT_AGE_MONTHS = 120;
+/** Under an unknown header, dates are birthdays only if they are old enough for an adult. */
+const ADULT_AGE_MONTHS = 216;
 const IDENTIFIER_HEADER_PATTERN = /^(client|customer|patient|guest|member)\w*\W*(number|no|#)/i;
 
 const isName = (text: string): boolean => isNameText(text) && parseBoolean(text) === undefined;
 const isTime = (text: string): boolean => /^\d{1,2}(:\d\d|\s*[ap]m)/i.test(text);
+const isNumber = (text: string): boolean => /^\d+([.,]\d+)?$/.test(text);
+const isAmount = (text: string): boolean => /^[$£€] ?[\d.,]+$|^[\d.,]+ ?[$£€]$/.test(text);
 /** Without a header, five digits are more likely a ZIP code than a serial date. */
 const isWrittenDate = (text: string): boolean => isDateText(text) && !/^\d{5}$/.test(text);
 
@@ -51,7 +55,9 @@ const PERSON_RULES: ValueRule[] = [
 const APPOINTMENT_RULES: ValueRule[] = [
   { field: 'date', acceptsValue: (text, { header }) => !header && isWrittenDate(text) },
   { field: 'time', acceptsValue: isTime },
+  { field: 'status', acceptsValue: (text, { header }) => !header && parseStatus(text) !== undefined },
   { field: 'service', acceptsValue: (text, { header }) => !header && isName(text) },
+  { field: 'price', acceptsValue: (text, { header }) => !header && isAmount(text) },
 ];
 
 const NOTES_RULE: ValueRule = { field: 'notes', unlessMapped: [], acceptsValue: isStrayText };
@@ -61,8 +67,11 @@ export function listValueRules(kind: ImportKind, today: LocalDate): ValueRule[] 
   if (kind === 'appointments') return [...PERSON_RULES, ...APPOINTMENT_RULES, NOTES_RULE];
   const latestBirthday = addMonths(today, -MIN_CLIENT_AGE_MONTHS);
   const isRecent = (text: string): boolean => (parseDate(text, undefined, today) ?? '') > latestBirthday;
+  const latestAdultBirthday = addMonths(today, -ADULT_AGE_MONTHS);
+  const isAdultBirthday = (text: string): boolean => (parseDate(text, undefined, today) ?? today) < latestAdultBirthday;
   return [
     ...PERSON_RULES,
+    { field: 'birthday', acceptsValue: (text) => !isNumber(text) && isAdultBirthday(text) },
     { field: 'birthday', acceptsValue: (text, { header }) => !header && isWrittenDate(text) && !isRecent(text) },
     { field: 'lastVisit', acceptsValue: (text, { header }) => !header && isWrittenDate(text) && isRecent(text) },
     NOTES_RULE,

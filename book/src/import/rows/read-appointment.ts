@@ -80,6 +80,7 @@ function readStatus(row: RowReader, startAt: Instant): AppointmentStatus {
 
 /** Rounds a computed amount such as 33.3333. "1.200" could be 1.2 or 1,200, so it is unreadable. */
 function parseAmount({ text }: Cell, { currency }: RowContext): number | undefined {
+  if (/^(free|comp|no charge)$/i.test(text)) return 0;
   const fractionDigits = getFractionDigits(currency);
   if (fractionDigits === 2 && /^\d+\.\d{3}$/.test(text)) return undefined;
   return parseMoney(/^\d+\.\d{4,}$/.test(text) ? Number(text).toFixed(fractionDigits) : text, currency);

@@ -7,7 +7,7 @@ import {
 } from '@regulars/core/clients/due.ts';
 import { addDays, toLocalDate, type LocalDate } from '@regulars/core/time/local-time.ts';
 import type { ClientFields } from '../../clients/tables.ts';
-import { parseBirthdayText, parseDate } from '../values/dates.ts';
+import { parseBirthdayText, parseDate, parsePeriodStart, parseYearlessDate } from '../values/dates.ts';
 import { parseBoolean, parseConsent } from '../values/keywords.ts';
 import { parseTags } from '../values/tags.ts';
 import { findInstant } from '../values/times.ts';
@@ -29,6 +29,10 @@ function parsePastDate(cell: Cell, context: RowContext): LocalDate | null | unde
   return date && date <= context.today ? date : undefined;
 }
 
+function parseClientSince(cell: Cell, context: RowContext): LocalDate | null | undefined {
+  return parsePastDate({ ...cell, text: parsePeriodStart(cell.text, context.today) ?? cell.text }, context);
+}
+
 function parseDaysAgo({ text }: Cell, { today }: RowContext): LocalDate | null | undefined {
   if (/^never$/i.test(text)) return null;
   return /^\d{1,4}( days?( ago)?)?$/i.test(text) ? addDays(today, -parseInt(text, 10)) : undefined;
@@ -40,6 +44,18 @@ function parseReturnInterval({ text, column }: Cell): number | undefined {
   if (/\bw/i.test(unit)) days *= 7;
   else if (/\bm/i.test(unit)) days *= 30;
   return days >= MIN_RETURN_INTERVAL_DAYS && days <= MAX_RETURN_INTERVAL_DAYS ? Math.round(days) : undefined;
+}
+
+function readLastVisit(row: RowReader): LocalDate | null {
+  const lastVisit = row.parseField('lastVisit', (cell, context) => {
+    const date = parsePastDate(cell, context);
+    if (date !== undefined) return date;
+    const assumedDate = parseYearlessDate(cell.text, cell.column.dateOrder, context.today);
+    if (assumedDate)
+      row.warnings.push(`Last visit “${cell.text}” has no year, so it’s taken as ${assumedDate.slice(0, 4)}.`);
+    return assumedDate;
+  });
+  return lastVisit ?? row.parseField('daysSinceVisit', parseDaysAgo);
 }
 
 function readBirthday(row: RowReader): Birthday | null {
@@ -110,8 +126,8 @@ export function readClient(row: RowReader): ImportedClient {
     birthday: readBirthday(row),
     tags: readTags(row),
     alert: readAlert(row),
-    recordedLastVisitOn: row.parseField('lastVisit', parsePastDate) ?? row.parseField('daysSinceVisit', parseDaysAgo),
-    clientSince: row.parseField('clientSince', parsePastDate),
+    recordedLastVisitOn: readLastVisit(row),
+    clientSince: row.parseField('clientSince', parseClientSince),
     snoozedUntil: row.parseField('snoozedUntil', parseDateCell),
     returnIntervalDays: row.parseField('returnInterval', parseReturnInterval) ?? DEFAULT_RETURN_INTERVAL_DAYS,
     archived: row.listCells('archived').some(({ text }) => parseBoolean(text)),

@@ -105,7 +105,7 @@ export class RowReader {
   /** Call this last: it includes the values that the other reads set aside. */
   readNotes(): string {
     const lines = this.listCells('notes').map(({ column: { header }, text }) =>
-      /^$|not[aei]|memo|comment|remark/i.test(header) ? text : `${header}: ${text}`,
+      /^$|not[aei]|memo|comm?ent|remar|obs|merk|anteck/i.test(header) ? text : `${header}: ${text}`,
     );
     const notes = lines.concat(this.extraNotes).join('\n');
     if (notes.length > MAX_FREE_TEXT_LENGTH)

@@ -2,7 +2,7 @@ import { UserError } from '@regulars/core/errors/user-error.ts';
 import { orderBy, sumBy } from 'es-toolkit';
 import Papa from 'papaparse';
 
-const DELIMITERS = ['\t', ';', ',', '|'];
+const DELIMITERS = ['\t', ';', ',', '|', ' - ', ' – '];
 const SAMPLE_LENGTH = 50_000;
 /** Excel reads this first line as the delimiter and does not show it as a row. */
 const DELIMITER_HINT_PATTERN = /^"?sep=(.)"?\n/i;

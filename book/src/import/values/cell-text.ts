@@ -1,6 +1,6 @@
-/** What people and exports write for "empty": dashes, "n/a", spreadsheet errors and all-zero dates or phones. */
+/** What people and exports write for "empty": dashes, "n/a", "noemail@…", spreadsheet errors and all-zero values. */
 const PLACEHOLDER_PATTERN =
-  /^(?:[-–—_.?*`=/\s]+|0{7,}|[([<]?(?:n\/a|n\.a\.?|none|null|nil|unknown|undefined|empty|blank|tbd|tbc|not (?:set|provided|available|given)|no (?:e-?mail|phone|number))[)\]>]?|na|nan|\\n|#(?:n\/a|value!|ref!|name\?|div\/0!)|\(?0+(?:[-/.:) ]+0+){2,})$/i;
+  /^(?:[-–—_.?*`=/\s]+|0{7,}|[([<]?(?:n\/a|n\.a\.?|none|null|nil|unknown|undefined|empty|blank|tbd|tbc|not (?:set|provided|available|given)|no (?:e-?mail|phone|number))[)\]>]?|(?:no[-_.]?e?mail|none)@\S+|na|nan|\\n|#(?:n\/a|value!|ref!|name\?|div\/0!)|\(?0+(?:[-/.:) ]+0+){2,})$/i;
 /** Placeholders that are also names when capitalized like one. */
 const NAME_EXCEPTIONS = new Set(['Na', 'Nan', 'Nil', 'Null', 'Blank']);
 const FORMULA_PATTERN = /^[=+\-@\t\r＝＋－＠]/;

@@ -8,6 +8,8 @@ test.each([
   '10/15/26',
   '15.10.2026',
   '15-Oct-26',
+  '15 de octubre de 2026',
+  '15. Okt. 2026',
   '46310',
   'Thursday, October 15th, 2026',
   'Oct 15, 2026 - 2:30 PM',

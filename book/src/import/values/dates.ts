@@ -1,5 +1,7 @@
 import { createBirthday, type Birthday } from '@regulars/core/clients/birthday.ts';
+import { foldText } from '@regulars/core/text/normalize.ts';
 import { DAY_MS, MINUTE_MS, type LocalDate } from '@regulars/core/time/local-time.ts';
+import { parseMonthName } from './month-names.ts';
 import { removeTime } from './times.ts';
 
 export type DateOrder = 'dayFirst' | 'monthFirst';
@@ -11,14 +13,13 @@ interface DateParts {
   day: number;
 }
 
-const MONTH_NAMES = 'january february march april may june july august september october november december'.split(' ');
 const WEEKDAY_PATTERN = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*[.,\s]+|^'/i;
 const YEAR_FIRST_PATTERN = /^(?:(\d{4})[-/. ]|--)(\d{1,2})[-/. ](\d{1,2})\.?$/;
 const COMPACT_PATTERN = /^(?:((?:16|19|20)\d{2})|--)(\d{2})(\d{2})$/;
 const YEAR_LAST_PATTERN = /^(\d{1,2}) ?[-/. ] ?(\d{1,2})(?: ?[-/. ] ?(\d{4}|\d{2})|\.)?$/;
 const NAMED_MONTH_PATTERNS = [
   /^(?<month>[a-z]{3,})[-/.\s]*(?<day>\d{1,2})(?:st|nd|rd|th)?(?:[-/,\s']+(?<year>\d{4}|\d{2}))?$/,
-  /^(?<day>\d{1,2})(?:st|nd|rd|th)?(?: of)?[-/.\s]*(?<month>[a-z]{3,})[-/.,\s']*(?<year>\d{4}|\d{2})?$/,
+  /^(?<day>\d{1,2})(?:st|nd|rd|th|er)?(?: of| de(?= ))?[-/.\s]*(?<month>[a-z]{3,})(?: de)?[-/.,\s']*(?<year>\d{4}|\d{2})?$/,
   /^(?<year>\d{4})[-/\s](?<month>[a-z]{3,})[-/\s](?<day>\d{1,2})$/,
 ];
 /** Days since 30 December 1899. Four digits would be ambiguous with a year. */
@@ -41,10 +42,10 @@ function extractDateText(text: string): string {
 }
 
 function parseNamedMonth(text: string): DateParts | undefined {
+  const foldedText = foldText(text);
   for (const pattern of NAMED_MONTH_PATTERNS) {
-    const { year, month, day } = pattern.exec(text.toLowerCase())?.groups ?? {};
-    if (month)
-      return { yearText: year, month: MONTH_NAMES.findIndex((name) => name.startsWith(month)) + 1, day: Number(day) };
+    const { year, month, day } = pattern.exec(foldedText)?.groups ?? {};
+    if (month) return { yearText: year, month: parseMonthName(month), day: Number(day) };
   }
   return undefined;
 }
@@ -90,6 +91,22 @@ export function parseDate(text: string, order: DateOrder | undefined, today: Loc
   const year = expandYear(parts.yearText, maxYear);
   const isPlausible = year > LAST_PLACEHOLDER_YEAR && year <= maxYear;
   return isPlausible ? createBirthday({ year, month: parts.month, day: parts.day }) : undefined;
+}
+
+/** Returns the latest date up to `today` with the month and day of `text`, which must have no year. */
+export function parseYearlessDate(text: string, order: DateOrder | undefined, today: LocalDate): LocalDate | undefined {
+  const parts = parseDateParts(text, order);
+  if (!parts || parts.yearText) return undefined;
+  const currentYear = parseInt(today, 10);
+  return [currentYear, currentYear - 1]
+    .map((year) => createBirthday({ year, month: parts.month, day: parts.day }))
+    .find((date) => date !== undefined && date <= today);
+}
+
+/** Returns the first day of a year or month such as "2019", "Mar 2021" or "3/2021". */
+export function parsePeriodStart(text: string, today: LocalDate): LocalDate | undefined {
+  const [, month = '1', year] = /^(?:([^\s./-]+)[\s./-]+)?(\d{4})$/.exec(text) ?? [];
+  return year ? parseDate(`1 ${month} ${year}`, 'dayFirst', today) : undefined;
 }
 
 /**

@@ -6,8 +6,14 @@ function createKeywordParser<Value>(entries: [RegExp, Value][]): (text: string) 
 }
 
 export const parseBoolean = createKeywordParser([
-  [/^(y|yes|t|true|1|1\.0|x|on|ok|checked|s[ií]|oui|ja|wahr|vrai|verdadero|[✓✔☑✅]\ufe0f?)$/iu, true],
-  [/^(n|no|f|false|0|0\.0|off|unchecked|non|nein|falsch|faux|falso|[✗✘☐❌])$/iu, false],
+  [
+    /^(y|yes(,? please)?|t|true|1|1\.0|x|on|ok|sure|(i )?agreed?|checked|s[ií]m?|oui|ja|wahr|vrai|verdadero|[✓✔☑✅]\ufe0f?)$/iu,
+    true,
+  ],
+  [
+    /^(n|no(,? thanks|,? thank you)?|f|false|0|0\.0|off|unchecked|non|n[aã]o|nein|nee|nej|falsch|faux|falso|[✗✘☐❌])$/iu,
+    false,
+  ],
 ]);
 
 /** Reads wording that states consent whatever the column's header is. */
@@ -21,10 +27,11 @@ export const parseConsent = createKeywordParser([
 
 /** "scheduled" says nothing about the outcome, so the date decides between booked and done. */
 export const parseStatus = createKeywordParser<AppointmentStatus | 'scheduled'>([
-  [/no.?show|missed|did(n.?t| not) (show|attend|come)|^(dna|ns)$/i, 'noShow'],
-  [/cancel|declined|denied|deleted|void|rejected/i, 'cancelled'],
+  [/no.?show|missed|did(n.?t| not) (show|attend|come)|^(dna|ns|absent)$/i, 'noShow'],
+  [/cancel|declined|denied|deleted|void|rejected|ann?ul|storn|abgesagt|avbokad/i, 'cancelled'],
   [/^not marked$/i, 'booked'],
   [/^(done|completed?|finished|checked.?out|closed|attended|show(ed)?|service completed)$/i, 'done'],
+  [/^(completad[oa]|realizad[oa]|conclu[ií]d[oa]|termin[eé]e?|completato|erledigt|voltooid)$/i, 'done'],
   [
     /^(booked|scheduled|new|upcoming|pending|requested|approved|active|arrived|started|(un)?paid|checked.?in)$|confirm|accept|in progress|ready to start/i,
     'scheduled',

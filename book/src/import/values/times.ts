@@ -6,7 +6,7 @@ const TIME_PATTERN = new RegExp(String.raw`(?<!\d)${TIME_SOURCE}`, 'i');
 const UTC_OFFSET_PATTERN =
   /(?:T[\d:.]+(?=-)|(?:UTC|GMT)(?=-)|\s(?=-\d{4})|(?=\+))([+-])(\d{1,2}):?(\d{2})?$|(?:\dZ|UTC|GMT)$/;
 const BARE_TIME_PATTERN = /^(\d{1,2})(?:\.?(\d{2}))?(\s*(?:[-–]|to)\s*[\d:.]+\s*(?:[ap]m)?)?$/i;
-const HOURS_AND_MINUTES_PATTERN = /^(?:(\d+(?:[.,]\d+)?)\s*h[a-z.]*)?[\s,]*(?:(\d+)\s*(?:m[a-z.]*)?)?$/i;
+const HOURS_AND_MINUTES_PATTERN = /^(?:(\d+(?:[.,]\d+)?)\s*(?:h|std)[a-z.]*)?[\s,]*(?:(\d+)\s*(?:m[a-z.]*)?)?$/i;
 const NOON_MIN = 720;
 /** A time such as "2:30" is in the afternoon up to this hour. */
 const LAST_IMPLIED_AFTERNOON_HOUR = 6;
