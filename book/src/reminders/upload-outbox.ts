@@ -14,6 +14,7 @@ import { uploadSenderProfile } from '../messages/sender-profile.ts';
 import type { BookReader } from '../store/database.ts';
 import { defineLocalState } from '../store/local-state.ts';
 import type { BookTransaction } from '../store/transaction.ts';
+import { refreshOutbox } from './refresh-outbox.ts';
 import { reminderOutbox } from './tables.ts';
 
 export const uploadFailedState = defineLocalState('reminderUploadFailed', false);
@@ -59,11 +60,25 @@ async function deleteFinishedEntries({ db, now }: BookTransaction): Promise<void
     .where(and(isNotNull(reminderOutbox.acknowledgedBy), holdsNoFutureReminder, notExists(trackedVisit)));
 }
 
-/** Uploads every entry that the server has not acknowledged. Returns whether there was any. */
-export async function uploadOutbox(context: SenderContext, api: ApiClient): Promise<boolean> {
-  const { book, ownerId } = context;
+/**
+ * Uploads every entry that the server has not acknowledged. Returns whether there was any.
+ * `syncBook` runs before a message is scheduled. Otherwise, editing a client on a phone that is behind
+ * would schedule, under a newer stamp, a visit that another phone has moved or cancelled.
+ */
+export async function uploadOutbox(
+  context: SenderContext,
+  api: ApiClient,
+  syncBook?: () => Promise<unknown>,
+): Promise<boolean> {
+  const { book, ownerId, locale } = context;
   let updates = await listPendingUpdates(book, ownerId);
   if (updates.length === 0) return false;
+  if (syncBook && updates.some(({ message }) => message !== null)) {
+    // Reminders work without sync, so its failure must not block them.
+    await syncBook().catch(noop);
+    await refreshOutbox(book, locale);
+    updates = await listPendingUpdates(book, ownerId);
+  }
   // The profile adds only the postal address, so its refusal must not block a withdrawal.
   await uploadSenderProfile(context).catch(noop);
 

@@ -12,6 +12,7 @@ import { useForegroundCount } from '../../state/use-foreground-count.ts';
 import { useNetwork, useServices } from '../../state/use-services.ts';
 import { useSenderContext } from '../messages/use-sender-context.ts';
 import { createRetryingTask } from '../sync/retrying-task.ts';
+import { useSync } from '../sync/SyncProvider.tsx';
 import { REMINDERS_QUERY_KEY, useWaitingReminders } from './use-waiting-reminders.ts';
 
 /** Lets the screen that saved the change render first. */
@@ -22,6 +23,7 @@ const SOURCE_COLLECTIONS = [appointmentCollection, clientCollection, profileColl
 export function useReminderOutbox(): void {
   const { api, crashReporter, deviceLocale } = useServices();
   const book = useBook();
+  const sync = useSync();
   const queryClient = useQueryClient();
   const senderContext = useSenderContext();
   const isOnline = useNetwork() !== 'offline';
@@ -41,7 +43,8 @@ export function useReminderOutbox(): void {
 
   const uploadEntries = useEffectEvent(async () => {
     if (!senderContext || !isOnline) return;
-    const hasUploaded = await uploadOutbox(senderContext, api).catch(reportAndRethrow);
+    const syncBook = sync.status.getValue().problem === 'paused' ? undefined : sync.syncNow;
+    const hasUploaded = await uploadOutbox(senderContext, api, syncBook).catch(reportAndRethrow);
     if (hasUploaded) void queryClient.invalidateQueries({ queryKey: [REMINDERS_QUERY_KEY] });
   });
 
