@@ -3,19 +3,23 @@ import { signOutRoute } from '@regulars/core/accounts/account-routes.ts';
 import { useQueryClient } from '@tanstack/react-query';
 import { noop } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
+import { useAppNavigation } from '../../navigation/routes.ts';
 import { useBook } from '../../state/BookProvider.tsx';
 import { useAction } from '../../state/use-action.ts';
 import { useServices } from '../../state/use-services.ts';
 import { useFeedback } from '../../ui/feedback/feedback.ts';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { ActionSheet, type SheetAction } from '../../ui/Sheet.tsx';
+import { useWaitingReminders } from '../visit-reminders/use-waiting-reminders.ts';
 import { createClearBookConfirmation } from './clear-book-confirmation.ts';
 
 export function SignOutRow({ ownerId }: { ownerId: string }): ReactElement {
   const book = useBook();
+  const navigation = useAppNavigation();
   const queryClient = useQueryClient();
   const { api, session } = useServices();
   const { confirm, showToast } = useFeedback();
+  const hasWaitingReminders = Boolean(useWaitingReminders().data?.reminders.length);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   async function endSession(): Promise<void> {
@@ -48,6 +52,15 @@ export function SignOutRow({ ownerId }: { ownerId: string }): ReactElement {
       onPress: signOutAndClear.run,
     },
   ];
+  if (hasWaitingReminders) {
+    actions.push({
+      label: 'See scheduled reminders',
+      description: 'They still go out after you sign out',
+      icon: 'bell-outline',
+      onPress: () =>
+        navigation.navigate('MessagesTab', { screen: 'Messages', params: { filter: 'scheduled' }, pop: true }),
+    });
+  }
 
   return (
     <>
