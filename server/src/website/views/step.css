@@ -31,6 +31,9 @@ h2 {
 .pager h2 {
   flex: 1;
 }
+.summary div {
+  text-wrap: balance;
+}
 .link {
   padding-block: 0.625rem;
   color: var(--accent);
