@@ -1,6 +1,7 @@
 import { appointmentCollection } from '@regulars/book/appointments/tables.ts';
 import { deleteClient, updateClient } from '@regulars/book/clients/client-commands.ts';
 import { clients } from '@regulars/book/clients/tables.ts';
+import { listConflictNotes } from '@regulars/book/notes/note-queries.ts';
 import { notes } from '@regulars/book/notes/tables.ts';
 import { cloudRecords } from '@regulars/server/sync/tables.ts';
 import { eq } from 'drizzle-orm';
@@ -28,6 +29,13 @@ test.each([
   await syncInOrder(...getSyncOrder());
   expect((await findRow(phoneA, clients, 'ana')).notes).toBe('later');
   expect(await listNotes(phoneA)).toEqual([{ title: 'Ana Ruiz: notes (other version)', body: 'earlier' }]);
+});
+
+test('the losing text is listed for its client', async () => {
+  await editNotes(phoneA, 'earlier');
+  await editNotes(phoneB, 'later');
+  await syncInOrder(phoneB, phoneA);
+  expect(await listConflictNotes(phoneA.book, 'ana')).toMatchObject([{ preview: 'earlier' }]);
 });
 
 test('a text that is edited after it was received makes no note', async () => {

@@ -3,6 +3,7 @@ import type { BookReader } from '../store/database.ts';
 import { noteItems, notes } from './tables.ts';
 
 const PREVIEW_LENGTH = 120;
+const bodyPreview = sql<string>`substr(${notes.body}, 1, ${PREVIEW_LENGTH})`;
 
 export type ListItem = Pick<typeof noteItems.$inferSelect, 'id' | 'noteId' | 'text' | 'qty' | 'checked' | 'order'>;
 
@@ -23,13 +24,25 @@ export function listNotes({ db }: BookReader): Promise<NoteSummary[]> {
       id: notes.id,
       title: notes.title,
       kind: notes.kind,
-      preview: sql<string>`substr(${notes.body}, 1, ${PREVIEW_LENGTH})`,
+      preview: bodyPreview,
       itemCount: sql<number>`(select count(*) from note_items where note_id = notes.id)`,
       checkedCount: sql<number>`(select count(*) from note_items where note_id = notes.id and checked)`,
     })
     .from(notes)
     .where(eq(notes.deleted, false))
     .orderBy(asc(notes.kind), desc(notes.updatedAt));
+}
+
+/** Returns the notes that hold a text of this client that lost a sync conflict, newest first. */
+export function listConflictNotes(
+  { db }: BookReader,
+  clientId: string,
+): Promise<Pick<NoteSummary, 'id' | 'preview'>[]> {
+  return db
+    .select({ id: notes.id, preview: bodyPreview })
+    .from(notes)
+    .where(eq(notes.clientId, clientId))
+    .orderBy(desc(notes.updatedAt));
 }
 
 /** The id breaks ties between items that two phones appended at the same position. */

@@ -12,6 +12,7 @@ import { ClientRhythm } from '../insights/rhythms/ClientRhythm.tsx';
 import { ClientMessages, ClientOptOuts } from '../messages/ClientMessages.tsx';
 import { GalleryList } from '../photos/GalleryList.tsx';
 import { WithRecord } from '../records/WithRecord.tsx';
+import { ConflictNotices } from '../sync/ConflictNotices.tsx';
 import { ClientActions } from './ClientActions.tsx';
 import { ClientAvatar } from './ClientAvatar.tsx';
 import { ClientMenu } from './ClientMenu.tsx';
@@ -50,6 +51,7 @@ function ClientDetail({ client, initialTab = 'Visits' }: { client: Client; initi
           />
         )}
         <ClientOptOuts clientId={client.id} />
+        <ConflictNotices clientId={client.id} />
         <Tabs labels={TAB_LABELS} selectedLabel={selectedTab} onSelect={setSelectedTab} />
         {selectedTab === 'Visits' && <ClientVisits client={client} />}
         {selectedTab === 'Notes' && <ClientNotes client={client} />}

@@ -9,7 +9,10 @@ import { TodaySection } from '../appointments/TodaySection.tsx';
 import { UnmarkedVisitsCard } from '../appointments/UnmarkedVisitsCard.tsx';
 import { ExportPrompt } from '../archive/ExportPrompt.tsx';
 import { QueuedMessagesNotice } from '../messages/QueuedMessagesNotice.tsx';
+import { UnreadRepliesCard } from '../messages/UnreadRepliesCard.tsx';
 import { MessagesLeftCard } from '../plans/MessagesLeftCard.tsx';
+import { CloudCopyCard } from '../sync/CloudCopyCard.tsx';
+import { SignedOutNotice } from '../sync/SignedOutNotice.tsx';
 import { SyncProgressCard } from '../sync/SyncProgressCard.tsx';
 import { BookingRequestsCard } from '../booking-requests/BookingRequestsCard.tsx';
 import { FailedRemindersNotice, OutboxNotice } from '../visit-reminders/ReminderNotices.tsx';
@@ -24,14 +27,16 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
   return (
     <Screen overline={formatter.formatDate(today, 'long')} title={profile.businessName || 'Regulars'}>
       <SyncProgressCard />
+      <SignedOutNotice />
       <OutboxNotice />
       <FailedRemindersNotice />
       <QueuedMessagesNotice />
       {summary && (
         <>
-          {summary.clientCount === 0 && <WelcomeCard />}
+          {summary.clientCount === 0 && <CloudCopyCard fallback={<WelcomeCard />} />}
           <DueCard due={summary.due} />
           <BookingRequestsCard />
+          <UnreadRepliesCard />
           <UnmarkedVisitsCard visitCount={summary.unmarkedVisitCount} />
           <TodaySection visits={summary.todayVisits} />
           <ExportPrompt />

@@ -13,6 +13,7 @@ import { OutboxNotice } from '../visit-reminders/ReminderNotices.tsx';
 import { WaitingReminderList } from '../visit-reminders/WaitingReminderList.tsx';
 import { HistoryCard } from './history/HistoryCard.tsx';
 import { MessageShortcuts } from './MessageShortcuts.tsx';
+import { useMarkRepliesRead } from './use-mark-replies-read.ts';
 import { useMessageRefresh } from './use-message-refresh.ts';
 
 const FILTER_LABELS = { all: 'All', replies: 'Replies', scheduled: 'Scheduled', notSent: 'Not sent' };
@@ -54,6 +55,7 @@ function HistoryList({ kind, header }: { kind: keyof typeof EMPTY_STATES; header
 export function MessagesScreen({ navigation, route }: ScreenProps<'Messages'>): ReactElement {
   const filter = route.params?.filter ?? 'all';
   const { isError } = useMessageRefresh();
+  useMarkRepliesRead(filter === 'all' || filter === 'replies');
 
   const header = (
     <Column gap="md" style={{ paddingTop: spacing.xs, paddingBottom: spacing.sm }}>
