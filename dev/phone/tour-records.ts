@@ -9,10 +9,11 @@ import type { EncodedPhoto } from '@regulars/core/photos/photo.ts';
 import { addDays, toInstant, toLocalDate } from '@regulars/core/time/local-time.ts';
 import { range } from 'es-toolkit';
 import { deriveSampleClientId, deriveSampleVisitId } from '../sample/sample-book.ts';
+import { getSamplePerson } from '../sample/sample-people.ts';
 
 const PHOTO_COUNT = 12;
 const PHOTOS_PER_VISIT = 2;
-const PHOTOGRAPHED_CLIENT_INDEX = 0;
+const FEATURED_CLIENT_INDEX = 0;
 const UNMARKED_CLIENT_INDEX = 6;
 
 async function drawColorSwatch(width: number, height: number, photoIndex: number): Promise<Uint8Array> {
@@ -40,6 +41,7 @@ async function createPhoto(photoIndex: number): Promise<EncodedPhoto> {
 }
 
 export async function addTourRecords(book: Book): Promise<void> {
+  const clientId = deriveSampleClientId(FEATURED_CLIENT_INDEX);
   await book.write(async (tx) => {
     const yesterday = addDays(toLocalDate(tx.now, tx.timezone), -1);
     await tx.insert(appointmentCollection, {
@@ -48,12 +50,12 @@ export async function addTourRecords(book: Book): Promise<void> {
       durationMin: 45,
       service: 'Cut',
     });
+    await tx.update(clientCollection, clientId, { email: getSamplePerson(FEATURED_CLIENT_INDEX).email });
     await tx.insert(clientCollection, { firstName: 'Cleo', lastName: 'Marsh', notes: 'Walked in on a Saturday.' });
     await tx.insert(noteCollection, { kind: 'note', title: 'Spring ideas', body: 'A gloss with every cut in March.' });
     await updateProfile(tx, { googleReviewLink: 'https://g.page/r/juniper/review' });
   });
 
-  const clientId = deriveSampleClientId(PHOTOGRAPHED_CLIENT_INDEX);
   for (const photoIndex of range(PHOTO_COUNT)) {
     // Visit 0 is today's.
     const appointmentId = deriveSampleVisitId(clientId, 1 + Math.floor(photoIndex / PHOTOS_PER_VISIT));
