@@ -11,6 +11,7 @@ const UNTRANSPILED_PACKAGES = [
   'ensure-string',
   'color',
   'fractional-indexing',
+  'quick-lru',
   'uuid',
 ];
 

@@ -13,6 +13,10 @@ const Stack = createNativeStackNavigator();
 /** From iOS 26, a swipe anywhere goes back by default, which conflicts with the calendar's and the gallery's swipes. */
 const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 
+const SCREEN_ELEMENTS = Object.entries(SCREENS).map(([name, { getComponent }]) => (
+  <Stack.Screen key={name} name={name} getComponent={getComponent as () => ComponentType} />
+));
+
 function ScreenContexts({ children }: PropsWithChildren): ReactElement {
   const navigation = useNavigation();
   const route = useRoute();
@@ -38,9 +42,7 @@ export function TabStack({ root }: { root: TabRoot }): ReactElement {
       screenOptions={SCREEN_OPTIONS}
       screenLayout={({ children }) => <ScreenContexts>{children}</ScreenContexts>}
     >
-      {Object.entries(SCREENS).map(([name, { component }]) => (
-        <Stack.Screen key={name} name={name} component={component as ComponentType} />
-      ))}
+      {SCREEN_ELEMENTS}
     </Stack.Navigator>
   );
 }

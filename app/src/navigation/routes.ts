@@ -16,7 +16,8 @@ export type TabParams = Record<`${TabRoot}Tab`, NavigatorScreenParams<StackParam
 
 export type ScreenDefinitions = {
   [Name in ScreenName]?: {
-    component: ComponentType<ScreenProps<Name>>;
+    /** A function, so that Metro's `inlineRequires` evaluates the screen's module when it first opens. */
+    getComponent: () => ComponentType<ScreenProps<Name>>;
     /** Set on forms and other tasks that the owner finishes or cancels. */
     hidesTabBar?: boolean;
   };

@@ -13,7 +13,7 @@ declare module '../../navigation/routes.ts' {
 }
 
 export const accountScreens: ScreenDefinitions = {
-  SignIn: { component: SignInScreen, hidesTabBar: true },
-  ResetPassword: { component: ResetPasswordScreen, hidesTabBar: true },
-  DeleteAccount: { component: DeleteAccountScreen, hidesTabBar: true },
+  SignIn: { getComponent: () => SignInScreen, hidesTabBar: true },
+  ResetPassword: { getComponent: () => ResetPasswordScreen, hidesTabBar: true },
+  DeleteAccount: { getComponent: () => DeleteAccountScreen, hidesTabBar: true },
 };

@@ -23,11 +23,11 @@ declare module '../../navigation/routes.ts' {
 }
 
 export const appointmentScreens: ScreenDefinitions = {
-  AppointmentForm: { component: AppointmentFormScreen, hidesTabBar: true },
-  AppointmentDetail: { component: AppointmentDetailScreen },
-  Reschedule: { component: RescheduleScreen, hidesTabBar: true },
-  FinishVisit: { component: FinishVisitScreen, hidesTabBar: true },
-  UnmarkedVisits: { component: UnmarkedVisitsScreen, hidesTabBar: true },
-  ServiceMenu: { component: ServiceMenuScreen, hidesTabBar: true },
-  ServiceForm: { component: ServiceFormScreen, hidesTabBar: true },
+  AppointmentForm: { getComponent: () => AppointmentFormScreen, hidesTabBar: true },
+  AppointmentDetail: { getComponent: () => AppointmentDetailScreen },
+  Reschedule: { getComponent: () => RescheduleScreen, hidesTabBar: true },
+  FinishVisit: { getComponent: () => FinishVisitScreen, hidesTabBar: true },
+  UnmarkedVisits: { getComponent: () => UnmarkedVisitsScreen, hidesTabBar: true },
+  ServiceMenu: { getComponent: () => ServiceMenuScreen, hidesTabBar: true },
+  ServiceForm: { getComponent: () => ServiceFormScreen, hidesTabBar: true },
 };

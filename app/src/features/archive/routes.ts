@@ -7,4 +7,4 @@ declare module '../../navigation/routes.ts' {
   }
 }
 
-export const archiveScreens: ScreenDefinitions = { Export: { component: ExportScreen } };
+export const archiveScreens: ScreenDefinitions = { Export: { getComponent: () => ExportScreen } };

@@ -14,7 +14,7 @@ declare module '../../navigation/routes.ts' {
 }
 
 export const calendarScreens: ScreenDefinitions = {
-  Calendar: { component: CalendarScreen },
-  TimeBlockForm: { component: TimeBlockFormScreen, hidesTabBar: true },
-  WorkingHours: { component: WorkingHoursScreen, hidesTabBar: true },
+  Calendar: { getComponent: () => CalendarScreen },
+  TimeBlockForm: { getComponent: () => TimeBlockFormScreen, hidesTabBar: true },
+  WorkingHours: { getComponent: () => WorkingHoursScreen, hidesTabBar: true },
 };

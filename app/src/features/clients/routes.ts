@@ -15,8 +15,8 @@ declare module '../../navigation/routes.ts' {
 }
 
 export const clientScreens: ScreenDefinitions = {
-  Clients: { component: ClientsScreen },
-  ClientDetail: { component: ClientDetailScreen },
-  ClientForm: { component: ClientFormScreen, hidesTabBar: true },
-  ClientNotesForm: { component: ClientNotesFormScreen, hidesTabBar: true },
+  Clients: { getComponent: () => ClientsScreen },
+  ClientDetail: { getComponent: () => ClientDetailScreen },
+  ClientForm: { getComponent: () => ClientFormScreen, hidesTabBar: true },
+  ClientNotesForm: { getComponent: () => ClientNotesFormScreen, hidesTabBar: true },
 };

@@ -13,7 +13,7 @@ declare module '../../navigation/routes.ts' {
 }
 
 export const duplicateScreens: ScreenDefinitions = {
-  Duplicates: { component: DuplicatesScreen },
-  MergeWith: { component: MergeWithScreen, hidesTabBar: true },
-  MergeClients: { component: MergeClientsScreen, hidesTabBar: true },
+  Duplicates: { getComponent: () => DuplicatesScreen },
+  MergeWith: { getComponent: () => MergeWithScreen, hidesTabBar: true },
+  MergeClients: { getComponent: () => MergeClientsScreen, hidesTabBar: true },
 };

@@ -7,4 +7,4 @@ declare module '../../navigation/routes.ts' {
   }
 }
 
-export const homeScreens: ScreenDefinitions = { Home: { component: HomeScreen } };
+export const homeScreens: ScreenDefinitions = { Home: { getComponent: () => HomeScreen } };

@@ -7,4 +7,4 @@ declare module '../../navigation/routes.ts' {
   }
 }
 
-export const importScreens: ScreenDefinitions = { Import: { component: ImportScreen, hidesTabBar: true } };
+export const importScreens: ScreenDefinitions = { Import: { getComponent: () => ImportScreen, hidesTabBar: true } };

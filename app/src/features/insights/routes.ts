@@ -16,8 +16,8 @@ declare module '../../navigation/routes.ts' {
 }
 
 export const insightScreens: ScreenDefinitions = {
-  Insights: { component: InsightsScreen },
-  FigureClients: { component: FigureClientsScreen },
-  Rhythms: { component: RhythmsScreen },
-  FillGap: { component: FillGapScreen },
+  Insights: { getComponent: () => InsightsScreen },
+  FigureClients: { getComponent: () => FigureClientsScreen },
+  Rhythms: { getComponent: () => RhythmsScreen },
+  FillGap: { getComponent: () => FillGapScreen },
 };

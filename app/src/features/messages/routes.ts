@@ -20,10 +20,10 @@ declare module '../../navigation/routes.ts' {
 }
 
 export const messageScreens: ScreenDefinitions = {
-  Messages: { component: MessagesScreen },
-  MessageDetail: { component: MessageDetailScreen },
-  Composer: { component: ComposerScreen, hidesTabBar: true },
-  ReviewRequest: { component: ReviewRequestScreen, hidesTabBar: true },
-  Templates: { component: TemplatesScreen },
-  TemplateForm: { component: TemplateFormScreen, hidesTabBar: true },
+  Messages: { getComponent: () => MessagesScreen },
+  MessageDetail: { getComponent: () => MessageDetailScreen },
+  Composer: { getComponent: () => ComposerScreen, hidesTabBar: true },
+  ReviewRequest: { getComponent: () => ReviewRequestScreen, hidesTabBar: true },
+  Templates: { getComponent: () => TemplatesScreen },
+  TemplateForm: { getComponent: () => TemplateFormScreen, hidesTabBar: true },
 };

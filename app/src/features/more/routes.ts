@@ -12,7 +12,7 @@ declare module '../../navigation/routes.ts' {
 }
 
 export const moreScreens: ScreenDefinitions = {
-  More: { component: MoreScreen },
-  BusinessProfile: { component: BusinessProfileScreen, hidesTabBar: true },
-  Settings: { component: SettingsScreen },
+  More: { getComponent: () => MoreScreen },
+  BusinessProfile: { getComponent: () => BusinessProfileScreen, hidesTabBar: true },
+  Settings: { getComponent: () => SettingsScreen },
 };

@@ -17,9 +17,9 @@ declare module '../../navigation/routes.ts' {
 }
 
 export const noteScreens: ScreenDefinitions = {
-  Notes: { component: NotesScreen },
-  NoteForm: { component: NoteFormScreen, hidesTabBar: true },
-  Checklist: { component: ChecklistScreen, hidesTabBar: true },
-  ListForm: { component: ListFormScreen, hidesTabBar: true },
-  ListItemForm: { component: ListItemFormScreen, hidesTabBar: true },
+  Notes: { getComponent: () => NotesScreen },
+  NoteForm: { getComponent: () => NoteFormScreen, hidesTabBar: true },
+  Checklist: { getComponent: () => ChecklistScreen, hidesTabBar: true },
+  ListForm: { getComponent: () => ListFormScreen, hidesTabBar: true },
+  ListItemForm: { getComponent: () => ListItemFormScreen, hidesTabBar: true },
 };

@@ -10,6 +10,6 @@ declare module '../../navigation/routes.ts' {
 }
 
 export const photoScreens: ScreenDefinitions = {
-  GalleryPhoto: { component: GalleryPhotoScreen, hidesTabBar: true },
-  PhotoForm: { component: PhotoFormScreen, hidesTabBar: true },
+  GalleryPhoto: { getComponent: () => GalleryPhotoScreen, hidesTabBar: true },
+  PhotoForm: { getComponent: () => PhotoFormScreen, hidesTabBar: true },
 };

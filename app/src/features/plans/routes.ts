@@ -9,4 +9,4 @@ declare module '../../navigation/routes.ts' {
   }
 }
 
-export const planScreens: ScreenDefinitions = { Plans: { component: PlansScreen } };
+export const planScreens: ScreenDefinitions = { Plans: { getComponent: () => PlansScreen } };

@@ -7,4 +7,6 @@ declare module '../../navigation/routes.ts' {
   }
 }
 
-export const returnReminderScreens: ScreenDefinitions = { ReturnReminders: { component: ReturnRemindersScreen } };
+export const returnReminderScreens: ScreenDefinitions = {
+  ReturnReminders: { getComponent: () => ReturnRemindersScreen },
+};

@@ -7,4 +7,4 @@ declare module '../../navigation/routes.ts' {
   }
 }
 
-export const syncScreens: ScreenDefinitions = { CloudSync: { component: CloudSyncScreen } };
+export const syncScreens: ScreenDefinitions = { CloudSync: { getComponent: () => CloudSyncScreen } };

@@ -11,6 +11,6 @@ declare module '../../navigation/routes.ts' {
 }
 
 export const visitReminderScreens: ScreenDefinitions = {
-  VisitReminders: { component: VisitRemindersScreen },
-  VisitMessageWording: { component: WordingFormScreen, hidesTabBar: true },
+  VisitReminders: { getComponent: () => VisitRemindersScreen },
+  VisitMessageWording: { getComponent: () => WordingFormScreen, hidesTabBar: true },
 };

@@ -21,11 +21,11 @@ declare module '../../navigation/routes.ts' {
 }
 
 export const websiteScreens: ScreenDefinitions = {
-  Website: { component: WebsiteScreen },
-  WebsiteAddress: { component: WebsiteAddressScreen, hidesTabBar: true },
-  WebsiteText: { component: WebsiteTextScreen, hidesTabBar: true },
-  WebsiteServices: { component: WebsiteServicesScreen },
-  WebsitePhotos: { component: WebsitePhotosScreen, hidesTabBar: true },
-  WebsiteContact: { component: WebsiteContactScreen, hidesTabBar: true },
-  BookingRequests: { component: BookingRequestsScreen },
+  Website: { getComponent: () => WebsiteScreen },
+  WebsiteAddress: { getComponent: () => WebsiteAddressScreen, hidesTabBar: true },
+  WebsiteText: { getComponent: () => WebsiteTextScreen, hidesTabBar: true },
+  WebsiteServices: { getComponent: () => WebsiteServicesScreen },
+  WebsitePhotos: { getComponent: () => WebsitePhotosScreen, hidesTabBar: true },
+  WebsiteContact: { getComponent: () => WebsiteContactScreen, hidesTabBar: true },
+  BookingRequests: { getComponent: () => BookingRequestsScreen },
 };
