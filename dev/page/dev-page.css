@@ -130,3 +130,25 @@
   border-radius: 999px;
   font: inherit;
 }
+/* Two phones share one column of controls, which leaves room for the panels on a laptop. */
+@media (min-width: 1400px) {
+  .dev-page main:has(.phone + .phone) {
+    display: grid;
+    grid-template:
+      'first-phone first-controls second-phone panels' auto
+      'first-phone second-controls second-phone panels' 1fr / auto auto auto 1fr;
+
+    .phone {
+      display: contents;
+    }
+    .phone > iframe {
+      grid-area: first-phone;
+    }
+    .phone + .phone > iframe {
+      grid-area: second-phone;
+    }
+    .panels {
+      grid-area: panels;
+    }
+  }
+}
