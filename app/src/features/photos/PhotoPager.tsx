@@ -1,6 +1,7 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { View, type AccessibilityActionEvent, type LayoutRectangle } from 'react-native';
 import { Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
+import { EmptyState } from '../../ui/EmptyState.tsx';
 import { spacing } from '../../ui/theme/tokens.ts';
 import { PhotoImage } from './PhotoImage.tsx';
 
@@ -11,6 +12,16 @@ const ACCESSIBILITY_ACTIONS = [
   { name: 'next', label: 'Next photo' },
   { name: 'previous', label: 'Previous photo' },
 ];
+
+function MissingPhoto(): ReactElement {
+  return (
+    <EmptyState
+      icon="cloud-download-outline"
+      title="Not on this phone yet"
+      message="It shows once you’re online and the phone it was added on has uploaded it."
+    />
+  );
+}
 
 interface PhotoPagerProps {
   photoIds: string[];
@@ -59,7 +70,13 @@ export function PhotoPager({ photoIds, selectedId, onSelect }: PhotoPagerProps):
           tapOnEdgeToItem={false}
           onIndexChange={selectIndex}
           renderItem={(photoId) => (
-            <PhotoImage photoId={photoId} variant="original" contentFit="contain" style={size} />
+            <PhotoImage
+              photoId={photoId}
+              variant="original"
+              contentFit="contain"
+              style={size}
+              fallback={<MissingPhoto />}
+            />
           )}
         />
       )}

@@ -20,6 +20,7 @@ import { SegmentedControl } from '../../ui/SegmentedControl.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { useColors } from '../../ui/theme/ThemeProvider.tsx';
 import { radius, spacing } from '../../ui/theme/tokens.ts';
+import { BusinessNameNotice } from '../messages/BusinessNameNotice.tsx';
 import { CHANNEL_LABELS } from '../messages/message-labels.ts';
 import { useEntitlements } from '../plans/use-entitlements.ts';
 import { useSampleValues } from './use-sample-values.ts';
@@ -95,6 +96,7 @@ export function VisitRemindersScreen({ navigation }: ScreenProps<'VisitReminders
       {VISIT_MESSAGE_KINDS.map((kind) => (
         <KindCard key={kind} kind={kind} />
       ))}
+      <BusinessNameNotice />
     </Screen>
   );
 }

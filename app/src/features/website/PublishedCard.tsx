@@ -63,6 +63,7 @@ export function PublishedCard({
   const navigation = useAppNavigation();
   const { launcher } = useServices();
   const openWebsite = useAction(() => launcher.openWebPage(url));
+  const changeStatus = hasChanges ? 'You have changes to publish' : 'All your changes are published';
   return (
     <Card style={{ gap: 0, paddingTop: spacing.xs }}>
       <Row justify="space-between" style={{ marginRight: -spacing.lg, marginBottom: -spacing.sm }}>
@@ -71,7 +72,7 @@ export function PublishedCard({
       </Row>
       <ListRow
         title={formatWebAddress(url)}
-        subtitle={hasChanges ? 'You have changes to publish' : 'All your changes are published'}
+        subtitle={isOnline ? changeStatus : 'Visitors can’t open it'}
         trailing={<Icon name="open-in-new" color="softText" />}
         onPress={openWebsite.run}
       />

@@ -10,6 +10,7 @@ import { FormField, FormTextField } from '../../../ui/forms/FormField.tsx';
 import { Notice } from '../../../ui/Notice.tsx';
 import { Screen } from '../../../ui/screen/Screen.tsx';
 import { SegmentedControl } from '../../../ui/SegmentedControl.tsx';
+import { BusinessNameNotice } from '../BusinessNameNotice.tsx';
 import { MergeFieldInput } from '../MergeFieldInput.tsx';
 import { CHANNEL_LABELS } from '../message-labels.ts';
 import { useLateHourWarning } from '../use-late-hour-warning.ts';
@@ -69,13 +70,7 @@ function Composer({ title, ...options }: DraftOptions & { title: string }): Reac
         render={(field) => <MergeFieldInput {...field} label="Message" fields={getAvailableFields(mergeContext)} />}
       />
       <DraftPreview draft={draft} />
-      {!mergeContext.values.business_name && (
-        <Notice
-          tone="neutral"
-          message="Without a business name, clients may not know who this is from."
-          action={{ label: 'Add your business name', onPress: () => navigation.navigate('BusinessProfile') }}
-        />
-      )}
+      <BusinessNameNotice />
     </Screen>
   );
 }
