@@ -1,5 +1,6 @@
 import { appointmentCollection, timeBlockCollection } from '@regulars/book/appointments/tables.ts';
 import { addClient, updateClient } from '@regulars/book/clients/client-commands.ts';
+import { clientCollection } from '@regulars/book/clients/tables.ts';
 import { COLLECTIONS } from '@regulars/book/collections.ts';
 import { addItem, addNote } from '@regulars/book/notes/note-commands.ts';
 import { getProfile } from '@regulars/book/profile/profile.ts';
@@ -41,6 +42,13 @@ test('a listed client has its defaults, tags and last visit', async () => {
       deleted: false,
     },
   ]);
+});
+
+test('every set field is listed as an array', async () => {
+  await phoneA.runCommand(updateClient, 'ana', { tags: ['Color: red', 'VIP'] });
+  await phoneA.runCommand((tx) => tx.update(clientCollection, 'ana', { distinctFromIds: ['ben'] }));
+  const [client] = (await listCloudCopy('clients')).items;
+  expect([client.tags.toSorted(), client.distinctFromIds]).toEqual([['Color: red', 'VIP'], ['ben']]);
 });
 
 test('nextCursor leads to the following page', async () => {

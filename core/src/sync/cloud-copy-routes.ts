@@ -24,6 +24,7 @@ export const CLOUD_COPY_DEFAULTS = {
     alert: '',
     notes: '',
     createdAt: null,
+    distinctFromIds: [],
   },
   appointments: {
     ...SCHEDULE_DEFAULTS,

@@ -9,20 +9,25 @@ import type { Database } from '../database/connection.ts';
 import { getCloudProfile } from './cloud-queries.ts';
 import { listChildRecords, listRecords, loadRecords } from './record-storage.ts';
 
-const TAG_PREFIX = 'tags:';
+/** A member of a set is a boolean field named `<set>:<member>`. */
+const MEMBER_KEY_PATTERN = /^(\w+):(.*)$/s;
 const localDateSchema = z.iso.date();
 
 type FieldDeriver = (db: Database, ownerId: string, items: CloudItem[]) => Promise<CloudItem[]>;
 
 function flattenRecord(collection: ListedCollection, record: SyncRecord): CloudItem {
-  const entries = Object.entries(record.fields);
-  const tags = entries.flatMap(([key, value]) =>
-    key.startsWith(TAG_PREFIX) && value ? key.slice(TAG_PREFIX.length) : [],
-  );
+  const scalars = new Map<string, unknown>();
+  const sets = new Map<string, string[]>();
+  for (const [key, value] of Object.entries(record.fields)) {
+    const [, setName, member = ''] = MEMBER_KEY_PATTERN.exec(key) ?? [];
+    if (!setName) scalars.set(key, value);
+    else if (value && sets.has(setName)) sets.get(setName)?.push(member);
+    else if (value) sets.set(setName, [member]);
+  }
   return {
     ...CLOUD_COPY_DEFAULTS[collection],
-    ...Object.fromEntries(entries.filter(([key]) => !key.startsWith(TAG_PREFIX))),
-    ...(tags.length > 0 && { tags }),
+    ...Object.fromEntries(scalars),
+    ...Object.fromEntries(sets),
     id: record.id,
     updatedAt: getUpdatedAt(record),
     deleted: isTombstone(record),
