@@ -28,7 +28,12 @@ export class ClientIndex {
   }
 
   findMatches(person: Person): IndexedClient[] {
-    return this.getKeys(person).flatMap((key) => (key === null ? [] : (this.clientsByKey.get(key) ?? [])));
+    let matches: IndexedClient[] = [];
+    for (const key of this.getKeys(person)) {
+      const keyMatches = key !== null && this.clientsByKey.get(key);
+      if (keyMatches) matches = matches.concat(keyMatches);
+    }
+    return matches;
   }
 }
 

@@ -29,7 +29,7 @@ export function findInvalidField(collection: Collection, record: SyncRecord): st
   return Object.keys(record.fields).find((key) => {
     const field = resolveKey(collection, key)?.field;
     const value = record.fields[key];
-    return field !== undefined && value !== field.defaultValue && !field.schema.safeParse(value).success;
+    return field !== undefined && value !== field.defaultValue && !field.schema.validate(value);
   });
 }
 
@@ -50,6 +50,10 @@ export function toRow(collection: Collection, record: SyncRecord): Row {
   return row;
 }
 
+function isDefaultValue({ defaultValue }: Field, value: unknown): boolean {
+  return value === defaultValue || (typeof value === 'object' && isEqual(value, defaultValue));
+}
+
 /** `row` may omit fields, which then count as unset. */
 export function toRecord(collection: Collection, row: Row & RecordStamps & { id: string }): SyncRecord {
   const { id, stamp, fieldStamps } = row;
@@ -60,7 +64,7 @@ export function toRecord(collection: Collection, row: Row & RecordStamps & { id:
     if (value === undefined) continue;
     if (field.isSet) {
       for (const member of value as string[]) fields[formatMemberKey(name, member)] = true;
-    } else if (name in fieldStamps || !isEqual(value, field.defaultValue)) {
+    } else if (name in fieldStamps || !isDefaultValue(field, value)) {
       fields[name] = value;
     }
   }

@@ -5,7 +5,7 @@
 import type { SyncRecord } from '@regulars/core/sync/record.ts';
 import { gt, sql, type SQL } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
-import { chunk, memoize } from 'es-toolkit';
+import { chunk, memoize, partition } from 'es-toolkit';
 import type { Collection, Row } from './collection.ts';
 import { isInList, type BookReader, type Database } from './database.ts';
 import { toRecord } from './record-mapping.ts';
@@ -67,18 +67,27 @@ export function listRecords(
   return selectRecords(reader, collection, gt(collection.table.id, afterId), limit);
 }
 
-/** Inserts or updates `rows`, which must all have the same keys. Other columns keep their values. */
-export async function upsertRows(db: Database, collection: Collection, rows: readonly Row[]): Promise<void> {
-  const keys = Object.keys(rows[0] ?? {});
-  const columns = keys.map((key) => quoteColumn(key));
-  const selections = keys.map((_key, index) => `value ->> ${index}`);
+async function upsertBatch(db: Database, collection: Collection, rows: readonly Row[]): Promise<void> {
+  const [firstRow = {}] = rows;
+  // Most columns hold their default in every row. Such a value is encoded and decoded only once.
+  const [sharedKeys, varyingKeys] = partition(Object.keys(firstRow), (key) =>
+    rows.every((row) => row[key] === firstRow[key]),
+  );
+  const varyingJson = JSON.stringify(rows.map((row) => varyingKeys.map((key) => row[key])));
+  const selections = [
+    ...sharedKeys.map((key) => sql`${JSON.stringify(firstRow[key] ?? null)} ->> '$'`),
+    ...varyingKeys.map((_key, index) => sql.raw(`value ->> ${index}`)),
+  ];
+  const columns = [...sharedKeys, ...varyingKeys].map((key) => quoteColumn(key));
   const assignments = columns.filter((column) => column !== '"id"').map((column) => `${column} = excluded.${column}`);
 
-  for (const batch of chunk(rows, WRITE_BATCH_SIZE)) {
-    const json = JSON.stringify(batch.map((row) => keys.map((key) => row[key])));
-    await db.run(sql`
-      insert into ${collection.table} (${sql.raw(columns.join())})
-      select ${sql.raw(selections.join())} from jsonb_each(${json}) where true
-      on conflict (id) do update set ${sql.raw(assignments.join())}`);
-  }
+  await db.run(sql`
+    insert into ${collection.table} (${sql.raw(columns.join())})
+    select ${sql.join(selections, sql`, `)} from jsonb_each(${varyingJson}) where true
+    on conflict (id) do update set ${sql.raw(assignments.join())}`);
+}
+
+/** Inserts or updates `rows`, which must all have the same keys. Other columns keep their values. */
+export async function upsertRows(db: Database, collection: Collection, rows: readonly Row[]): Promise<void> {
+  for (const batch of chunk(rows, WRITE_BATCH_SIZE)) await upsertBatch(db, collection, batch);
 }

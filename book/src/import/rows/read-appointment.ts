@@ -9,7 +9,7 @@ import { MAX_FREE_TEXT_LENGTH } from '@regulars/core/forms/input-schemas.ts';
 import { getFractionDigits, parseMoney } from '@regulars/core/money/money.ts';
 import { toInstant, toLocalDateTime, toLocalTime, type Instant } from '@regulars/core/time/local-time.ts';
 import type { AppointmentFields } from '../../appointments/tables.ts';
-import { expandSerial, parseDate } from '../values/dates.ts';
+import { expandSerial } from '../values/dates.ts';
 import { parseBoolean, parsePaymentMethod, parseStatus } from '../values/keywords.ts';
 import { findInstant, findTime, parseDuration, parseTime, type TimeOfDay } from '../values/times.ts';
 import type { Cell, RowContext, RowReader } from './row-reader.ts';
@@ -27,9 +27,9 @@ function parseTimeCell({ text }: Cell): TimeOfDay | undefined {
 }
 
 function readStart(row: RowReader): { startAt: Instant; time: TimeOfDay } | undefined {
-  const { today, timezone } = row.context;
+  const { today, timezone, parseDate } = row.context;
   const cell = row.listCells('date')[0];
-  const date = cell && parseDate(cell.text, cell.column.dateOrder, today);
+  const date = cell && parseDate(cell);
   if (!date) return undefined;
 
   const separateTime = row.parseField('time', parseTimeCell);

@@ -7,19 +7,20 @@ import {
 } from '@regulars/core/clients/due.ts';
 import { addDays, toLocalDate, type LocalDate } from '@regulars/core/time/local-time.ts';
 import type { ClientFields } from '../../clients/tables.ts';
-import { parseBirthdayText, parseDate, parsePeriodStart, parseYearlessDate } from '../values/dates.ts';
+import type { ImportField } from '../columns/fields.ts';
+import { parseBirthdayText, parsePeriodStart, parseYearlessDate } from '../values/dates.ts';
 import { parseBoolean, parseConsent } from '../values/keywords.ts';
-import { parseTags } from '../values/tags.ts';
 import { findInstant } from '../values/times.ts';
 import { readPerson } from './read-person.ts';
 import type { Cell, RowContext, RowReader } from './row-reader.ts';
 
 export type ImportedClient = Omit<ClientFields, 'avatarPhotoId' | 'distinctFromIds' | 'mergedInto'>;
 
-function parseDateCell({ text, column }: Cell, { today, timezone }: RowContext): LocalDate | undefined {
-  const date = parseDate(text, column.dateOrder, today);
+function parseDateCell(cell: Cell, { parseDate, timezone }: RowContext): LocalDate | undefined {
+  const { text } = cell;
+  const date = parseDate(cell);
   // Exports write a plain date as midnight UTC, which must not move to the day before.
-  const instant = date && !text.includes('00:00:00') ? findInstant(date, text) : undefined;
+  const instant = date && text.includes(':') && !text.includes('00:00:00') ? findInstant(date, text) : undefined;
   return instant ? toLocalDate(instant, timezone) : date;
 }
 
@@ -72,7 +73,7 @@ function readBirthday(row: RowReader): Birthday | null {
 function readTags(row: RowReader): string[] {
   const tags: string[] = [];
   for (const { column, text } of row.listCells('tags')) {
-    for (const tag of parseTags(text)) {
+    for (const tag of row.context.parseTags(text)) {
       if (tag.length > MAX_TAG_LENGTH || tags.length === MAX_TAG_COUNT)
         row.reportCell({ column, text: tag }, 'doesn’t fit');
       else if (!tags.includes(tag)) tags.push(tag);
@@ -88,10 +89,10 @@ function readAlert(row: RowReader): string {
   return row.truncateCell({ column: cells[0].column, text: lines.join('\n') }, MAX_ALERT_LENGTH);
 }
 
-/** Returns `undefined` if the row says nothing about `channel`. An unclear answer counts as an opt-out. */
-function readOptOut(row: RowReader, channel: 'Email' | 'Text' | 'All'): boolean | undefined {
-  const optOutCells = row.listCells(`optOut${channel}`);
-  const optInCells = row.listCells(`optIn${channel}`);
+/** Returns `undefined` if the row has a value in neither field. An unclear answer counts as an opt-out. */
+function readOptOut(row: RowReader, optOutField: ImportField, optInField: ImportField): boolean | undefined {
+  const optOutCells = row.listCells(optOutField);
+  const optInCells = row.listCells(optInField);
   if (optOutCells.length + optInCells.length === 0) return undefined;
 
   const hasOptOut = optOutCells.some(({ text }) => parseConsent(text) !== true && parseBoolean(text) !== false);
@@ -105,11 +106,11 @@ function readOptOut(row: RowReader, channel: 'Email' | 'Text' | 'All'): boolean 
 
 /** "Do not contact" overrides a channel's own column, whereas "Accepts marketing" yields to it. */
 function readOptOuts(row: RowReader): Pick<ClientFields, 'optOutEmail' | 'optOutText'> {
-  const generalOptOut = readOptOut(row, 'All') ?? false;
+  const generalOptOut = readOptOut(row, 'optOutAll', 'optInAll') ?? false;
   if (generalOptOut && row.listCells('optInAll').length === 0) return { optOutEmail: true, optOutText: true };
   return {
-    optOutEmail: readOptOut(row, 'Email') ?? generalOptOut,
-    optOutText: readOptOut(row, 'Text') ?? generalOptOut,
+    optOutEmail: readOptOut(row, 'optOutEmail', 'optInEmail') ?? generalOptOut,
+    optOutText: readOptOut(row, 'optOutText', 'optInText') ?? generalOptOut,
   };
 }
 

@@ -6,14 +6,18 @@ import { FIELD_LABELS, type ImportField } from '../columns/fields.ts';
 import type { ImportColumn, ImportPlan } from '../import-plan.ts';
 import { parsePhone } from '../values/addresses.ts';
 import { cleanCell } from '../values/cell-text.ts';
+import { parseDate } from '../values/dates.ts';
+import { parseTags } from '../values/tags.ts';
 
 /** What is the same for every row of an import. */
 export interface RowContext extends DeviceDefaults {
   now: Instant;
   today: LocalDate;
   columnsByField: Partial<Record<ImportField, ImportColumn[]>>;
-  /** Memoized, because a file of appointments repeats each client's number. */
+  // These parsers are memoized, because the rows of a file repeat phones, tags and dates.
   parsePhone: (text: string) => string | undefined;
+  parseTags: (text: string) => readonly string[];
+  parseDate: (cell: Cell) => LocalDate | undefined;
 }
 
 export interface Cell {
@@ -31,14 +35,19 @@ export function createRowContext(
 ): RowContext {
   const filledColumns = plan.columns.filter(({ samples }) => samples.length > 0);
   const columnsByField = groupBy(filledColumns, ({ field }) => field ?? 'unmapped');
+  const today = toLocalDate(now, timezone);
+  const parseDayFirst = memoize((text: string) => parseDate(text, 'dayFirst', today));
+  const parseMonthFirst = memoize((text: string) => parseDate(text, 'monthFirst', today));
   return {
     timezone,
     region,
     currency,
     columnsByField,
     parsePhone: memoize((text: string) => parsePhone(text, region)),
+    parseTags: memoize(parseTags),
+    parseDate: ({ text, column }) => (column.dateOrder === 'dayFirst' ? parseDayFirst(text) : parseMonthFirst(text)),
     now: now.toISOString(),
-    today: toLocalDate(now, timezone),
+    today,
   };
 }
 

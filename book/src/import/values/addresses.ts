@@ -8,6 +8,8 @@ const LIST_SEPARATOR = /\s*(?::::|\n)\s*/;
 /** These separators can also occur inside one value. */
 const PHONE_SEPARATOR = /\s*(?:[;,|/&]|\bor\b)\s*/;
 const EMAIL_SEPARATOR = /\s+or\s+|[;,|/\s]+/;
+const SINGLE_PHONE_PATTERN = /^[\d ()+.-]+$/;
+const SINGLE_EMAIL_PATTERN = /^[\w@+.-]+$/;
 const SCIENTIFIC_NOTATION_PATTERN = /^(\d)(?:[.,](\d+))?e\+?(\d+)$/i;
 
 function hasPhoneDigits(text: string): boolean {
@@ -16,7 +18,6 @@ function hasPhoneDigits(text: string): boolean {
 
 /** Splits at `separator` only if every part then satisfies `isWholeValue`. */
 function splitValues(text: string, separator: RegExp, isWholeValue: (part: string) => boolean): string[] {
-  if (!LIST_SEPARATOR.test(text) && !separator.test(text)) return [text];
   return text.split(LIST_SEPARATOR).flatMap((item) => {
     const parts = item.split(separator).filter(Boolean);
     return parts.every(isWholeValue) ? parts : [item];
@@ -24,11 +25,11 @@ function splitValues(text: string, separator: RegExp, isWholeValue: (part: strin
 }
 
 export function splitPhones(text: string): string[] {
-  return splitValues(text, PHONE_SEPARATOR, hasPhoneDigits);
+  return SINGLE_PHONE_PATTERN.test(text) ? [text] : splitValues(text, PHONE_SEPARATOR, hasPhoneDigits);
 }
 
 export function splitEmails(text: string): string[] {
-  return splitValues(text, EMAIL_SEPARATOR, isEmailText);
+  return SINGLE_EMAIL_PATTERN.test(text) ? [text] : splitValues(text, EMAIL_SEPARATOR, isEmailText);
 }
 
 /** Also reads "00" for "+", and a number stored as floating point unless digits were rounded away. */
