@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -8,7 +8,7 @@ import { SyncProvider } from './features/sync/SyncProvider.tsx';
 import { Navigation } from './navigation/Navigation.tsx';
 import type { Services } from './services.ts';
 import { BackendQueryProvider } from './state/BackendQueryProvider.tsx';
-import { BookProvider } from './state/BookProvider.tsx';
+import { BookProvider, preloadBook } from './state/BookProvider.tsx';
 import { ProfileProvider } from './state/ProfileProvider.tsx';
 import { ServicesContext } from './state/use-services.ts';
 import { FeedbackProvider } from './ui/feedback/FeedbackProvider.tsx';
@@ -21,6 +21,9 @@ interface AppProps {
 }
 
 export function App({ services, onReady }: AppProps): ReactElement {
+  // The book opens while `ThemeProvider` waits for the fonts.
+  useEffect(() => preloadBook(services), [services]);
+
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>

@@ -1,6 +1,6 @@
 import { NODE_ID_LENGTH } from '@regulars/core/sync/stamp.ts';
 import type { Clock } from '@regulars/core/time/clock.ts';
-import { Mutex } from 'async-mutex';
+import { Semaphore } from 'async-mutex';
 import type { FileStore } from './files/file-store.ts';
 import { restoreInvariants } from './invariants.ts';
 import { ensureProfile, findTimezone, type DeviceDefaults } from './profile/profile.ts';
@@ -46,14 +46,22 @@ const CONNECTION_PRAGMAS = `
   PRAGMA cache_size = -16000;
   PRAGMA wal_autocheckpoint = 8000;`;
 
+/** Overlapping reads do not wait for each other's round trips to the database thread. */
+const MAX_CONCURRENT_READ_COUNT = 16;
+
 export async function openBook({ driver, files, clock, createId, deviceDefaults }: BookOptions): Promise<Book> {
   await driver.executeScript(CONNECTION_PRAGMAS);
   await migrateDatabase(driver);
 
   // There is one connection, so a statement that ran during a transaction would become part of it.
-  const mutex = new Mutex();
+  // A read takes one permit and a transaction takes them all. Permits are granted in order of request.
+  const semaphore = new Semaphore(MAX_CONCURRENT_READ_COUNT);
   const transactionDb = createDatabase((sql, params) => driver.executeStatement(sql, params));
   const listeners = new Set<(event: CommitEvent) => void>();
+
+  function runExclusively<Result>(work: () => Promise<Result>): Promise<Result> {
+    return semaphore.runExclusive(work, MAX_CONCURRENT_READ_COUNT);
+  }
 
   async function createTransaction(): Promise<BookTransaction> {
     const reader = { db: transactionDb };
@@ -68,7 +76,7 @@ export async function openBook({ driver, files, clock, createId, deviceDefaults 
   }
 
   async function write<Result>(work: (tx: BookTransaction) => Promise<Result>): Promise<Result> {
-    const { tx, result } = await mutex.runExclusive(() =>
+    const { tx, result } = await runExclusively(() =>
       runInTransaction(driver, async () => {
         const tx = await createTransaction();
         const result = await work(tx);
@@ -85,7 +93,7 @@ export async function openBook({ driver, files, clock, createId, deviceDefaults 
   await write((tx) => ensureProfile(tx, deviceDefaults));
 
   return {
-    db: createDatabase((sql, params) => mutex.runExclusive(() => driver.executeStatement(sql, params))),
+    db: createDatabase((sql, params) => semaphore.runExclusive(() => driver.executeStatement(sql, params))),
     files,
     clock,
     createId,
@@ -94,6 +102,6 @@ export async function openBook({ driver, files, clock, createId, deviceDefaults 
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
-    close: () => mutex.runExclusive(() => driver.close()),
+    close: () => runExclusively(() => driver.close()),
   };
 }

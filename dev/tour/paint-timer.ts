@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-/** A pattern that a text node matches, or any loaded image. */
+/** A pattern for the text of an element (or for its label, if it has no text), or any loaded image. */
 export type Content = RegExp | 'image';
 
 const PAINT_TIMEOUT_MS = 30_000;
@@ -13,21 +13,21 @@ const PAINT_TIMEOUT_MS = 30_000;
 export function startPaintTimer({ content, timeoutMs }: { content: Content; timeoutMs: number }): {
   durationMs: Promise<number>;
 } {
-  function listTextElements(pattern: RegExp): Element[] {
-    const elements: Element[] = [];
-    const walker = document.createTreeWalker(document, NodeFilter.SHOW_TEXT);
-    for (let node = walker.nextNode(); node; node = walker.nextNode()) {
-      if (node.parentElement && pattern.test(node.nodeValue ?? '')) elements.push(node.parentElement);
-    }
-    // The tabs that are not selected stay laid out behind the selected one.
-    return elements.filter((element) => !element.closest('[aria-hidden=true]'));
+  function listMatchingElements(pattern: RegExp, parent: ParentNode = document): Element[] {
+    // Covered screens and the other tabs stay mounted, but are `aria-hidden`.
+    return [...parent.children]
+      .filter(({ ariaHidden }) => ariaHidden !== 'true')
+      .flatMap((element) => {
+        const ownText = element.childElementCount === 0 ? element.textContent || element.ariaLabel : null;
+        return ownText && pattern.test(ownText) ? [element] : listMatchingElements(pattern, element);
+      });
   }
 
   function listVisibleContent(): Element[] {
     const elements =
       content === 'image'
         ? [...document.images].filter(({ naturalWidth }) => naturalWidth > 0)
-        : listTextElements(content);
+        : listMatchingElements(content);
     return elements.filter((element) => element.checkVisibility({ opacityProperty: true, visibilityProperty: true }));
   }
 

@@ -48,7 +48,7 @@ export const STOPS: Record<StopName, Stop> = {
   CalendarWeek: {
     from: 'Calendar',
     control: { role: 'radio', name: 'Week' },
-    content: /^Ana$/,
+    content: /^Book Sat/,
     exit: [{ role: 'radio', name: 'Day' }],
   },
   TimeBlockForm: { from: 'Calendar', before: MENU, control: /^Block time/, content: /^Save$/ },

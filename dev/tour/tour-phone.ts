@@ -19,10 +19,10 @@ async function waitForText(page: Page, text: string | RegExp): Promise<void> {
 /** Installs the app on `page` with the tour's book and a clock that runs from `TOUR_START`. Ends on Home. */
 export async function installTourBook(page: Page, webHostUrl: string, size: SampleSize): Promise<void> {
   const preferences = { [CLOCK_OFFSET_KEY]: TOUR_START.getTime() - Date.now(), 'permission:notifications': 'granted' };
-  await page.addInitScript((items) => Object.assign(localStorage, items), preferences);
   await page.goto(webHostUrl + PHONE_PATH);
   await waitForText(page, 'Add your first client');
 
+  await page.evaluate((items) => void Object.assign(localStorage, items), preferences);
   const command: PhoneCommand = { type: 'loadSampleBook', size, hasTourRecords: true };
   await page.evaluate((message) => postMessage(message), command);
   await waitForText(page, 'Juniper Hair Studio');

@@ -1,8 +1,16 @@
 import { useIsFocused, useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo, type ComponentType, type PropsWithChildren, type ReactElement } from 'react';
+import {
+  useLayoutEffect,
+  useMemo,
+  useState,
+  type ComponentType,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { ScreenFocusContext } from '../state/use-book-query.ts';
+import { createObservable } from '../state/observable.ts';
+import { ScreenFocusContext } from '../state/screen-focus.ts';
 import { ScreenFrameContext } from '../ui/screen/screen-frame.ts';
 import type { ScreenName, TabRoot } from './routes.ts';
 import { SCREENS } from './screens.ts';
@@ -21,6 +29,9 @@ function ScreenContexts({ children }: PropsWithChildren): ReactElement {
   const navigation = useNavigation();
   const route = useRoute();
   const isFocused = useIsFocused();
+  const [focus] = useState(() => createObservable(isFocused));
+  useLayoutEffect(() => focus.setValue(isFocused), [focus, isFocused]);
+
   const isFirstScreen = useNavigationState((state) => state.routes[0]?.key === route.key);
   const bottomInset =
     useSafeAreaInsets().bottom + (SCREENS[route.name as ScreenName]?.hidesTabBar ? 0 : TAB_BAR_HEIGHT);
@@ -29,7 +40,7 @@ function ScreenContexts({ children }: PropsWithChildren): ReactElement {
     [bottomInset, isFirstScreen, navigation],
   );
   return (
-    <ScreenFocusContext value={isFocused}>
+    <ScreenFocusContext value={focus}>
       <ScreenFrameContext value={frame}>{children}</ScreenFrameContext>
     </ScreenFocusContext>
   );

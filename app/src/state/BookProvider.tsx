@@ -1,5 +1,6 @@
 import { accountLinkState } from '@regulars/book/account/account-link.ts';
 import { openBook, type Book } from '@regulars/book/book.ts';
+import { noop } from 'es-toolkit';
 import { createContext, useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
 import type { Services } from '../services.ts';
 import { useRequiredContext } from './required-context.ts';
@@ -26,15 +27,24 @@ async function openBookAndSession(services: Services): Promise<Book> {
   return book;
 }
 
+function openBookOnce(services: Services): Promise<Book> {
+  const opening = openedBooks.get(services) ?? openBookAndSession(services);
+  openedBooks.set(services, opening);
+  return opening;
+}
+
+/** Starts opening the book before `BookProvider` mounts. The provider reports a failure. */
+export function preloadBook(services: Services): void {
+  openBookOnce(services).catch(noop);
+}
+
 export function BookProvider({ children }: PropsWithChildren): ReactElement | null {
   const services = useServices();
   const rethrow = useRethrow();
   const [book, setBook] = useState<Book | null>(null);
 
   useEffect(() => {
-    const opening = openedBooks.get(services) ?? openBookAndSession(services);
-    openedBooks.set(services, opening);
-    opening.then(setBook, (error: unknown) => {
+    openBookOnce(services).then(setBook, (error: unknown) => {
       openedBooks.delete(services);
       rethrow(error);
     });

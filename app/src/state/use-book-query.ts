@@ -1,39 +1,39 @@
 import type { Book } from '@regulars/book/book.ts';
 import { watchQuery } from '@regulars/book/watch-query.ts';
 import { replaceEqualDeep } from '@tanstack/react-query';
-import { createContext, use, useEffect, useEffectEvent, useState } from 'react';
+import { use, useEffect, useEffectEvent, useState } from 'react';
 import { useBook } from './BookProvider.tsx';
+import { runWhileFocused, ScreenFocusContext } from './screen-focus.ts';
 import { useRethrow } from './use-rethrow.ts';
 
 const FIRST_PAGE_SIZE = 50;
 
-/** False inside a screen that is mounted but covered. Its queries then wait until it is shown again. */
-export const ScreenFocusContext = createContext(true);
-
 /**
  * Returns the result of `query(book, ...args)` and keeps it current after every commit. It is
  * `undefined` until the first result. When `args` change, the previous result stays until the next
- * arrives. `query` must be a module-level function, and `args` must be JSON values.
+ * arrives. On a covered screen, the query waits until the screen is shown again.
+ * `query` must be a module-level function, and `args` must be JSON values.
  */
 export function useBookQuery<Args extends unknown[], Result>(
   query: (book: Book, ...args: Args) => Promise<Result>,
   ...args: Args
 ): Result | undefined {
   const book = useBook();
-  const isFocused = use(ScreenFocusContext);
+  const focus = use(ScreenFocusContext);
   const rethrow = useRethrow();
   const [result, setResult] = useState<Result>();
   const argsKey = JSON.stringify(args);
   const runQuery = useEffectEvent(() => query(book, ...args));
 
   useEffect(() => {
-    if (!isFocused) return;
-    return watchQuery(book, {
-      load: () => runQuery(),
-      onResult: (next) => setResult((previous) => replaceEqualDeep(previous, next)),
-      onError: rethrow,
-    });
-  }, [book, query, argsKey, isFocused, rethrow]);
+    return runWhileFocused(focus, () =>
+      watchQuery(book, {
+        load: () => runQuery(),
+        onResult: (next) => setResult((previous) => replaceEqualDeep(previous, next)),
+        onError: rethrow,
+      }),
+    );
+  }, [book, query, argsKey, focus, rethrow]);
 
   return result;
 }

@@ -1,6 +1,6 @@
 export type SqlValue = string | number | null;
 
-/** One SQLite connection. The book serializes all calls to it. */
+/** One SQLite connection. The book lets reads overlap, and runs each transaction alone. */
 export interface SqlDriver {
   /** Runs one statement and returns its rows as arrays of column values. */
   executeStatement(sql: string, params: SqlValue[]): Promise<SqlValue[][]>;

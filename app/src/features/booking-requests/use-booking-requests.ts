@@ -3,9 +3,9 @@ import { findBookingLink } from '@regulars/book/website/booking-link.ts';
 import { ApiError } from '@regulars/core/api/api-error.ts';
 import type { BookingRequest } from '@regulars/core/booking/booking-request.ts';
 import { skipToken, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
-import { use } from 'react';
 import { useBook } from '../../state/BookProvider.tsx';
-import { ScreenFocusContext, useBookQuery } from '../../state/use-book-query.ts';
+import { useIsScreenFocused } from '../../state/screen-focus.ts';
+import { useBookQuery } from '../../state/use-book-query.ts';
 import { useServices, useSession } from '../../state/use-services.ts';
 
 const QUERY_NAME = 'bookingRequests';
@@ -27,7 +27,7 @@ export function useBookingRequests(): UseQueryResult<BookingRequest[]> {
   return useQuery({
     queryKey: [QUERY_NAME, source?.ownerId],
     queryFn: source ? () => refreshBookingRequests(source) : skipToken,
-    enabled: use(ScreenFocusContext),
+    enabled: useIsScreenFocused(),
     refetchInterval: bookingLink ? POLL_INTERVAL_MS : false,
   });
 }

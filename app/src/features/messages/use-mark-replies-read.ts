@@ -1,15 +1,15 @@
 import { countUnreadReplies, markRepliesRead } from '@regulars/book/messages/unread-replies.ts';
 import { watchQuery } from '@regulars/book/watch-query.ts';
-import { use, useEffect } from 'react';
+import { useEffect } from 'react';
 import { useBook } from '../../state/BookProvider.tsx';
-import { ScreenFocusContext } from '../../state/use-book-query.ts';
+import { useIsScreenFocused } from '../../state/screen-focus.ts';
 import { useServices } from '../../state/use-services.ts';
 
 /** Marks replies as read while the calling screen is shown and `areRepliesListed` is true. */
 export function useMarkRepliesRead(areRepliesListed: boolean): void {
   const book = useBook();
   const { crashReporter } = useServices();
-  const isFocused = use(ScreenFocusContext);
+  const isFocused = useIsScreenFocused();
 
   useEffect(() => {
     if (!isFocused || !areRepliesListed) return;

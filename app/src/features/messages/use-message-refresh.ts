@@ -1,8 +1,8 @@
 import { refreshMessages } from '@regulars/book/messages/refresh-messages.ts';
 import { ApiError } from '@regulars/core/api/api-error.ts';
 import { skipToken, useQuery } from '@tanstack/react-query';
-import { use, useEffect } from 'react';
-import { ScreenFocusContext } from '../../state/use-book-query.ts';
+import { useEffect } from 'react';
+import { useIsScreenFocused } from '../../state/screen-focus.ts';
 import { useServices } from '../../state/use-services.ts';
 import { useEntitlements } from '../plans/use-entitlements.ts';
 import { useSenderContext } from './use-sender-context.ts';
@@ -13,7 +13,7 @@ const SCREEN_POLL_INTERVAL_MS = 5000;
 export function useMessageRefresh(intervalMs: number | false = SCREEN_POLL_INTERVAL_MS): { isError: boolean } {
   const context = useSenderContext();
   const { crashReporter } = useServices();
-  const isFocused = use(ScreenFocusContext);
+  const isFocused = useIsScreenFocused();
   const { refresh: refreshEntitlements } = useEntitlements();
 
   const { error, isError } = useQuery({

@@ -1,8 +1,7 @@
 import type { RouteResponse } from '@regulars/core/api/route.ts';
 import { listRemindersRoute } from '@regulars/core/reminders/reminder-routes.ts';
 import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { use } from 'react';
-import { ScreenFocusContext } from '../../state/use-book-query.ts';
+import { useIsScreenFocused } from '../../state/screen-focus.ts';
 import { useServices, useSession } from '../../state/use-services.ts';
 
 export const REMINDERS_QUERY_KEY = 'reminders';
@@ -20,7 +19,7 @@ export function useWaitingReminders(limit = FIRST_PAGE_SIZE, pollIntervalMs?: nu
     // The shorter page stays on screen while a longer one loads, but never under another account.
     placeholderData: (previousData, previousQuery) =>
       previousQuery?.queryKey[1] === ownerId ? previousData : undefined,
-    subscribed: use(ScreenFocusContext),
+    subscribed: useIsScreenFocused(),
     refetchInterval: pollIntervalMs,
   });
 }

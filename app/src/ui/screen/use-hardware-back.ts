@@ -1,18 +1,20 @@
 import { use, useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
-import { ScreenFocusContext } from '../../state/use-book-query.ts';
+import { runWhileFocused, ScreenFocusContext } from '../../state/screen-focus.ts';
 
 /** While `isEnabled`, Android's back button calls `onBack` instead of leaving the screen. */
 export function useHardwareBack(isEnabled: boolean, onBack: () => void): void {
-  const isFocused = use(ScreenFocusContext);
+  const focus = use(ScreenFocusContext);
   const handleBack = useEffectEvent(onBack);
 
   useEffect(() => {
-    if (!isEnabled || !isFocused || Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      handleBack();
-      return true;
+    if (!isEnabled || Platform.OS !== 'android') return;
+    return runWhileFocused(focus, () => {
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        handleBack();
+        return true;
+      });
+      return () => subscription.remove();
     });
-    return () => subscription.remove();
-  }, [isEnabled, isFocused]);
+  }, [isEnabled, focus]);
 }
