@@ -94,6 +94,15 @@ describe('the second of three weekly visits', () => {
     expect(await listField('localStart')).toEqual(['2027-03-02T10:00', '2027-03-09T10:00', '2027-03-30T10:00']);
   });
 
+  test.each(['done', 'cancelled'])(
+    'does not rebook a later visit that is %s when the interval changes',
+    async (status) => {
+      await book.write((tx) => updateAppointment(tx, thirdId, { status, startAt: '2027-03-23T14:00:00.000Z' }));
+      await book.write((tx) => updateAppointment(tx, secondId, { repeatWeeks: 2, repeatUntil: '2027-03-23' }));
+      expect(await listField('status')).toEqual(['booked', 'booked', status]);
+    },
+  );
+
   test('is reopened together with the visit that was cancelled with it', async () => {
     const cancelledIds = await book.write((tx) => setAppointmentStatus(tx, secondId, 'cancelled', 'following'));
     await book.write((tx) => reopenAppointments(tx, cancelledIds));

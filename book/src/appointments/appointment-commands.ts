@@ -1,12 +1,12 @@
 import type { AppointmentStatus, SeriesScope } from '@regulars/core/appointments/appointment.ts';
 import { listRepeatStarts, shiftStart } from '@regulars/core/appointments/repeat.ts';
 import { UserError } from '@regulars/core/errors/user-error.ts';
-import { toInstant, type LocalDate } from '@regulars/core/time/local-time.ts';
+import { getDatePart, toInstant, type LocalDate } from '@regulars/core/time/local-time.ts';
 import { pick } from 'es-toolkit';
 import { listVisitPhotos } from '../photos/photo-queries.ts';
 import { photoCollection } from '../photos/tables.ts';
 import type { BookTransaction } from '../store/transaction.ts';
-import { findAppointment, listLaterOccurrences, listUnmarkedVisits } from './appointment-queries.ts';
+import { findAppointment, listLaterOccurrences, listSeriesDates, listUnmarkedVisits } from './appointment-queries.ts';
 import { appointmentCollection, type Appointment, type AppointmentFields } from './tables.ts';
 
 /** The fields that the occurrences of a series have in common. */
@@ -41,10 +41,13 @@ async function addLaterOccurrences(
   if (starts.length === 0) return;
   const seriesId = first.seriesId ?? tx.createId();
   const sharedFields = { ...pick(first, SERIES_FIELDS), seriesId, createdAt: tx.now.toISOString() };
+  // Done, no-show and cancelled occurrences survive a change of `repeatWeeks`, and must not be booked again.
+  const existingDates = new Set(await listSeriesDates(tx, seriesId));
+  const newStarts = starts.filter((localStart) => !existingDates.has(getDatePart(localStart)));
   await tx.update(appointmentCollection, first.id, { seriesId });
   await tx.insertMany(
     appointmentCollection,
-    starts.map((localStart) => ({ ...sharedFields, startAt: toInstant(localStart, tx.timezone) })),
+    newStarts.map((localStart) => ({ ...sharedFields, startAt: toInstant(localStart, tx.timezone) })),
   );
 }
 

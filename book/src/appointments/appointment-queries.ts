@@ -1,4 +1,4 @@
-import type { DateRange, LocalDate } from '@regulars/core/time/local-time.ts';
+import { getDatePart, type DateRange, type LocalDate } from '@regulars/core/time/local-time.ts';
 import { and, count, desc, eq, gt, gte, inArray, lt, sql, type SQL } from 'drizzle-orm';
 import { clients } from '../clients/tables.ts';
 import type { BookReader } from '../store/database.ts';
@@ -80,6 +80,15 @@ export async function listLaterOccurrences(
       and(eq(appointments.seriesId, seriesId), gt(appointments.startAt, startAt), eq(appointments.status, 'booked')),
     )
     .orderBy(appointments.startAt);
+}
+
+/** Returns the dates on which the series has a visit of any status. */
+export async function listSeriesDates({ db }: BookReader, seriesId: string): Promise<LocalDate[]> {
+  const rows = await db
+    .select({ localStart: appointments.localStart })
+    .from(appointments)
+    .where(and(eq(appointments.seriesId, seriesId), eq(appointments.deleted, false)));
+  return rows.map(({ localStart }) => getDatePart(localStart));
 }
 
 /** The status is a literal so that SQLite uses the partial index. Tombstones have a blank `localStart`. */
