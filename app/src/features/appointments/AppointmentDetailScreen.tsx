@@ -115,6 +115,7 @@ function AppointmentDetail({ details }: { details: VisitDetails }): ReactElement
       <VisitSummary details={details} />
       {appointment.status === 'cancelled' && <CancelledVisitGapLink appointment={appointment} />}
       <OutboxNotice appointmentId={appointmentId} />
+      {appointment.status !== 'booked' && <VisitOutcome details={details} />}
       {formula ? <TextCard label="Formula" text={formula} /> : null}
       {!formula && lastFormula && (
         <TextCard
@@ -124,7 +125,6 @@ function AppointmentDetail({ details }: { details: VisitDetails }): ReactElement
       )}
       {note ? <TextCard label="Note" text={note} /> : null}
       <VisitPhotos clientId={appointment.clientId} appointmentId={appointmentId} />
-      {appointment.status !== 'booked' && <VisitOutcome details={details} />}
     </Screen>
   );
 }

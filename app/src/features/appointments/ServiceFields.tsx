@@ -11,7 +11,14 @@ import { Chip, ChipScroller } from '../../ui/Chip.tsx';
 import { TextField } from '../../ui/fields/TextField.tsx';
 import { FormField, FormTextField } from '../../ui/forms/FormField.tsx';
 import { Column, Row } from '../../ui/layout.tsx';
-import { NO_SERVICES, setServiceFields, toServiceInput, type AppointmentForm } from './use-appointment-form.ts';
+import { Text } from '../../ui/Text.tsx';
+import {
+  NO_SERVICES,
+  setServiceFields,
+  toServiceInput,
+  useVisitTiming,
+  type AppointmentForm,
+} from './use-appointment-form.ts';
 import { useVisitFormatter } from './visit-text.ts';
 
 /** A longer menu scrolls sideways, so that it does not push the other fields off the screen. */
@@ -50,20 +57,24 @@ function ServiceChips({ form }: { form: AppointmentForm }): ReactElement {
   );
 }
 
-/** "Processing: you’re free 11:30 AM – 12:00 PM", or `undefined` without processing gaps. */
-function useProcessingHint({ control }: AppointmentForm): string | undefined {
+function ProcessingHint({ form }: { form: AppointmentForm }): ReactElement | null {
   const { timezone } = useProfile().profile;
   const { formatTimeRange } = useVisitFormatter();
-  const [localStart, processingGaps] = useWatch({ control, name: ['localStart', 'processingGaps'] });
-  const timeRanges = processingGaps.map(({ offsetMin, durationMin }) =>
-    formatTimeRange({ startAt: addMinutes(toInstant(localStart, timezone), offsetMin), durationMin }),
+  const timing = useVisitTiming(form);
+  const startAt = toInstant(useWatch({ control: form.control, name: 'localStart' }), timezone);
+  const timeRanges = timing.processingGaps
+    .filter((gap) => gap.offsetMin + gap.durationMin <= timing.durationMin)
+    .map((gap) => formatTimeRange({ startAt: addMinutes(startAt, gap.offsetMin), durationMin: gap.durationMin }));
+  if (timeRanges.length === 0) return null;
+  return (
+    <Text variant="caption" color="softText">
+      Processing: you’re free {timeRanges.join(' and ')}
+    </Text>
   );
-  return timeRanges.length > 0 ? `Processing: you’re free ${timeRanges.join(' and ')}` : undefined;
 }
 
 export function ServiceFields({ form }: { form: AppointmentForm }): ReactElement {
   const { control } = form;
-  const processingHint = useProcessingHint(form);
 
   return (
     <>
@@ -76,12 +87,12 @@ export function ServiceFields({ form }: { form: AppointmentForm }): ReactElement
               {...field}
               label="Service"
               placeholder="Choose below, or type one"
-              hint={processingHint}
               onChange={(service) => setServiceFields(form, { service, serviceItems: [], processingGaps: [] })}
             />
           )}
         />
         <ServiceChips form={form} />
+        <ProcessingHint form={form} />
       </Column>
       <Row gap="md" align="flex-start">
         <FormTextField fill control={control} name="durationMin" label="Duration in minutes" kind="integer" />

@@ -81,7 +81,13 @@ function MarkedActions({
   return (
     <>
       <Row gap="sm">
-        <Button fill isCompact variant="outline" label={undoLabel} onPress={() => onSetStatus('booked')} />
+        <Button
+          fill={status !== 'done'}
+          isCompact
+          variant="outline"
+          label={undoLabel}
+          onPress={() => onSetStatus('booked')}
+        />
         {status === 'done' && (
           <Button
             fill

@@ -13,8 +13,14 @@ export function AddItemBar({ noteId }: { noteId: string }): ReactElement {
   const [draft, setDraft] = useState('');
   const add = useAction(async () => {
     if (draft.trim() === '') return;
-    await book.write((tx) => addItem(tx, noteId, draft.trim()));
-    setDraft((current) => (current === draft ? '' : current));
+    // Cleared before the write, so that typing during it starts the next item.
+    setDraft('');
+    try {
+      await book.write((tx) => addItem(tx, noteId, draft.trim()));
+    } catch (error) {
+      setDraft((nextDraft) => `${draft} ${nextDraft}`.trim());
+      throw error;
+    }
   });
   return (
     <Row gap="sm">
