@@ -2,6 +2,7 @@ import { findUsualServices } from '@regulars/book/appointments/client-visits.ts'
 import type { VisitDetails } from '@regulars/book/appointments/visit-details.ts';
 import { findClient } from '@regulars/book/clients/client-queries.ts';
 import type { Client } from '@regulars/book/clients/tables.ts';
+import { listServices } from '@regulars/book/services/service-menu.ts';
 import type { ServiceSelection } from '@regulars/core/appointments/service-selection.ts';
 import { suggestStart } from '@regulars/core/appointments/suggested-starts.ts';
 import type { LocalDateTime } from '@regulars/core/time/local-time.ts';
@@ -44,6 +45,7 @@ function AppointmentEditor({ draft, client, details }: AppointmentEditorProps): 
   const { currency } = useProfile().profile;
   const { form, save } = useAppointmentForm(draft);
   const { control } = form;
+  const menu = useBookQuery(listServices);
   const [prefilledServices, setPrefilledServices] = useState<ServiceSelection>(draft);
   const isBlankSlot = !draft.clientId && !form.formState.isDirty;
 
@@ -61,6 +63,8 @@ function AppointmentEditor({ draft, client, details }: AppointmentEditorProps): 
     setServiceFields(form, toServiceInput(usualServices, currency));
   });
 
+  // Service chips that arrived after the first render would move the fields below them.
+  if (!menu) return <Screen />;
   return (
     <Screen
       title={details ? 'Edit appointment' : 'New appointment'}
@@ -95,7 +99,7 @@ function AppointmentEditor({ draft, client, details }: AppointmentEditorProps): 
           />
         )}
       />
-      <ServiceFields form={form} />
+      <ServiceFields form={form} menu={menu} />
       <ScheduleFields form={form} appointmentId={draft.id} />
       <RepeatFields form={form} />
       <FormTextField control={control} name="note" label="Note" kind="multiline" />

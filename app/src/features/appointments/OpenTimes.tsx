@@ -8,6 +8,7 @@ import { IconButton } from '../../ui/Button.tsx';
 import { FieldFrame } from '../../ui/fields/FieldFrame.tsx';
 import { OptionGrid } from '../../ui/fields/OptionGrid.tsx';
 import { Column, Row } from '../../ui/layout.tsx';
+import { MIN_TARGET_SIZE } from '../../ui/theme/tokens.ts';
 
 const LABEL = 'Open times';
 const COLLAPSED_COLUMN_COUNT = 3;
@@ -36,7 +37,13 @@ export function OpenTimes({
   const { formatter, today } = useProfile();
   const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
   const starts = useBookQuery(listOpenTimes, { ...search, date: getDatePart(value) });
-  if (!starts || value < today) return null;
+  if (value < today) return null;
+  if (!starts)
+    return (
+      <FieldFrame label={LABEL}>
+        <Row style={{ height: MIN_TARGET_SIZE }} />
+      </FieldFrame>
+    );
 
   const visibleStarts = isExpanded ? starts : getNearestRow(starts, value);
   return (

@@ -1,12 +1,10 @@
-import { listServices } from '@regulars/book/services/service-menu.ts';
-import { combineServices } from '@regulars/core/appointments/service-selection.ts';
+import { combineServices, type MenuService } from '@regulars/core/appointments/service-selection.ts';
 import { addMinutes, toInstant } from '@regulars/core/time/local-time.ts';
 import { xor } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useAppNavigation } from '../../navigation/routes.ts';
 import { useProfile } from '../../state/ProfileProvider.tsx';
-import { useBookQuery } from '../../state/use-book-query.ts';
 import { Chip, ChipScroller } from '../../ui/Chip.tsx';
 import { TextField } from '../../ui/fields/TextField.tsx';
 import { FormField, FormTextField } from '../../ui/forms/FormField.tsx';
@@ -24,20 +22,24 @@ import { useVisitFormatter } from './visit-text.ts';
 /** A longer menu scrolls sideways, so that it does not push the other fields off the screen. */
 const MAX_WRAPPED_CHIP_COUNT = 12;
 
-function ServiceChips({ form }: { form: AppointmentForm }): ReactElement {
+interface ServiceFieldsProps {
+  form: AppointmentForm;
+  menu: MenuService[];
+}
+
+function ServiceChips({ form, menu }: ServiceFieldsProps): ReactElement {
   const navigation = useAppNavigation();
   const { currency } = useProfile().profile;
-  const menu = useBookQuery(listServices);
   const selectedIds = useWatch({ control: form.control, name: 'serviceItems' }).map(({ serviceId }) => serviceId);
 
   function toggleService(serviceId: string): void {
     const services = xor(selectedIds, [serviceId]).flatMap(
-      (selectedId) => menu?.find(({ id }) => id === selectedId) ?? [],
+      (selectedId) => menu.find(({ id }) => id === selectedId) ?? [],
     );
     setServiceFields(form, toServiceInput(services.length > 0 ? combineServices(services) : NO_SERVICES, currency));
   }
 
-  const chips = menu?.map(({ id, name }) => (
+  const chips = menu.map(({ id, name }) => (
     <Chip
       key={id}
       role="checkbox"
@@ -46,11 +48,11 @@ function ServiceChips({ form }: { form: AppointmentForm }): ReactElement {
       onPress={() => toggleService(id)}
     />
   ));
-  if (chips && chips.length > MAX_WRAPPED_CHIP_COUNT) return <ChipScroller>{chips}</ChipScroller>;
+  if (chips.length > MAX_WRAPPED_CHIP_COUNT) return <ChipScroller>{chips}</ChipScroller>;
   return (
     <Row gap="sm" wrap>
       {chips}
-      {chips?.length === 0 && (
+      {chips.length === 0 && (
         <Chip icon="plus" label="Set up your service menu" onPress={() => navigation.navigate('ServiceMenu')} />
       )}
     </Row>
@@ -73,7 +75,7 @@ function ProcessingHint({ form }: { form: AppointmentForm }): ReactElement | nul
   );
 }
 
-export function ServiceFields({ form }: { form: AppointmentForm }): ReactElement {
+export function ServiceFields({ form, menu }: ServiceFieldsProps): ReactElement {
   const { control } = form;
 
   return (
@@ -91,7 +93,7 @@ export function ServiceFields({ form }: { form: AppointmentForm }): ReactElement
             />
           )}
         />
-        <ServiceChips form={form} />
+        <ServiceChips form={form} menu={menu} />
         <ProcessingHint form={form} />
       </Column>
       <Row gap="md" align="flex-start">
