@@ -30,7 +30,7 @@ export function useFetchOriginals({ runTask }: ArchiveTask): FetchOriginals {
     return confirm({
       ...confirmation,
       title: `${formatCount(missingIds.length, 'photo isn’t', 'photos aren’t')} on this phone`,
-      message: `Full-size photos couldn’t be downloaded for ${clientList}. ${consequence} To get them, try again when you’re online and signed in.`,
+      message: `Full-size photos couldn’t be downloaded for ${clientList}. ${consequence} To get them, be online and signed in, and let the phone they were added on upload them.`,
     });
   };
 }

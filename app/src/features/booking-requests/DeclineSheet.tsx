@@ -1,4 +1,5 @@
 import { findBookingLink } from '@regulars/book/website/booking-link.ts';
+import { hasErrorCode } from '@regulars/core/api/api-error.ts';
 import type { BookingRequest } from '@regulars/core/booking/booking-request.ts';
 import { declineBookingRequestRoute } from '@regulars/core/booking/booking-request-routes.ts';
 import { createDeclineMessage } from '@regulars/core/booking/decline-message.ts';
@@ -36,14 +37,22 @@ function DeclineForm({ request, isDeclined, onDeclined, onClose }: DeclineFormPr
   const message =
     editedMessage ?? createDeclineMessage({ firstName, businessName: profile.businessName, startText, bookingLink });
 
-  /** The sheet stays open if `composeMessage` fails or resolves to `false`, because it has the only copy of the address. */
-  const decline = useAction(async (composeMessage?: () => Promise<unknown>) => {
-    if (!isDeclined) {
+  async function sendDecline(): Promise<void> {
+    try {
       await sendAnswer(requestId, ({ api, ownerId }) =>
         api.request(declineBookingRequestRoute, { params: { ownerId, requestId } }),
       );
       onDeclined();
+    } catch (error) {
+      const isAlreadyAnswered = hasErrorCode(error, 'not_found', 'conflict');
+      if (isAlreadyAnswered) onClose();
+      throw error;
     }
+  }
+
+  /** The sheet stays open if `composeMessage` fails or resolves to `false`, because it has the only copy of the address. */
+  const decline = useAction(async (composeMessage?: () => Promise<unknown>) => {
+    if (!isDeclined) await sendDecline();
     if ((await composeMessage?.()) !== false) onClose();
   });
 

@@ -5,6 +5,9 @@ import { useBook } from '../../state/BookProvider.tsx';
 import { useServices, useSession } from '../../state/use-services.ts';
 import { useEntitlements } from '../plans/use-entitlements.ts';
 
+/** Another phone can publish or unpublish at any time. */
+const POLL_INTERVAL_MS = 30_000;
+
 interface PublicationState {
   /** Null if nothing is published, and `undefined` until the server has responded. */
   publication: Publication | null | undefined;
@@ -19,8 +22,9 @@ export function usePublication(): PublicationState {
   const { api } = useServices();
   const queryClient = useQueryClient();
   const ownerId = useSession()?.ownerId;
+  const { tier } = useEntitlements().entitlements;
   // The tier decides whether the website is online, so a new tier causes a refetch.
-  const queryKey = ['publication', ownerId, useEntitlements().entitlements.tier];
+  const queryKey = ['publication', ownerId, tier];
 
   async function fetchPublication(params: { ownerId: string }): Promise<Publication | null> {
     const { publication } = await api.request(getPublicationRoute, { params });
@@ -31,6 +35,7 @@ export function usePublication(): PublicationState {
   const { data, error, refetch } = useQuery({
     queryKey,
     queryFn: ownerId ? () => fetchPublication({ ownerId }) : skipToken,
+    refetchInterval: tier === 'website' ? POLL_INTERVAL_MS : false,
   });
 
   async function setPublication(publication: Publication | null): Promise<void> {
