@@ -36,8 +36,8 @@ test.describe('with a client', () => {
     await phone.tap('Save');
 
     await phone.openTab('Calendar');
-    const firstBox = await phone.getByRole('button', /^Ana Ruiz, Today, 9:15/).boundingBox();
-    const secondBox = await phone.getByRole('button', /^Ana Ruiz, Today, 9:30/).boundingBox();
+    const firstBox = await phone.getByRole('button', /^Ana Ruiz, .*9:15\sAM –/).boundingBox();
+    const secondBox = await phone.getByRole('button', /^Ana Ruiz, .*9:30\sAM –/).boundingBox();
     expect(firstBox.x + firstBox.width).toBeLessThanOrEqual(secondBox.x);
   });
 
@@ -51,7 +51,7 @@ test.describe('with a client', () => {
     await phone.tap('Cut', 'checkbox');
     await phone.tap('Color', 'checkbox');
     await phone.tap('Save');
-    await expect(phone.getByRole('button', /^Ana Ruiz, Today, 11:00\sAM – 1:15\sPM/)).toContainText(
+    await expect(phone.getByRole('button', /^Ana Ruiz, .*11:00\sAM – 1:15\sPM, Today/)).toContainText(
       'Cut + Color · $160',
     );
     await expect(phone.getByRole('button', /^Processing gap, book 12:15/)).toBeVisible();
@@ -67,7 +67,7 @@ test.describe('with a client', () => {
     await bookAppointment(phone, { time: '11:00 PM', durationMin: 120 });
     await phone.openTab('Calendar');
     await phone.tap('Next day');
-    await expect(phone.getByRole('button', /^Ana Ruiz, Today, 11:00\sPM – 1:00\sAM/)).toBeInViewport();
+    await expect(phone.getByRole('button', /^Ana Ruiz, .*11:00\sPM – 1:00\sAM, Today/)).toBeInViewport();
   });
 
   test('a no-show can be undone', async ({ phone }) => {
@@ -122,7 +122,7 @@ test('a new client is added from the picker', async ({ phone }) => {
   await phone.tap('Add a new client');
   await phone.tap('Add client');
   await phone.tap('Save');
-  await expect(phone.getByRole('button', /^Ben Cho, Today/)).toBeVisible();
+  await expect(phone.getByRole('button', /^Ben Cho, .*Today/)).toBeVisible();
 });
 
 test('booking during a vacation warns', async ({ phone }) => {

@@ -48,7 +48,7 @@ test('from an empty slot, booking a known client’s usual takes 4 taps', async 
     await expect(phone.getByRole('textbox', 'Service')).toHaveValue('Color');
     await phone.tap('Save');
   });
-  await expect(phone.getByRole('button', /^Ana Ruiz, Today, 2:00\sPM – 3:30\sPM, Color/)).toContainText('$110');
+  await expect(phone.getByRole('button', /^Ana Ruiz, .*Color.*, 2:00\sPM – 3:30\sPM, Today/)).toContainText('$110');
   expect(tapCount).toBe(4);
 });
 

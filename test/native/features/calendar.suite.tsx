@@ -25,7 +25,7 @@ test('a visit booked from a slot of the week view shows in the calendar', async 
   await pressControl(/Ana Ruiz/);
   await screen.findByDisplayValue('Cut');
   await pressControl('Save');
-  expect(await screen.findByRole('button', { name: /^Ana Ruiz, Tomorrow, 2:00/ })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: /^Ana Ruiz, .*2:00\sPM – .*, Tomorrow/ })).toBeOnTheScreen();
 });
 
 test('Finish visit records the tip', async () => {
@@ -61,7 +61,7 @@ test('blocked time shows in the calendar', async () => {
   await pressControl(/^1\sPM$/, 'radio');
   await pressControl('Done');
   await pressControl('Save');
-  expect(await screen.findByRole('button', { name: /^Lunch, Today, 1:00\sPM – 2:00\sPM/ })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: /^Lunch, 1:00\sPM – 2:00\sPM, Today/ })).toBeOnTheScreen();
 });
 
 test('a new service shows on the menu', async () => {

@@ -17,7 +17,7 @@ async function openTab(name) {
 test('a bar opens the clients of its month', async () => {
   await openTab('More');
   await pressControl(/Insights/);
-  await pressControl('November 2026: $50, plus $0 in tips');
+  await pressControl(/November 2026: \$50, plus \$0 in tips$/);
   expect(await screen.findByRole('button', { name: 'Message 1 client' })).toBeOnTheScreen();
 });
 

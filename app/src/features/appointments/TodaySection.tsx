@@ -5,8 +5,8 @@ import { formatDuration } from '@regulars/core/locale/formatter.ts';
 import type { ReactElement } from 'react';
 import { useAppNavigation } from '../../navigation/routes.ts';
 import { useProfile } from '../../state/ProfileProvider.tsx';
-import { Badge } from '../../ui/Badge.tsx';
 import { ListCard } from '../../ui/Card.tsx';
+import { CircledIcon } from '../../ui/Icon.tsx';
 import { Column } from '../../ui/layout.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { Section } from '../../ui/Section.tsx';
@@ -38,7 +38,7 @@ function TodayVisitRow({ visit }: { visit: VisitListItem }): ReactElement {
       trailing={
         <>
           {visit.status !== 'booked' && <StatusBadge visit={visit} />}
-          {hasAlert && <Badge tone="attention" label="Alert" />}
+          {hasAlert && <CircledIcon name="alert-outline" size={32} tone="attention" />}
         </>
       }
       onPress={() => navigation.navigate('AppointmentDetail', { appointmentId: visit.id })}

@@ -1,5 +1,6 @@
 import type { EntrySegment } from '@regulars/book/appointments/calendar-days.ts';
 import type { ScheduleEntry } from '@regulars/book/appointments/schedule-queries.ts';
+import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { StyleSheet, type ViewStyle } from 'react-native';
 import { useAppNavigation } from '../../navigation/routes.ts';
@@ -46,17 +47,20 @@ interface LabelProps {
   height: number;
 }
 
-function DayLabel({ entry, height }: LabelProps): ReactElement {
+/** The alert is first, so that a short block shows it and a processing gap does not cover it. */
+function useDetailLines(entry: ScheduleEntry): string[] {
   const { formatTimeRange, formatPrice } = useVisitFormatter();
+  if (entry.kind === 'block') return [formatTimeRange(entry)];
+  const status = getAppearance(entry).isStruckOut && STATUS_LABELS[entry.status];
+  return compact([
+    entry.status === 'booked' && entry.alert,
+    joinDetails(status, entry.service, formatPrice(entry.price)),
+    formatTimeRange(entry),
+  ]);
+}
+
+function DayLabel({ entry, height, detailLines }: LabelProps & { detailLines: string[] }): ReactElement {
   const { foreground, icon, isStruckOut } = getAppearance(entry);
-  const detailLines =
-    entry.kind === 'visit'
-      ? [
-          joinDetails(isStruckOut && STATUS_LABELS[entry.status], entry.service, formatPrice(entry.price)),
-          entry.alert,
-          formatTimeRange(entry),
-        ]
-      : [formatTimeRange(entry)];
   const lineCount = Math.max(
     Math.floor((height - typography.label.lineHeight - spacing.sm) / typography.small.lineHeight),
     0,
@@ -75,14 +79,11 @@ function DayLabel({ entry, height }: LabelProps): ReactElement {
         </Text>
         {icon && <Icon name={icon} size={16} color={foreground} />}
       </Row>
-      {detailLines
-        .filter(Boolean)
-        .slice(0, lineCount)
-        .map((line, index) => (
-          <Text key={index} variant="small" color="softText" numberOfLines={1} maxFontSizeMultiplier={FONT_SCALE_LIMIT}>
-            {line}
-          </Text>
-        ))}
+      {detailLines.slice(0, lineCount).map((line, index) => (
+        <Text key={index} variant="small" color="softText" numberOfLines={1} maxFontSizeMultiplier={FONT_SCALE_LIMIT}>
+          {line}
+        </Text>
+      ))}
     </>
   );
 }
@@ -114,16 +115,14 @@ function getColumnStyle({ columnIndex, columnCount }: EntrySegment): ViewStyle {
 export function EntryBlock({ segment, grid }: { segment: EntrySegment; grid: Grid }): ReactElement {
   const navigation = useAppNavigation();
   const colors = useColors();
-  const { formatDay, formatTimeRange } = useVisitFormatter();
+  const { formatDay } = useVisitFormatter();
   const entry = segment.item;
   const spanStyle = getSpanStyle(segment, grid);
-  const visitDetails = entry.kind === 'visit' ? [entry.service, STATUS_LABELS[entry.status], entry.alert] : [];
-  const accessibleName = [
-    formatEntryTitle(entry),
-    formatDay(entry.localStart),
-    formatTimeRange(entry),
-    ...visitDetails,
-  ];
+  const detailLines = useDetailLines(entry);
+  const { background, isStruckOut } = getAppearance(entry);
+  const status = entry.kind === 'visit' && !isStruckOut && STATUS_LABELS[entry.status];
+  // The name starts with the visible text, which is what a user of voice control says.
+  const accessibleName = [formatEntryTitle(entry), ...detailLines, formatDay(entry.localStart), status];
 
   function openEntry(): void {
     if (entry.kind === 'visit') navigation.navigate('AppointmentDetail', { appointmentId: entry.id });
@@ -139,10 +138,10 @@ export function EntryBlock({ segment, grid }: { segment: EntrySegment; grid: Gri
         styles[grid.view],
         spanStyle,
         getColumnStyle(segment),
-        { backgroundColor: colors[getAppearance(entry).background], borderColor: colors.card },
+        { backgroundColor: colors[background], borderColor: colors.card },
       ]}
     >
-      {grid.view === 'day' && <DayLabel entry={entry} height={spanStyle.height} />}
+      {grid.view === 'day' && <DayLabel entry={entry} height={spanStyle.height} detailLines={detailLines} />}
       {grid.view === 'week' && segment.columnCount <= MAX_LABELED_COLUMN_COUNT && (
         <WeekLabel entry={entry} height={spanStyle.height} />
       )}

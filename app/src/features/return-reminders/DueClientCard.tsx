@@ -1,7 +1,7 @@
 import type { DueClient } from '@regulars/book/clients/due-queries.ts';
 import { formatClientName } from '@regulars/core/clients/client-name.ts';
 import { formatOverdue, SNOOZE_DAYS } from '@regulars/core/clients/due.ts';
-import { toLocalDate, type Instant } from '@regulars/core/time/local-time.ts';
+import { toLocalDate } from '@regulars/core/time/local-time.ts';
 import type { ReactElement } from 'react';
 import { useAppNavigation } from '../../navigation/routes.ts';
 import { useProfile } from '../../state/ProfileProvider.tsx';
@@ -31,21 +31,24 @@ function InvitationStatus({ icon, label }: { icon: IconName; label: string }): R
   );
 }
 
-export function InvitedLabel({ invitedAt }: { invitedAt: Instant }): ReactElement {
+export function InvitedLabel({
+  client,
+}: {
+  client: Pick<DueClient, 'lastInvitedAt' | 'lastVisitOn'>;
+}): ReactElement | null {
   const { profile, formatter, today } = useProfile();
-  const invitedOn = toLocalDate(invitedAt, profile.timezone);
+  const invitedOn = client.lastInvitedAt && toLocalDate(client.lastInvitedAt, profile.timezone);
+  // An invitation from before the last visit has already been answered.
+  if (!invitedOn || invitedOn <= client.lastVisitOn) return null;
   const label = invitedOn === today ? 'Invited today' : `Invited on ${formatter.formatNearbyDate(invitedOn, today)}`;
   return <InvitationStatus icon="check" label={label} />;
 }
 
 export function DueClientCard({ client, onSnooze }: DueClientCardProps): ReactElement {
   const navigation = useAppNavigation();
-  const { profile, formatter, today } = useProfile();
+  const { formatter, today } = useProfile();
   const name = formatClientName(client);
-  const { lastInvitedAt, hasPendingInvitation } = client;
   const lastVisitDate = formatter.formatDate(client.lastVisitOn, client.isLapsed ? 'shortWithYear' : 'short');
-  // An invitation from before the last visit has already done its job.
-  const hasOpenInvitation = lastInvitedAt !== null && toLocalDate(lastInvitedAt, profile.timezone) > client.lastVisitOn;
   return (
     <Card role="group" aria-label={name} style={{ gap: 0, paddingTop: 0, paddingBottom: spacing.md }}>
       <ListRow
@@ -55,8 +58,8 @@ export function DueClientCard({ client, onSnooze }: DueClientCardProps): ReactEl
         trailing={<Badge tone={client.isLapsed ? 'neutral' : 'attention'} label={formatOverdue(client.dueOn, today)} />}
         onPress={() => navigation.navigate('ClientDetail', { clientId: client.id })}
       />
-      {hasOpenInvitation && <InvitedLabel invitedAt={lastInvitedAt} />}
-      {hasPendingInvitation && <InvitationStatus icon="clock-outline" label="Invitation waiting in Messages" />}
+      <InvitedLabel client={client} />
+      {client.hasPendingInvitation && <InvitationStatus icon="clock-outline" label="Invitation waiting in Messages" />}
       <Row gap="sm">
         <Button
           fill

@@ -37,6 +37,7 @@ export function ChartColumn({ bar, series, scale, onPress }: ChartColumnProps): 
   const colors = useColors();
   const { formatter, today } = useProfile();
   const { range, values, valueLabel, description } = bar;
+  const axisLabel = formatAxisLabel(range, formatter);
   const isCurrent = today >= range.start && today < range.end;
   const segments = series
     .map(({ color }, index) => ({ color, value: values[index] ?? 0 }))
@@ -44,7 +45,8 @@ export function ChartColumn({ bar, series, scale, onPress }: ChartColumnProps): 
 
   return (
     <Touchable
-      aria-label={`${formatRange(range, formatter, today)}: ${description}`}
+      // The name starts with the visible text, which is what a user of voice control says.
+      aria-label={`${valueLabel}, ${axisLabel}. ${formatRange(range, formatter, today)}: ${description}`}
       onPress={onPress}
       style={styles.column}
     >
@@ -62,7 +64,7 @@ export function ChartColumn({ bar, series, scale, onPress }: ChartColumnProps): 
         </View>
       </View>
       <Text variant={isCurrent ? 'smallStrong' : 'small'} color={isCurrent ? 'accent' : 'softText'} {...LABEL_PROPS}>
-        {formatAxisLabel(range, formatter)}
+        {axisLabel}
       </Text>
     </Touchable>
   );

@@ -24,7 +24,7 @@ function describeHabit({ isUsualTime, isUsualWeekday }: GapCandidate, weekday: s
 
 export function GapCandidateCard({ candidate, weekday, isChecked, onPress }: GapCandidateCardProps): ReactElement {
   const { formatter, today } = useProfile();
-  const { dueOn, usualVisit, lastInvitedAt } = candidate;
+  const { dueOn, usualVisit } = candidate;
   const lines = [
     usualVisit ? joinDetails(usualVisit.service, formatDuration(usualVisit.durationMin)) : 'No usual service yet',
     describeHabit(candidate, weekday),
@@ -38,7 +38,7 @@ export function GapCandidateCard({ candidate, weekday, isChecked, onPress }: Gap
         isChecked={isChecked}
         onPress={onPress}
       />
-      {lastInvitedAt ? <InvitedLabel invitedAt={lastInvitedAt} /> : null}
+      <InvitedLabel client={candidate} />
     </Card>
   );
 }
