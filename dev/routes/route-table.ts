@@ -17,14 +17,14 @@ export async function startWithRouteTable<StartedBackend extends Backend>(
     const { fastify } = message as { fastify: FastifyInstance };
     const appRoutes: RouteOptions[] = [];
     routesByApp.set(fastify, appRoutes);
-    fastify.addHook('onRoute', (route) => void appRoutes.push({ ...route }));
+    fastify.addHook('onRoute', (route) => void appRoutes.push(route));
   }
 
   subscribe('fastify.initialization', collectRoutes);
   const backend = await startBackend().finally(() => unsubscribe('fastify.initialization', collectRoutes));
   const routes = (routesByApp.get(backend.server.app) ?? [])
     .flatMap(({ method: methods, url, config }) =>
-      [methods].flat().map((method) => ({ method, path: url, isPublic: config?.isPublic ?? false })),
+      [methods].flat().map((method) => ({ method, path: url.replace(/\/$/, ''), isPublic: config?.isPublic ?? false })),
     )
     .filter(({ method }) => method !== 'OPTIONS');
   return { backend, routes };

@@ -47,7 +47,7 @@ export const pushChangesRoute = defineRoute({
   summary: 'Merge changed records into the cloud copy',
   query: runQuerySchema,
   // Each item is checked against `changeSchema` separately, so that an invalid one does not block the others.
-  body: z.object({ changes: z.array(z.unknown()).max(MAX_PAGE_SIZE) }),
+  body: z.object({ changes: z.array(z.unknown().describe('A Change')).max(MAX_PAGE_SIZE) }),
   maxBodyBytes: 16 * 1024 * 1024,
   response: serverStateSchema.extend({ refusals: z.array(refusalSchema) }),
 });
@@ -59,7 +59,7 @@ const pullQuerySchema = runQuerySchema.extend({
 
 const changePageSchema = serverStateSchema.extend({
   /** Records by collection name. */
-  changes: z.record(z.string(), z.array(z.unknown())),
+  changes: z.record(z.string(), z.array(z.unknown().describe('The record of a Change'))),
   cursor: z.string(),
   hasMore: z.boolean(),
   /** How much of the feed precedes `cursor`, from 0 to 1. */

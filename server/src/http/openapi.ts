@@ -1,5 +1,6 @@
 import swagger, { type SwaggerTransform } from '@fastify/swagger';
 import { errorResponseSchema } from '@regulars/core/api/api-error.ts';
+import { changeSchema } from '@regulars/core/sync/sync-routes.ts';
 import type { FastifyInstance } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { z } from 'zod';
@@ -40,7 +41,10 @@ export async function registerOpenApi(app: FastifyInstance, settings: Settings):
     openapi: {
       info: { title: 'Regulars', version: '1' },
       servers: [{ url: settings.PUBLIC_URL }],
-      components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
+      components: {
+        schemas: { Change: z.toJSONSchema(changeSchema, { target: 'openapi-3.0', io: 'input' }) as object },
+        securitySchemes: { session: { type: 'http', scheme: 'bearer' } },
+      },
     },
     transform: describeRoute,
   });

@@ -25,7 +25,7 @@ export function registerSyncRoutes(app: FastifyInstance, context: ServerContext)
     registerRoute(app, route, async ({ ownerId, query }, reply) => {
       if (route === pullChangesRoute) assertSyncTier(await getOwner(db, ownerId), clock.now());
       const page = await readChangePage(context, ownerId, query);
-      reply.type('application/json; charset=utf-8').header('cache-control', 'no-store').serializer(serializeChangePage);
+      reply.type('application/json; charset=utf-8').serializer(serializeChangePage);
       return page;
     });
   }
