@@ -3,7 +3,7 @@ import { cacheEntitlements, getCachedEntitlements } from '@regulars/book/plans/c
 import { FREE_ENTITLEMENTS, isCacheValid, type CachedEntitlements } from '@regulars/core/plans/entitlement-cache.ts';
 import type { Entitlements } from '@regulars/core/plans/entitlements.ts';
 import { MINUTE_MS } from '@regulars/core/time/local-time.ts';
-import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
+import { skipToken, useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { useCallback, useEffect } from 'react';
 import { useBook } from '../../state/BookProvider.tsx';
 import { useBookQuery } from '../../state/use-book-query.ts';
@@ -67,6 +67,11 @@ export function useEntitlements(): EntitlementsState {
     isLoading: ownerId !== undefined && !knownEntitlements && (isLoading || storedCache === undefined),
     refresh,
   };
+}
+
+/** Makes `useEntitlements` ask the server again, for a caller that does not render the result. */
+export function invalidateEntitlements(queryClient: QueryClient, ownerId: string): void {
+  void queryClient.invalidateQueries({ queryKey: ['entitlements', ownerId] });
 }
 
 /** Applies purchases to every screen, including those that complete later or while the app was closed. */

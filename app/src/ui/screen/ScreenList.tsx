@@ -7,6 +7,8 @@ import { FAB_CLEARANCE } from './Screen.tsx';
 const CONTENT_STYLE = { paddingHorizontal: spacing.lg, paddingBottom: FAB_CLEARANCE };
 /** Otherwise a row that is added at the top stays scrolled out of view. */
 const NO_SCROLL_ANCHORING = { disabled: true };
+/** How far beyond the visible rows, in points, rows are rendered ahead of a scroll. */
+const DRAW_DISTANCE = 250;
 
 interface ScreenListProps<Item> extends FlashListProps<Item> {
   /** The list scrolls to the top when this changes, for example after a new search. */
@@ -31,6 +33,7 @@ export function ScreenList<Item>({
       contentContainerStyle={CONTENT_STYLE}
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       onScrollBeginDrag={() => Keyboard.dismiss()}
+      drawDistance={DRAW_DISTANCE}
       onEndReachedThreshold={2}
       ListEmptyComponent={props.data ? ListEmptyComponent : null}
       {...props}
