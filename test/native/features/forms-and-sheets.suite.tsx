@@ -12,6 +12,11 @@ function pressHardwareBack() {
   return act(() => DeviceEventEmitter.emit('hardwareBackPress'));
 }
 
+function performEscapeGesture() {
+  const [sheetLayer] = screen.container.queryAll(({ props }) => props.onAccessibilityEscape);
+  return fireEvent(sheetLayer, 'accessibilityEscape');
+}
+
 test('a sheet hides the screen below it from screen readers', async () => {
   await pressControl(/^Birthday month/);
   await screen.findByRole('button', { name: 'March' });
@@ -20,9 +25,9 @@ test('a sheet hides the screen below it from screen readers', async () => {
 
 test('the system’s back action closes a sheet and keeps its screen', async () => {
   await pressControl(/^Birthday month/);
-  const heading = await screen.findByRole('heading', { name: 'Birthday month' });
+  await screen.findByRole('heading', { name: 'Birthday month' });
   if (Platform.OS === 'android') await pressHardwareBack();
-  else await fireEvent(heading, 'accessibilityEscape');
+  else await performEscapeGesture();
   expect(await screen.findByRole('heading', { name: 'New client' })).toBeOnTheScreen();
 });
 

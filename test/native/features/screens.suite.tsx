@@ -2,10 +2,12 @@ import { SCREENS } from '@regulars/app/navigation/screens.ts';
 import { storeAcceptedMessage } from '@regulars/book/messages/message-storage.ts';
 import { addItem } from '@regulars/book/notes/note-commands.ts';
 import { noteCollection } from '@regulars/book/notes/tables.ts';
+import { savePhotoFile } from '@regulars/book/photos/photo-files.ts';
 import { photoCollection } from '@regulars/book/photos/tables.ts';
 import { addService } from '@regulars/book/services/service-menu.ts';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { addTestVisit } from '../../support/appointments.ts';
+import { createEncodedPhoto } from '../../support/archive.ts';
 import { addDueClients, ANA, BEN, createSentMessage, linkBook } from '../../support/messages.ts';
 import { openScreen, renderApp } from '../render-app.tsx';
 
@@ -93,4 +95,14 @@ test.each(Object.keys(SCREENS))('%s shows its heading', async (screenName) => {
   await openScreen(screenName, params);
   expect(await screen.findByRole('heading', { name: expectedHeading })).toBeOnTheScreen();
   expect(services.crashReporter.reportError).not.toHaveBeenCalled();
+});
+
+test('GalleryPhoto shows the original once its pager has a size', async () => {
+  const { book } = await renderApp({ seedBook });
+  await savePhotoFile(book, PHOTO.photoId, 'original', createEncodedPhoto().original);
+  await openScreen('GalleryPhoto', PHOTO);
+  const pager = await screen.findByLabelText('Photo 1 of 1');
+  await fireEvent(pager, 'layout', { nativeEvent: { layout: { width: 390, height: 500 } } });
+  const showsOriginal = ({ props }) => JSON.stringify(props.source)?.includes('original.jpg');
+  await waitFor(() => expect(pager.queryAll(showsOriginal)).toHaveLength(1));
 });
