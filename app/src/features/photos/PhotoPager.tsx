@@ -32,12 +32,16 @@ interface PhotoPagerProps {
 /** Fills its parent with one photo. A swipe moves to the next, and a pinch or a double tap zooms. */
 export function PhotoPager({ photoIds, selectedId, onSelect }: PhotoPagerProps): ReactElement {
   const galleryRef = useRef<GalleryRefType>(null);
+  const reportedIdRef = useRef(selectedId);
   const [size, setSize] = useState<Pick<LayoutRectangle, 'width' | 'height'>>();
   const selectedIndex = photoIds.indexOf(selectedId);
 
+  /** On a phone, Gallery calls this after every render, so reporting an unchanged photo would loop for ever. */
   function selectIndex(index: number): void {
     const photoId = photoIds[index];
-    if (photoId) onSelect(photoId);
+    if (!photoId || photoId === reportedIdRef.current) return;
+    reportedIdRef.current = photoId;
+    onSelect(photoId);
   }
 
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
