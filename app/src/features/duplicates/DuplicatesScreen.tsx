@@ -48,7 +48,7 @@ function PairCard({
           label="Merge…"
           onPress={() => navigation.navigate('MergeClients', { clientIds, returnTo: 'Duplicates' })}
         />
-        <Button fill isCompact variant="outline" label="Not the same person" onPress={onDismiss} />
+        <Button fill isCompact variant="outline" label="Keep both" onPress={onDismiss} />
       </Row>
     </Card>
   );

@@ -11,6 +11,7 @@ import { Text } from '../../ui/Text.tsx';
 import { useColors } from '../../ui/theme/ThemeProvider.tsx';
 import { spacing } from '../../ui/theme/tokens.ts';
 import { joinDetails } from '../appointments/visit-text.ts';
+import { PossibleDuplicatesCard } from './PossibleDuplicatesCard.tsx';
 
 interface SummaryHeaderProps {
   result: ImportResult;
@@ -67,6 +68,7 @@ export function SummaryHeader({
           />
         </ListCard>
       )}
+      <PossibleDuplicatesCard addedClientIds={result.addedClientIds} />
       {fillableCount > 0 && (
         <Card>
           <Text variant="caption" color="softText">

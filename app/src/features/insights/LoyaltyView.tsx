@@ -35,9 +35,11 @@ interface RateCardProps {
   outcome: string;
   color: ColorName;
   rates: RateSeries;
+  /** Replaces the description of the total. */
+  caption?: string;
 }
 
-function RateCard({ kind, title, outcome, color, rates }: RateCardProps): ReactElement {
+function RateCard({ kind, title, outcome, color, rates, caption }: RateCardProps): ReactElement {
   const describeRate = ({ matchCount, visitCount }: Rate): string =>
     visitCount === 0
       ? 'No visits to count'
@@ -53,7 +55,7 @@ function RateCard({ kind, title, outcome, color, rates }: RateCardProps): ReactE
       kind={kind}
       title={title}
       headline={formatPercent(rates.total)}
-      caption={describeRate(rates.total)}
+      caption={caption ?? describeRate(rates.total)}
       series={[{ label: title, color }]}
       bars={bars}
       barHeight={RATE_BAR_HEIGHT}
@@ -93,6 +95,8 @@ export function LoyaltyView({ periods }: { periods: DateRange[] }): ReactElement
   const view = useBookQuery(getLoyaltyView, periods);
   if (!view) return null;
   const hasInvitations = view.wonBack.invitedCount > 0;
+  const hasOnlyImportedVisits =
+    view.rebooking.total.visitCount === 0 && view.noShows.total.visitCount > view.noShows.total.matchCount;
   return (
     <>
       {hasInvitations && <WonBackCard wonBack={view.wonBack} />}
@@ -112,7 +116,18 @@ export function LoyaltyView({ periods }: { periods: DateRange[] }): ReactElement
           onPress={() => navigation.navigate('Rhythms')}
         />
       </ListCard>
-      <RateCard kind="rebooked" title="Rebooking rate" outcome="rebooked" color="accent" rates={view.rebooking} />
+      <RateCard
+        kind="rebooked"
+        title="Rebooking rate"
+        outcome="rebooked"
+        color="accent"
+        rates={view.rebooking}
+        caption={
+          hasOnlyImportedVisits
+            ? 'Starts with visits you book here. Imported ones don’t say when they were booked.'
+            : undefined
+        }
+      />
       <RateCard kind="noShow" title="No-show rate" outcome="missed" color="attention" rates={view.noShows} />
     </>
   );
