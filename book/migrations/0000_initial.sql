@@ -24,7 +24,7 @@ CREATE TABLE `appointments` (
 	`formula` text DEFAULT '' NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `appointments_by_start` ON `appointments` (`local_start`);--> statement-breakpoint
+CREATE INDEX `appointments_by_start` ON `appointments` (`local_start`,`status`,`payment_method`,`price`,`tip`,`service`,`client_id`);--> statement-breakpoint
 CREATE INDEX `appointments_by_client` ON `appointments` (`client_id`,`status`,`local_start`,`price`);--> statement-breakpoint
 CREATE INDEX `booked_appointments_by_start` ON `appointments` (`local_start`) WHERE status = 'booked';--> statement-breakpoint
 CREATE INDEX `appointments_by_series` ON `appointments` (`series_id`) WHERE series_id is not null;--> statement-breakpoint

@@ -50,7 +50,16 @@ export const appointments = sqliteTable(
     formula: text().notNull().default(''),
   },
   (table) => [
-    index('appointments_by_start').on(table.localStart),
+    // The further columns cover the totals of Insights, which would otherwise read a table page per visit.
+    index('appointments_by_start').on(
+      table.localStart,
+      table.status,
+      table.paymentMethod,
+      table.price,
+      table.tip,
+      table.service,
+      table.clientId,
+    ),
     index('appointments_by_client').on(table.clientId, table.status, table.localStart, table.price),
     index('booked_appointments_by_start')
       .on(table.localStart)

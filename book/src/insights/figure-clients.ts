@@ -4,6 +4,7 @@ import type { Client } from '../clients/tables.ts';
 import { getProfile } from '../profile/profile.ts';
 import { isInList, type BookReader } from '../store/database.ts';
 import {
+  COMBINED_SERVICE_ITEMS,
   HAS_REBOOKED,
   IS_DONE,
   IS_FIRST_VISIT,
@@ -57,7 +58,7 @@ function buildVisitCondition(figure: Figure, timezone: string): SQL {
     case 'unpaid':
       return sql`${isDoneInRange} and visit.payment_method = 'unpaid'`;
     case 'service':
-      return sql`${isDoneInRange} and ${isInList(sql`visit.service || visit.service_items`, figure.groupKeys)}`;
+      return sql`${isDoneInRange} and ${isInList(sql`visit.service || ${COMBINED_SERVICE_ITEMS}`, figure.groupKeys)}`;
     case 'new':
       return sql`${isDoneInRange} and visit.client_id in ${selectNewClientIds(range)}`;
     case 'returning':

@@ -7,7 +7,7 @@ import { sql } from 'drizzle-orm';
 import { sumBy } from 'es-toolkit';
 import { listServices } from '../services/service-menu.ts';
 import type { BookReader } from '../store/database.ts';
-import { IS_DONE, IS_NO_SHOW, isInRange, joinPeriodVisits, PAID_AMOUNT } from './visit-sql.ts';
+import { COMBINED_SERVICE_ITEMS, IS_DONE, IS_NO_SHOW, isInRange, joinPeriodVisits, PAID_AMOUNT } from './visit-sql.ts';
 
 interface RangeTakings extends Takings {
   range: DateRange;
@@ -28,9 +28,12 @@ export async function findHistoryStart({ db }: BookReader): Promise<LocalDate | 
 }
 
 async function listServiceTotals(reader: BookReader, range: DateRange): Promise<ServiceTotal[]> {
+  // Without `materialized`, SQLite reads `service_items` of every row for the sort.
   const rows = await reader.db.values<[string, string, number, number]>(sql`
-    select service, service_items, count(*), sum(${PAID_AMOUNT}) from appointments as visit
-    where ${isInRange(range)} and ${IS_DONE} group by service, service_items`);
+    with done_visits as materialized (
+      select service, ${COMBINED_SERVICE_ITEMS} as items, ${PAID_AMOUNT} as paid from appointments as visit
+      where ${isInRange(range)} and ${IS_DONE})
+    select service, items, count(*), sum(paid) from done_visits group by service, items`);
   const groups = rows.map(([service, itemsJson, visitCount, paid]) => ({
     key: service + itemsJson,
     service,

@@ -7,6 +7,9 @@ export const WON_BACK_DAYS = 14;
 /** A visit's part of `Takings.paid`. */
 export const PAID_AMOUNT = sql`iif(visit.status = 'done' and visit.payment_method is not 'unpaid', ifnull(visit.price, 0), 0)`;
 
+/** Only a combined service needs its items. They are not in the index, so reading them costs a table lookup. */
+export const COMBINED_SERVICE_ITEMS = sql`iif(instr(visit.service, ' + '), visit.service_items, '[]')`;
+
 export const IS_DONE = sql`visit.status = 'done'`;
 export const IS_NO_SHOW = sql`visit.status = 'noShow'`;
 
