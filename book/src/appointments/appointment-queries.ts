@@ -39,7 +39,7 @@ export function selectVisits(
     .from(appointments)
     .leftJoin(clients, eq(clients.id, appointments.clientId))
     .where(condition)
-    .orderBy(isDescending ? desc(appointments.localStart) : appointments.localStart);
+    .orderBy(isDescending ? desc(appointments.localStart) : appointments.localStart, sql`${appointments}.rowid`);
   return limit === undefined ? query : query.limit(limit);
 }
 
