@@ -81,7 +81,7 @@ export const STOPS: Record<StopName, Stop> = {
   Plans: { from: 'More', control: /^Plans & Packs/, content: MONEY },
   Import: { from: 'More', control: /^Import/, content: /contacts/i },
   Export: { from: 'More', control: /^Export/, content: /^Restore from file/ },
-  Duplicates: { from: 'More', control: /^Duplicate clients/, content: /^Not the same person/ },
+  Duplicates: { from: 'More', control: /^Duplicate clients/, content: /No visits yet$/ },
   MergeClients: { from: 'Duplicates', control: /^Merge/, content: /^After the merge/ },
   CloudSync: { from: 'More', control: /^Cloud sync/, content: /^See plans/ },
   Settings: { from: 'More', control: /^Settings/, content: /^Where you work/ },

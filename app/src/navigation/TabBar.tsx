@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon, type IconName } from '../ui/Icon.tsx';
 import { Row } from '../ui/layout.tsx';
@@ -21,18 +21,38 @@ const TAB_ICONS: Record<TabRoot, IconName> = {
   More: 'dots-horizontal',
 };
 
+interface TabButtonProps extends Pick<BottomTabBarProps, 'navigation'> {
+  root: TabRoot;
+  routeKey: string | undefined;
+  isSelected: boolean;
+}
+
+/** Memoized, because the bar renders again on every navigation. */
+const TabButton = memo(function TabButton({ root, routeKey, isSelected, navigation }: TabButtonProps): ReactElement {
+  const color = isSelected ? 'accent' : 'softText';
+
+  function selectTab(): void {
+    // The focused stack listens for this event and returns to its first screen.
+    navigation.emit({ type: 'tabPress', target: routeKey, canPreventDefault: true });
+    if (!isSelected) navigation.navigate(`${root}Tab`);
+  }
+
+  return (
+    <Touchable role="tab" aria-label={root} aria-selected={isSelected} onPress={selectTab} style={styles.tab}>
+      <Icon name={TAB_ICONS[root]} size={24} color={color} />
+      <Text variant={isSelected ? 'smallStrong' : 'small'} color={color} numberOfLines={1} maxFontSizeMultiplier={1.1}>
+        {root}
+      </Text>
+    </Touchable>
+  );
+});
+
 /** The bar overlays the screens, so hiding it for a form does not resize the screen underneath. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement | null {
   const colors = useColors();
   const focusedTab = state.routes[state.index];
   const screenName = focusedTab && (getFocusedRouteNameFromRoute(focusedTab) as ScreenName | undefined);
   if (screenName && SCREENS[screenName]?.hidesTabBar) return null;
-
-  function selectTab(root: TabRoot, index: number): void {
-    // The focused stack listens for this event and returns to its first screen.
-    navigation.emit({ type: 'tabPress', target: state.routes[index]?.key, canPreventDefault: true });
-    if (index !== state.index) navigation.navigate(`${root}Tab`);
-  }
 
   return (
     <Row
@@ -41,30 +61,15 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
       justify="center"
       style={[styles.bar, { paddingBottom: insets.bottom, backgroundColor: colors.card, borderColor: colors.line }]}
     >
-      {TAB_ROOTS.map((root, index) => {
-        const isSelected = index === state.index;
-        const color = isSelected ? 'accent' : 'softText';
-        return (
-          <Touchable
-            key={root}
-            role="tab"
-            aria-label={root}
-            aria-selected={isSelected}
-            onPress={() => selectTab(root, index)}
-            style={styles.tab}
-          >
-            <Icon name={TAB_ICONS[root]} size={24} color={color} />
-            <Text
-              variant={isSelected ? 'smallStrong' : 'small'}
-              color={color}
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.1}
-            >
-              {root}
-            </Text>
-          </Touchable>
-        );
-      })}
+      {TAB_ROOTS.map((root, index) => (
+        <TabButton
+          key={root}
+          root={root}
+          routeKey={state.routes[index]?.key}
+          isSelected={index === state.index}
+          navigation={navigation}
+        />
+      ))}
     </Row>
   );
 }

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { createNextStamp } from '@regulars/core/sync/stamp.ts';
 import { eq } from 'drizzle-orm';
 import { openTestBook } from '../../../test/support/book.ts';
@@ -91,6 +92,18 @@ test('a rollback does not undo a concurrent write', async () => {
   });
   await Promise.allSettled([failingWrite, book.write((tx) => addClient(tx, { id: 'committed', firstName: 'Cleo' }))]);
   expect([...(await loadRecords(book, clientCollection, ['rolled-back', 'committed'])).keys()]).toEqual(['committed']);
+});
+
+test('a read does not see the rows of an open transaction', async () => {
+  let concurrentRead;
+  const failingWrite = book.write(async (tx) => {
+    await addClient(tx, { id: 'rolled-back', firstName: 'Ben' });
+    concurrentRead = loadRecord('rolled-back');
+    await setImmediate();
+    throw new Error('simulated failure');
+  });
+  await expect(failingWrite).rejects.toThrow('simulated failure');
+  expect(await concurrentRead).toBeUndefined();
 });
 
 test('subscribers are notified once per commit', async () => {

@@ -1,10 +1,10 @@
 import { refreshMessages } from '@regulars/book/messages/refresh-messages.ts';
 import { ApiError } from '@regulars/core/api/api-error.ts';
-import { skipToken, useQuery } from '@tanstack/react-query';
+import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useIsScreenFocused } from '../../state/screen-focus.ts';
 import { useServices } from '../../state/use-services.ts';
-import { useEntitlements } from '../plans/use-entitlements.ts';
+import { invalidateEntitlements } from '../plans/use-entitlements.ts';
 import { useSenderContext } from './use-sender-context.ts';
 
 const SCREEN_POLL_INTERVAL_MS = 5000;
@@ -14,7 +14,7 @@ export function useMessageRefresh(intervalMs: number | false = SCREEN_POLL_INTER
   const context = useSenderContext();
   const { crashReporter } = useServices();
   const isFocused = useIsScreenFocused();
-  const { refresh: refreshEntitlements } = useEntitlements();
+  const queryClient = useQueryClient();
 
   const { error, isError } = useQuery({
     queryKey: ['messages', context?.ownerId],
@@ -22,7 +22,7 @@ export function useMessageRefresh(intervalMs: number | false = SCREEN_POLL_INTER
       ? async () => {
           const result = await refreshMessages(context);
           // A reminder that went out, or a refund for a failed recipient, changes the messages left.
-          if (result.hasMessageChanges) void refreshEntitlements();
+          if (result.hasMessageChanges) invalidateEntitlements(queryClient, context.ownerId);
           return result;
         }
       : skipToken,
