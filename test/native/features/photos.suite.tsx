@@ -2,11 +2,12 @@ import { addClient } from '@regulars/book/clients/client-commands.ts';
 import { savePhotoFile } from '@regulars/book/photos/photo-files.ts';
 import { getPhotoPath } from '@regulars/book/photos/photo-paths.ts';
 import { photoCollection } from '@regulars/book/photos/tables.ts';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createEncodedPhoto } from '../../support/archive.ts';
 import { pressControl, renderApp, typeText } from '../render-app.tsx';
 
 const addAna = (book, values) => book.write((tx) => addClient(tx, { firstName: 'Ana', lastName: 'Ruiz', ...values }));
+const createPickedPhoto = () => ({ encode: async () => createEncodedPhoto(), release: jest.fn() });
 
 async function addPhotoFromLibrary(pickerResult) {
   const app = await renderApp({ seedBook: addAna, photoPicker: { pickPhotos: async () => pickerResult } });
@@ -19,7 +20,7 @@ async function addPhotoFromLibrary(pickerResult) {
 }
 
 test('a tagged photo is shared with its hashtag', async () => {
-  const { services } = await addPhotoFromLibrary([{ encode: async () => createEncodedPhoto(), release: jest.fn() }]);
+  const { services } = await addPhotoFromLibrary([createPickedPhoto()]);
   await pressControl('Photo 1');
   await pressControl(/^Edit caption and tags/);
   await typeText('Tags', 'fade');
@@ -29,6 +30,16 @@ test('a tagged photo is shared with its hashtag', async () => {
 
   const file = { path: expect.stringMatching(/original\.jpg$/), mimeType: 'image/jpeg' };
   await waitFor(() => expect(services.sharer.share).toHaveBeenCalledWith({ file, text: '#fade' }));
+});
+
+test('an accessibility action moves to the next photo', async () => {
+  await addPhotoFromLibrary([createPickedPhoto(), createPickedPhoto()]);
+  await screen.findByRole('button', { name: 'Photo 2' });
+  await pressControl('Photo 1');
+  const pager = await screen.findByLabelText('Photo 1 of 2');
+  await fireEvent(pager, 'layout', { nativeEvent: { layout: { width: 390, height: 500 } } });
+  await fireEvent(pager, 'accessibilityAction', { nativeEvent: { actionName: 'next' } });
+  expect(await screen.findByLabelText('Photo 2 of 2')).toBeOnTheScreen();
 });
 
 test('a denied permission offers the app settings', async () => {
