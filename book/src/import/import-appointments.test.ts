@@ -30,6 +30,7 @@ test.each([
   [{ Status: 'Confirmed' }, { status: 'done' }],
   [{ Status: 'Cancelled by client' }, { status: 'cancelled' }],
   [{ Status: 'NO_SHOW' }, { status: 'noShow' }],
+  [{ Status: 'Confirmed', Label: 'No-Show' }, { status: 'noShow' }],
   [{ state: 'no_show' }, { status: 'noShow' }],
   [{ 'Marked as No-Show': 'Yes' }, { status: 'noShow' }],
   [{ Status: 'storniert' }, { status: 'cancelled' }],

@@ -72,6 +72,7 @@ export const REPEATABLE_FIELDS: ReadonlySet<ImportField> = new Set([
   'tags',
   'alert',
   'archived',
+  'status',
   'optOutEmail',
   'optOutText',
   'optOutAll',

@@ -21,6 +21,7 @@ test.each([
   ['a delimiter hint', ['sep=|', 'Name|Phone', 'Ana Ruiz|2025550143']],
   ['spaces before quoted cells', ['Name, Notes, Phone', 'Ana Ruiz, "6N, 20 vol", 2025550143']],
   ['dashes between cells', ['Ana Ruiz - 202-555-0143']],
+  ['dashes inside a cell', ['Ana Ruiz,202 - 555 - 0143']],
   ['Contact No. beside a second phone', ['Name,Contact No.,Alt No', 'Ana Ruiz,2025550143,2025550100']],
   ['an invitee beside the user', ['User Name,Invitee Name,Phone', 'Jo Ellis,Ana Ruiz,2025550143']],
 ])('a table with %s is recognized', async (_layout, lines) => {
@@ -36,6 +37,7 @@ test.each([
   ['Stylist last name', 'Ellis'],
   ['Next appointment', '2026-12-20'],
   ['Last emailed', '2026-12-20'],
+  ['Started with me', '3/14/2005'],
   ['No shows', '1'],
 ])('the look-alike column "%s" is left out', async (header, value) => {
   expect(await importClients(`${header},Name`, `${value},Ana`)).toEqual(await importClients('Name', 'Ana'));

@@ -182,7 +182,7 @@ const APPOINTMENT_RULES: HeaderRule[] = [
   [/^(visit |scheduled )?(starts?( time| at)?|time( slot| in| visit)?|slot|from)$/, 'time'],
   [/^(visit )?(ends?|finish|to|until|time out)( (time|date time|at))?$/, 'endTime'],
   [/\b(duration|length)\b|^(minutes|mins?|hours)$/, 'duration'],
-  [/^(visit )?(services?|treatments?)( (s|names?|type|booked|provided|class))?$/, 'service'],
+  [/^(visit )?(services?|treatments?)( (s|names?|type|booked|provided|class|visit))*$/, 'service'],
   [/^(visit )?((type|item)( name)?|description|subject|what)$/, 'service'],
   [/^(visit )?(status|outcome|attendance)$/, 'status'],
   [/^(label|(visit )?state)$/, 'status', isStatus],

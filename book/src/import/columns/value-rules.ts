@@ -24,8 +24,8 @@ interface ValueRule {
 
 /** In a column without a header, older dates are birthdays and newer ones are visits. */
 const MIN_CLIENT_AGE_MONTHS = 120;
-/** Under an unknown header, dates are birthdays only if they are old enough for an adult. */
-const ADULT_AGE_MONTHS = 216;
+/** Under an unknown header, dates are birthdays only if they are too old to be first visits. */
+const MAX_TENURE_MONTHS = 300;
 const IDENTIFIER_HEADER_PATTERN = /^(client|customer|patient|guest|member)\w*\W*(number|no|#)/i;
 
 const isName = (text: string): boolean => isNameText(text) && parseBoolean(text) === undefined;
@@ -67,11 +67,12 @@ export function listValueRules(kind: ImportKind, today: LocalDate): ValueRule[] 
   if (kind === 'appointments') return [...PERSON_RULES, ...APPOINTMENT_RULES, NOTES_RULE];
   const latestBirthday = addMonths(today, -MIN_CLIENT_AGE_MONTHS);
   const isRecent = (text: string): boolean => (parseDate(text, undefined, today) ?? '') > latestBirthday;
-  const latestAdultBirthday = addMonths(today, -ADULT_AGE_MONTHS);
-  const isAdultBirthday = (text: string): boolean => (parseDate(text, undefined, today) ?? today) < latestAdultBirthday;
+  const earliestFirstVisit = addMonths(today, -MAX_TENURE_MONTHS);
+  const predatesFirstVisits = (text: string): boolean =>
+    (parseDate(text, undefined, today) ?? today) < earliestFirstVisit;
   return [
     ...PERSON_RULES,
-    { field: 'birthday', acceptsValue: (text) => !isNumber(text) && isAdultBirthday(text) },
+    { field: 'birthday', acceptsValue: (text) => !isNumber(text) && predatesFirstVisits(text) },
     { field: 'birthday', acceptsValue: (text, { header }) => !header && isWrittenDate(text) && !isRecent(text) },
     { field: 'lastVisit', acceptsValue: (text, { header }) => !header && isWrittenDate(text) && isRecent(text) },
     NOTES_RULE,

@@ -69,11 +69,12 @@ function readStatusFlag(row: RowReader, status: 'cancelled' | 'noShow'): ReturnT
 }
 
 function readStatus(row: RowReader, startAt: Instant): AppointmentStatus {
-  const statuses = [
-    row.parseField('status', ({ text }) => parseStatus(text)),
-    readStatusFlag(row, 'noShow'),
-    readStatusFlag(row, 'cancelled'),
-  ];
+  const statuses = row.listCells('status').map((cell) => {
+    const status = parseStatus(cell.text);
+    if (!status) row.reportCell(cell);
+    return status;
+  });
+  statuses.push(readStatusFlag(row, 'noShow'), readStatusFlag(row, 'cancelled'));
   for (const status of statuses) if (status && status !== 'scheduled') return status;
   return startAt < row.context.now ? 'done' : 'booked';
 }

@@ -2,7 +2,9 @@ import { UserError } from '@regulars/core/errors/user-error.ts';
 import { orderBy, sumBy } from 'es-toolkit';
 import Papa from 'papaparse';
 
-const DELIMITERS = ['\t', ';', ',', '|', ' - ', ' – '];
+/** These also occur inside values, so they win only if they split more rows than any other delimiter. */
+const DASH_DELIMITERS = [' - ', ' – '];
+const DELIMITERS = ['\t', ';', ',', '|', ...DASH_DELIMITERS];
 const SAMPLE_LENGTH = 50_000;
 /** Excel reads this first line as the delimiter and does not show it as a row. */
 const DELIMITER_HINT_PATTERN = /^"?sep=(.)"?\n/i;
@@ -12,9 +14,10 @@ function guessDelimiter(text: string): string {
   const candidates = DELIMITERS.map((delimiter) => {
     const { data } = Papa.parse<string[]>(text.slice(0, SAMPLE_LENGTH), { delimiter, newline: '\n' });
     const splitRows = data.filter((cells) => cells.length > 1);
-    return { delimiter, rowCount: splitRows.length, cellCount: sumBy(splitRows, (cells) => cells.length) };
+    const cellCount = sumBy(splitRows, (cells) => cells.length);
+    return { delimiter, rowCount: splitRows.length, isDash: DASH_DELIMITERS.includes(delimiter), cellCount };
   });
-  return orderBy(candidates, ['rowCount', 'cellCount'], ['desc', 'desc'])[0]?.delimiter ?? ',';
+  return orderBy(candidates, ['rowCount', 'isDash', 'cellCount'], ['desc', 'asc', 'desc'])[0]?.delimiter ?? ',';
 }
 
 export function parseDelimitedText(fileText: string): string[][] {
