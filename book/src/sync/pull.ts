@@ -39,7 +39,9 @@ export async function pullChanges(run: SyncRun, route: PullRoute): Promise<void>
     const page: ChangePage = await request;
     const nextPosition = { cursor: page.cursor, commitTokens: compact([page.commitToken]) };
     request = page.hasMore ? fetchPage(run, route, nextPosition) : undefined;
-    if (page.hasMore) run.onProgress({ direction: 'download', fraction: page.progress });
+    // The first pull on the phone that uploaded the book has two pages, and both are empty.
+    const hasChanges = Object.keys(page.changes).length > 0;
+    if (page.hasMore && hasChanges) run.onProgress({ direction: 'download', fraction: page.progress });
     await storePage(run, position, page);
     position = nextPosition;
   }
