@@ -48,10 +48,11 @@ export interface TemporaryDatabase {
   drop(): Promise<void>;
 }
 
-/** Creates an empty database on the server at `DATABASE_URL`, for one test file or benchmark. */
-export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
+/** Creates a database on the server at `DATABASE_URL`, for one test file or benchmark. */
+export async function createTemporaryDatabase(initialSql = ''): Promise<TemporaryDatabase> {
   const name = `regulars_test_${crypto.randomUUID().replaceAll('-', '')}`;
   const url = replaceDatabaseName(getDatabaseUrl(), name);
   await createDatabase(url);
+  if (initialSql) await runStatement(url, initialSql);
   return { url, drop: () => runStatement(replaceDatabaseName(url, 'postgres'), `drop database ${name} with (force)`) };
 }

@@ -11,8 +11,8 @@ import { createMemorySessionStore } from './session.ts';
 export const TEST_PASSWORD = 'correct horse battery';
 
 /** Starts the real server and the stand-ins on a new database, with a test clock. */
-export async function startTestBackend(environment = {}) {
-  const database = await createTemporaryDatabase();
+export async function startTestBackend(environment = {}, initialSql = '') {
+  const database = await createTemporaryDatabase(initialSql);
   const clock = createTestClock();
   const backend = await startBackend({ databaseUrl: database.url, clock, environment });
   return {
