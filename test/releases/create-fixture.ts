@@ -43,9 +43,19 @@ const expected = { ownerEmail: owner.email, unsubscribedClient, book: await dump
 writeFileSync(join(outputDirectory, 'expected.json'), `${JSON.stringify(expected, null, 2)}\n`);
 
 // Without psql's backslash commands, the dump loads through the `pg` driver.
-const dump = execFileSync('pg_dump', ['--inserts', '--no-owner', '--no-privileges', '--exclude-table-data=pgboss.instance', backend.environment.DATABASE_URL], {
-  encoding: 'utf8',
-});
+const dump = execFileSync(
+  'pg_dump',
+  [
+    '--inserts',
+    '--no-owner',
+    '--no-privileges',
+    '--exclude-table-data=pgboss.instance',
+    backend.environment.DATABASE_URL,
+  ],
+  {
+    encoding: 'utf8',
+  },
+);
 writeFileSync(join(outputDirectory, 'server.sql'), dump.replace(/^(\\|--).*\n|^\n/gm, ''));
 
 await book.close();

@@ -60,7 +60,7 @@ async function refreshProgress(context: RefreshContext, cached: Message): Promis
   }
 }
 
-export async function refreshOptOuts(context: RefreshContext): Promise<void> {
+async function refreshOptOuts(context: RefreshContext): Promise<void> {
   const optOuts = await context.sender.listOptOuts(context.ownerId);
   if (await areOptOutsCurrent(context.book, optOuts)) return;
   await writeIfLinked(context, (tx) => replaceOptOuts(tx, optOuts));

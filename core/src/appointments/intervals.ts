@@ -22,7 +22,7 @@ export function hasOverlap(first: Interval, second: Interval): boolean {
   return first.start < second.end && second.start < first.end;
 }
 
-export function subtractIntervals(intervals: readonly Interval[], exclusions: readonly Interval[]): Interval[] {
+function subtractIntervals(intervals: readonly Interval[], exclusions: readonly Interval[]): Interval[] {
   let remaining = [...intervals];
   for (const exclusion of exclusions) {
     remaining = remaining.flatMap((interval) =>

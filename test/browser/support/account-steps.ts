@@ -67,7 +67,7 @@ export async function selectProduct(phone, productName) {
 }
 
 /** Pays for a product on Plans & Packs, which must be open, and stays there. */
-export async function payForProduct(phone, productName) {
+async function payForProduct(phone, productName) {
   await selectProduct(phone, productName);
   await phone.tap('Buy');
   await phone.getByText(new RegExp(`^${RegExp.escape(productName)} (added|is active|starts)`)).waitFor();

@@ -1,4 +1,4 @@
-export async function openVisitReminders(phone) {
+async function openVisitReminders(phone) {
   await phone.openTab('Messages');
   await phone.tap('Visit reminders');
 }
