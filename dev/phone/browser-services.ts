@@ -4,6 +4,7 @@ import type { DevConfig } from '../protocol.ts';
 import { addressBook } from './address-book.ts';
 import { createBackendServices } from './backend-services.ts';
 import { clock } from './clock.ts';
+import './covered-screens.css';
 import { openBrowserDatabase } from './database.ts';
 import { readBrowserLocale } from './device-locale.ts';
 import { documentPicker } from './document-picker.ts';

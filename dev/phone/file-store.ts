@@ -29,9 +29,13 @@ async function resolveParent(
   return { directory: await resolveDirectory(names.slice(0, -1), create), name: names.at(-1) ?? '' };
 }
 
-async function getFile(path: string): Promise<File> {
+async function getFileHandle(path: string): Promise<FileSystemFileHandle> {
   const { directory, name } = await resolveParent(path, false);
-  return (await directory.getFileHandle(name)).getFile();
+  return directory.getFileHandle(name);
+}
+
+async function getFile(path: string): Promise<File> {
+  return (await getFileHandle(path)).getFile();
 }
 
 async function createWritable(path: string): Promise<FileSystemWritableFileStream> {
@@ -65,7 +69,7 @@ export const fileStore: FileStore = {
     const writable = await createWritable(path);
     return { writeBytes: (bytes) => writable.write(bytes as Uint8Array<ArrayBuffer>), close: () => writable.close() };
   },
-  hasFile: async (path) => (await getFile(path).catch(ignoreNotFound)) !== undefined,
+  hasFile: async (path) => (await getFileHandle(path).catch(ignoreNotFound)) !== undefined,
   async listFiles(path) {
     const directory = await resolveDirectory(path.split('/'), false).catch(ignoreNotFound);
     const entries = directory ? await Array.fromAsync(directory.values()) : [];

@@ -5,14 +5,20 @@ export type Content = RegExp | 'image';
 
 const PAINT_TIMEOUT_MS = 30_000;
 
+interface PaintTimerOptions {
+  content: Content;
+  /** After an input, content that was already visible does not count. */
+  startEvent: 'input' | 'pageLoad';
+  timeoutMs: number;
+}
+
 /**
- * Runs in the page, so it can refer to nothing outside itself. `durationMs` is the time from the
- * last tap or keystroke (without one, from the start of the page load) to the end of the first frame
- * that shows `content`. Content that was visible at the call does not count.
+ * Runs in the page, so it can refer to nothing outside itself. `durationMs` is the time from
+ * `startEvent` to the end of the first frame that shows `content`.
  */
-export function startPaintTimer({ content, timeoutMs }: { content: Content; timeoutMs: number }): {
-  durationMs: Promise<number>;
-} {
+function startPaintTimer({ content, startEvent, timeoutMs }: PaintTimerOptions): { durationMs: Promise<number> } {
+  const { promise, resolve, reject } = Promise.withResolvers<number>();
+
   function listMatchingElements(pattern: RegExp, parent: ParentNode = document): Element[] {
     // Covered screens and the other tabs stay mounted, but are `aria-hidden`.
     return [...parent.children]
@@ -31,35 +37,40 @@ export function startPaintTimer({ content, timeoutMs }: { content: Content; time
     return elements.filter((element) => element.checkVisibility({ opacityProperty: true, visibilityProperty: true }));
   }
 
-  const initialContent = new Set(listVisibleContent());
-  const deadlineMs = performance.now() + timeoutMs;
-  const { promise, resolve, reject } = Promise.withResolvers<number>();
+  function pollFrames(startMs: number, initialContent: Element[]): void {
+    requestAnimationFrame(() => {
+      if (listVisibleContent().some((element) => !initialContent.includes(element))) {
+        // A task that is posted from an animation frame runs after that frame's layout and paint.
+        const { port1, port2 } = new MessageChannel();
+        port1.onmessage = () => resolve(performance.now() - startMs);
+        port2.postMessage(null);
+      } else if (performance.now() - startMs > timeoutMs) {
+        reject(new Error(`Content ${String(content)} was not painted within ${timeoutMs} ms`));
+      } else {
+        pollFrames(startMs, initialContent);
+      }
+    });
+  }
+
   const inputListeners = new AbortController();
-  let inputMs = 0;
-
-  function checkFrame(): void {
-    if (listVisibleContent().some((element) => !initialContent.has(element))) {
-      // A task that is posted from an animation frame runs after that frame's layout and paint.
-      const { port1, port2 } = new MessageChannel();
-      port1.onmessage = () => resolve(performance.now() - inputMs);
-      port2.postMessage(null);
-    } else if (performance.now() > deadlineMs) {
-      reject(new Error(`Content ${String(content)} was not painted within ${timeoutMs} ms`));
-    } else {
-      requestAnimationFrame(checkFrame);
-    }
+  function handleInput({ timeStamp }: Event): void {
+    inputListeners.abort();
+    pollFrames(timeStamp, listVisibleContent());
   }
 
-  for (const type of ['pointerup', 'beforeinput']) {
-    addEventListener(type, (event) => (inputMs = event.timeStamp), { capture: true, signal: inputListeners.signal });
+  if (startEvent === 'input') {
+    addEventListener('pointerup', handleInput, { capture: true, signal: inputListeners.signal });
+    addEventListener('beforeinput', handleInput, { capture: true, signal: inputListeners.signal });
+  } else {
+    pollFrames(0, []);
   }
-  requestAnimationFrame(checkFrame);
-  return { durationMs: promise.finally(() => inputListeners.abort()) };
+  return { durationMs: promise };
 }
 
 /** Returns the milliseconds from the tap or keystroke of `sendInput` until `content` is painted. */
 export async function measurePaintMs(page: Page, content: Content, sendInput: () => Promise<void>): Promise<number> {
-  await using timer = await page.evaluateHandle(startPaintTimer, { content, timeoutMs: PAINT_TIMEOUT_MS });
+  const options: PaintTimerOptions = { content, startEvent: 'input', timeoutMs: PAINT_TIMEOUT_MS };
+  await using timer = await page.evaluateHandle(startPaintTimer, options);
   await sendInput();
   return await timer.evaluate(({ durationMs }) => durationMs);
 }
@@ -72,5 +83,8 @@ export async function measureStartMs(page: Page, content: Content): Promise<numb
   await session.send('Network.clearBrowserCache');
   await session.detach();
   await page.goto(url, { waitUntil: 'commit' });
-  return measurePaintMs(page, content, () => Promise.resolve());
+
+  const options: PaintTimerOptions = { content, startEvent: 'pageLoad', timeoutMs: PAINT_TIMEOUT_MS };
+  await using timer = await page.evaluateHandle(startPaintTimer, options);
+  return await timer.evaluate(({ durationMs }) => durationMs);
 }

@@ -3,7 +3,6 @@ import { fileURLToPath } from 'node:url';
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 import { exportWebBundle } from '../host/expo-cli.ts';
-import { performStep } from './steps.ts';
 import type { StopName } from './stops.ts';
 import { PHONE_VIEWPORT, startTourHost } from './tour-host.ts';
 import { installTourBook } from './tour-phone.ts';
@@ -16,6 +15,8 @@ const SCREEN_HEIGHT = PHONE_VIEWPORT.height * SCALE;
 const MARGIN = 24 * SCALE;
 const CORNER_RADIUS = 32 * SCALE;
 const BACKGROUND_COLOR = '#D9D2C7';
+/** Room for a phone's status bar and home indicator. */
+const SAFE_AREA_INSETS = { top: 24, bottom: 12 };
 /** Long enough for thumbnails to load and fade in. */
 const SETTLE_DELAY_MS = 1000;
 
@@ -45,6 +46,8 @@ async function writeStrip(screens: Buffer[]): Promise<void> {
 if (!process.env.REUSE_BUNDLE) await exportWebBundle();
 await using host = await startTourHost(SCALE);
 const { page } = host;
+const session = await page.context().newCDPSession(page);
+await session.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
 await installTourBook(page, host.webHostUrl, 'studio');
 
 const home = await captureScreen(page, []);
