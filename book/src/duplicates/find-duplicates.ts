@@ -1,8 +1,8 @@
 import { foldText } from '@regulars/core/text/normalize.ts';
 import { sql } from 'drizzle-orm';
-import { memoize } from 'es-toolkit';
+import { groupBy, memoize } from 'es-toolkit';
 import type { Client } from '../clients/tables.ts';
-import type { BookReader } from '../store/database.ts';
+import { isInList, type BookReader } from '../store/database.ts';
 
 /** Bounds the comparisons per client and key, so the search stays linear when many clients share a key. */
 const MAX_COMPARISON_COUNT = 3;
@@ -42,20 +42,35 @@ function areKnownToDiffer(first: Identity, second: Identity): boolean {
   return !first.birthday.endsWith(second.birthday.slice(1)) && !second.birthday.endsWith(first.birthday.slice(1));
 }
 
+/** Sorted, so that "Ruiz, Ana" equals "Ana Ruiz". */
+function listNameWords(foldedName: string): string[] {
+  return foldedName.split(/[\s,-]+/).sort();
+}
+
 /** Only clients with the same key are compared. A first name alone is a key only without a phone or email. */
 function getMatchKey(client: Identity, reason: MatchReason, spelling: string): string | null {
   if (reason !== 'name') return client[reason] && `${client[reason]} ${spelling.slice(0, SHORT_FORM_LENGTH)}`;
-  const words = client.foldedName.split(/[\s,-]+/);
-  return words.length > 1 || !(client.phone ?? client.email) ? words.sort().join(' ') : null;
+  const words = listNameWords(client.foldedName);
+  return words.length > 1 || !(client.phone ?? client.email) ? words.join(' ') : null;
 }
 
+async function listSharedNames({ db }: BookReader): Promise<string[]> {
+  const [row] = await db.values<[string]>(sql`select json_group_array(folded_name) from clients where not deleted`);
+  const namesByWords = groupBy(JSON.parse(row?.[0] ?? '[]') as string[], (name) => JSON.stringify(listNameWords(name)));
+  return Object.values(namesByWords).flatMap((names) => (names.length > 1 ? names : []));
+}
+
+/** Returns the clients who share a name, a phone or an email with another. */
 async function listIdentities({ db }: BookReader): Promise<Identity[]> {
+  const hasSharedName = isInList(sql`folded_name`, await listSharedNames({ db }));
   // One JSON value crosses the driver faster than thousands of rows.
   const [row] = await db.values<[string]>(sql`
     select json_group_array(json_object('id', id, 'firstName', first_name, 'foldedName', folded_name,
       'phone', phone, 'email', email, 'birthday', birthday, 'distinctFromIds', json(distinct_from_ids))
       order by last_visit_on desc)
-    from clients where not deleted`);
+    from clients where not deleted and (${hasSharedName}
+      or phone in (select phone from clients group by phone having count(*) > 1)
+      or email in (select email from clients group by email having count(*) > 1))`);
   return JSON.parse(row?.[0] ?? '[]') as Identity[];
 }
 
