@@ -25,6 +25,8 @@ export interface Book extends BookReader {
   write<Result>(work: (tx: BookTransaction) => Promise<Result>): Promise<Result>;
   /** Calls `listener` once after each commit. Returns the function that unsubscribes it. */
   subscribe(listener: (event: CommitEvent) => void): () => void;
+  /** Rewrites the file, so that deleted rows remain neither in free pages nor in the write-ahead log. */
+  compact(): Promise<void>;
   close(): Promise<void>;
 }
 
@@ -102,6 +104,7 @@ export async function openBook({ driver, files, clock, createId, deviceDefaults 
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
+    compact: () => runExclusively(() => driver.executeScript('VACUUM; PRAGMA wal_checkpoint(TRUNCATE);')),
     close: () => runExclusively(() => driver.close()),
   };
 }

@@ -41,7 +41,5 @@ async function deleteAllRows(tx: BookTransaction): Promise<void> {
 export async function clearBook(book: Book): Promise<void> {
   await book.write(deleteAllRows);
   await deleteUnusedFiles(book);
-  // Deleted rows would otherwise remain in free pages and in the write-ahead log.
-  await book.db.values(sql`vacuum`);
-  await book.db.values(sql`pragma wal_checkpoint(truncate)`);
+  await book.compact();
 }
