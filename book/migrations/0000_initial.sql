@@ -240,7 +240,7 @@ CREATE TABLE `change_log` (
 	`version` text NOT NULL,
 	`base_stamps` text NOT NULL,
 	PRIMARY KEY(`collection`, `record_id`)
-);
+) WITHOUT ROWID;
 --> statement-breakpoint
 CREATE TABLE `local_state` (
 	`key` text PRIMARY KEY NOT NULL,

@@ -40,11 +40,13 @@ export interface BookOptions {
 
 /**
  * `secure_delete` overwrites the erased details of a deleted client on disk. At the default
- * `wal_autocheckpoint`, nearly every page of a first sync would cause a checkpoint.
+ * `wal_autocheckpoint`, nearly every page of a first sync would cause a checkpoint. `temp_store` keeps
+ * the statement journal of a bulk insert off the disk.
  */
 const CONNECTION_PRAGMAS = `
   PRAGMA journal_mode = WAL;
   PRAGMA secure_delete = FAST;
+  PRAGMA temp_store = MEMORY;
   PRAGMA cache_size = -16000;
   PRAGMA wal_autocheckpoint = 8000;`;
 

@@ -1,7 +1,10 @@
 import type { Stamp } from '@regulars/core/sync/stamp.ts';
 import { primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-/** One row per record with changes that the server has not acknowledged. */
+/**
+ * One row per record with changes that the server has not acknowledged. The migration adds
+ * `WITHOUT ROWID`, which drizzle cannot declare, so that an acknowledged page is a contiguous range.
+ */
 export const changeLog = sqliteTable(
   'change_log',
   {

@@ -45,9 +45,8 @@ export async function* readPendingChanges(
 export async function acknowledgeChanges(db: Database, changes: readonly PendingChange[]): Promise<void> {
   const keys = JSON.stringify(changes.map(({ collection, record, version }) => [collection, record.id, version]));
   await db.run(sql`
-    delete from ${changeLog} where rowid in (
-      select entry.rowid from jsonb_each(${keys}) cross join ${changeLog} as entry
-      on entry.collection = value ->> 0 and entry.record_id = value ->> 1 and entry.version = value ->> 2)`);
+    delete from ${changeLog} where (collection, record_id, version) in (
+      select value ->> 0, value ->> 1, value ->> 2 from jsonb_each(${keys}))`);
 }
 
 export async function countPendingChanges({ db }: BookReader): Promise<number> {
