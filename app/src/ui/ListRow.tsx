@@ -29,6 +29,21 @@ function RowIndicator({ isChecked }: Pick<ListRowProps, 'isChecked'>): ReactElem
   );
 }
 
+export function RowText({ title, subtitle }: Pick<ListRowProps, 'title' | 'subtitle'>): ReactElement {
+  return (
+    <Column fill>
+      <Text variant="strong" numberOfLines={2}>
+        {title}
+      </Text>
+      {subtitle ? (
+        <Text variant="caption" color="softText" numberOfLines={3}>
+          {subtitle}
+        </Text>
+      ) : null}
+    </Column>
+  );
+}
+
 export function ListRow({
   title,
   subtitle,
@@ -43,16 +58,7 @@ export function ListRow({
   const content = (
     <>
       {icon ? <CircledIcon name={icon} tone={iconTone} /> : leading}
-      <Column fill>
-        <Text variant="strong" numberOfLines={2}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="caption" color="softText" numberOfLines={3}>
-            {subtitle}
-          </Text>
-        ) : null}
-      </Column>
+      <RowText title={title} subtitle={subtitle} />
       {trailing === undefined && onPress ? <RowIndicator isChecked={isChecked} /> : trailing}
     </>
   );

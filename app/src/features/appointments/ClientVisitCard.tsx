@@ -7,7 +7,8 @@ import { useAppNavigation } from '../../navigation/routes.ts';
 import { useProfile } from '../../state/ProfileProvider.tsx';
 import { Button } from '../../ui/Button.tsx';
 import { Card } from '../../ui/Card.tsx';
-import { Column, Row } from '../../ui/layout.tsx';
+import { Row } from '../../ui/layout.tsx';
+import { RowText } from '../../ui/ListRow.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { MIN_TARGET_SIZE, spacing } from '../../ui/theme/tokens.ts';
 import { Touchable } from '../../ui/Touchable.tsx';
@@ -33,16 +34,7 @@ export const ClientVisitCard = memo(function ClientVisitCard({ visit }: { visit:
     <Card style={styles.card}>
       <Row gap="sm">
         <Touchable onPress={() => navigation.navigate('AppointmentDetail', { appointmentId })} style={styles.summary}>
-          <Column fill>
-            <Text variant="strong" numberOfLines={2}>
-              {title}
-            </Text>
-            {subtitle ? (
-              <Text variant="caption" color="softText" numberOfLines={3}>
-                {subtitle}
-              </Text>
-            ) : null}
-          </Column>
+          <RowText title={title} subtitle={subtitle} />
           {hasBadge && <StatusBadge visit={visit} />}
           {isDone && <Text variant="strong">{price}</Text>}
         </Touchable>
