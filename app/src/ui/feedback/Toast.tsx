@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Portal, Snackbar } from 'react-native-paper';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useObservable } from '../../state/use-services.ts';
 import { useAnnouncement } from '../accessibility/use-announcement.ts';
 import { radius } from '../theme/tokens.ts';
 import type { ToastAction } from './feedback.ts';
-
-/** A toast sits below the header, where neither the keyboard nor the main action is. */
-const TOP_OFFSET = 56;
+import { toastAnchor } from './toast-anchor.ts';
 
 interface ToastProps {
   message: string;
@@ -14,8 +13,10 @@ interface ToastProps {
   onDismiss: () => void;
 }
 
+/** Sits above the screen's main action and the keyboard. Without an action, it lets taps through. */
 export function Toast({ message, action, onDismiss }: ToastProps): ReactElement {
-  const { top } = useSafeAreaInsets();
+  const { bottomInset, mainActionHeight } = useObservable(toastAnchor);
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
   useAnnouncement(message);
   return (
     <Portal>
@@ -23,8 +24,9 @@ export function Toast({ message, action, onDismiss }: ToastProps): ReactElement 
         visible
         action={action}
         duration={action ? 6000 : 4000}
+        pointerEvents={action ? 'auto' : 'none'}
         onDismiss={onDismiss}
-        wrapperStyle={{ top: top + TOP_OFFSET, bottom: 'auto' }}
+        wrapperStyle={{ paddingBottom: Math.max(bottomInset, keyboardHeight) + mainActionHeight }}
         style={{ borderRadius: radius.card }}
       >
         {message}

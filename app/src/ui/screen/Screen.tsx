@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, type ButtonProps } from '../Button.tsx';
+import { useToastAnchor } from '../feedback/toast-anchor.ts';
 import { Notice } from '../Notice.tsx';
 import { useColors } from '../theme/ThemeProvider.tsx';
 import { MAX_CONTENT_WIDTH, radius, spacing } from '../theme/tokens.ts';
@@ -28,6 +29,8 @@ export function Screen({ footer, fab, isScrollable = true, children, ...headerPr
   const { bottomInset } = use(ScreenFrameContext);
   const warning = use(ScreenWarningContext);
   const [footerHeight, setFooterHeight] = useState(0);
+  const fabHeight = fab ? FAB_CLEARANCE - spacing.lg : 0;
+  useToastAnchor(bottomInset, footer ? footerHeight : fabHeight);
   const safeAreaPadding = {
     paddingTop: insets.top,
     paddingLeft: insets.left,
