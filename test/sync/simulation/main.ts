@@ -6,6 +6,9 @@ import { chunk, range, sum } from 'es-toolkit';
 import { startTestBackend } from '../../support/backend.ts';
 import { runHistory } from './run-history.ts';
 
+/** Each history signs up, and a server limits the sign-ups from one address. */
+const HISTORIES_PER_SERVER = 250;
+
 async function countFailures(seeds) {
   const backend = await startTestBackend();
   let failureCount = 0;
@@ -27,5 +30,7 @@ if (isMainThread) {
   console.log(`${historyCount} histories, ${failureCount} failed, ${Math.round(process.uptime())} s`);
   process.exitCode = failureCount === 0 ? 0 : 1;
 } else {
-  parentPort.postMessage(await countFailures(workerData));
+  let failureCount = 0;
+  for (const seeds of chunk(workerData, HISTORIES_PER_SERVER)) failureCount += await countFailures(seeds);
+  parentPort.postMessage(failureCount);
 }
