@@ -2,6 +2,7 @@
 import { execFileSync } from 'node:child_process';
 import { globSync, readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
+import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 
 const APP_DIRECTORY = join(import.meta.dirname, '../app');
@@ -13,7 +14,14 @@ const FORBIDDEN_SOURCE_PATTERN = /^\/(dev|test|bench|server)\/|\.test\.tsx?$/;
 const expoCli = createRequire(import.meta.url).resolve('expo/bin/cli');
 execFileSync(
   process.execPath,
-  [expoCli, 'export', '--source-maps', ...PLATFORMS.flatMap((platform) => ['--platform', platform])],
+  [
+    expoCli,
+    'export',
+    '--source-maps',
+    '--max-workers',
+    String(availableParallelism()),
+    ...PLATFORMS.flatMap((platform) => ['--platform', platform]),
+  ],
   {
     cwd: APP_DIRECTORY,
     stdio: ['ignore', 'ignore', 'inherit'],

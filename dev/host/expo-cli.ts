@@ -1,6 +1,7 @@
 import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { createRequire } from 'node:module';
+import { availableParallelism } from 'node:os';
 import { fileURLToPath } from 'node:url';
 import { retry } from 'es-toolkit';
 import getPort from 'get-port';
@@ -27,7 +28,9 @@ export async function startMetro(): Promise<{ url: string; process: ChildProcess
 
 /** Builds the production browser bundle into `WEB_EXPORT_DIRECTORY`. */
 export async function exportWebBundle(): Promise<void> {
-  const child = spawnExpo(['export', '--platform', 'web', '--output-dir', WEB_EXPORT_DIRECTORY]);
+  // By default, Metro uses only one of two cores.
+  const workerArgs = ['--max-workers', String(availableParallelism())];
+  const child = spawnExpo(['export', '--platform', 'web', '--output-dir', WEB_EXPORT_DIRECTORY, ...workerArgs]);
   await once(child, 'exit');
   if (child.exitCode !== 0) throw new Error(`"expo export" exited with code ${String(child.exitCode)}`);
 }
