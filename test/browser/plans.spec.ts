@@ -3,6 +3,12 @@ import { TEST_NOW } from '../support/clock.ts';
 import { buyProduct, openPlans, selectProduct, signUp } from './support/account-steps.ts';
 import { expect, test } from './support/fixtures.ts';
 
+/** The dev page also lists the purchases of earlier tests, so a row is found by its account. */
+async function findOwnPurchase(page) {
+  const { ownerId } = await page.evaluate(() => JSON.parse(localStorage.getItem('keychain:session')));
+  return page.getByRole('article').filter({ hasText: `Account ${ownerId.slice(0, 8)}` });
+}
+
 test('buying without an account opens sign-up', async ({ phone }) => {
   await phone.tap('Messages left: 30 emails · 0 texts');
   await selectProduct(phone, '100 texts');
@@ -17,7 +23,8 @@ test('a pending pack is credited when it is approved', async ({ framedPhone: pho
   await phone.getByText(/^The store is waiting for approval/).waitFor();
   await expect(phone.getByRole('group', 'Text balance: 0')).toBeVisible();
 
-  await page.getByRole('button', { name: 'Approve' }).first().click();
+  const purchase = await findOwnPurchase(page);
+  await purchase.getByRole('button', { name: 'Approve' }).click();
   await expect(phone.getByRole('group', 'Text balance: 200')).toBeVisible();
 });
 
@@ -26,10 +33,11 @@ test('a plan goes through grace and then lapses', async ({ framedPhone: phone, p
   await buyProduct(phone, 'Cloud + Text');
   await expect(phone.getByText('Renews Feb 7')).toBeVisible();
 
-  await page.getByRole('button', { name: 'Fail the renewal' }).first().click();
+  const purchase = await findOwnPurchase(page);
+  await purchase.getByRole('button', { name: 'Fail the renewal' }).click();
   await expect(phone.getByText('Payment needed by Jan 23')).toBeVisible();
 
-  await page.getByRole('button', { name: 'End the subscription' }).first().click();
+  await purchase.getByRole('button', { name: 'End the subscription' }).click();
   await expect(phone.getByRole('heading', 'Your plan: Free')).toBeVisible();
 });
 
